@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+const DEVANAGARI_LETTER = /[\u0900-\u097F]/;
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -18,14 +20,24 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  // Letter spacing breaks the line that joins the letters of a Devanagari word.
+  const isDevanagari = typeof textProps.children === 'string' && DEVANAGARI_LETTER.test(textProps.children);
+
   return (
     <Text
-      style={[typography[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        isDevanagari && styles.unspaced,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  unspaced: { letterSpacing: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,0 +1,79 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { Button } from './Button';
+import { Divider } from './Divider';
+import { QueryContent } from './QueryContent';
+import { ScrollContent } from './ScrollContent';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListHeaderComponent'> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  /** Shown when the first page has no items. */
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the items, and stays in the loading, error and empty states. */
+  header?: ReactElement;
+}
+
+/** A virtualised list over an infinite query, with every query state, paging and pull to refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  skeleton,
+  header,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        {header}
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryContent>
+      </ScrollContent>
+    );
+  }
+
+  function fetchNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          {query.isFetchingNextPage && <ActivityIndicator aria-label={t('loading')} color={colors.primary} />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button variant="plain" icon="refresh" label={t('actions.retry')} onPress={fetchNextPage} />
+          )}
+        </View>
+      }
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+      // The default keeps the old first row in view, which hides a record that was just added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...refreshProps}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: spacing.md },
+});

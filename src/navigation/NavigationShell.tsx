@@ -1,0 +1,46 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ConfirmDialogHost } from '../components/ConfirmDialogHost';
+import { ToastHost } from '../components/ToastHost';
+import { colors, fonts } from '../constants/theme';
+
+// Each weight is a font family of its own, so `fontWeight` stays normal.
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.hairline,
+  },
+  fonts: {
+    regular: { fontFamily: fonts.regular, fontWeight: 'normal' },
+    medium: { fontFamily: fonts.medium, fontWeight: 'normal' },
+    bold: { fontFamily: fonts.semibold, fontWeight: 'normal' },
+    heavy: { fontFamily: fonts.bold, fontWeight: 'normal' },
+  },
+};
+
+interface NavigationShellProps {
+  /** A new value discards the navigation history and any open sheet. */
+  resetKey?: string;
+  children: ReactNode;
+}
+
+/** The navigation container, and the hosts of the sheets, the dialog and the toast that appear above it. */
+export function NavigationShell({ resetKey, children }: NavigationShellProps): ReactElement {
+  return (
+    <>
+      <StatusBar style="dark" />
+      <NavigationContainer key={resetKey} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </NavigationContainer>
+      <ConfirmDialogHost />
+      <ToastHost />
+    </>
+  );
+}

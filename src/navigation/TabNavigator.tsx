@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { colors, typography } from '../constants/theme';
+import { getTabScreen } from './routes';
+import type { TabName, TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
+const TAB_ICONS = {
+  Home: 'home',
+  Catalog: 'grid',
+  Quotes: 'document-text',
+  Orders: 'cube',
+  Account: 'person',
+  Inbox: 'file-tray-full',
+  Alerts: 'notifications',
+} as const;
+
+function TabNavigator({ tabNames }: { tabNames: TabName[] }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIcon: ({ focused }) =>
+          focused ? (
+            <Icon name={TAB_ICONS[route.name]} color="primary" />
+          ) : (
+            <Icon name={`${TAB_ICONS[route.name]}-outline`} color="textSecondary" />
+          ),
+      })}
+    >
+      {tabNames.map((name) => {
+        const component = getTabScreen(name);
+        return component && <Tab.Screen key={name} name={name} component={component} />;
+      })}
+    </Tab.Navigator>
+  );
+}
+
+export function BuyerTabs(): ReactElement {
+  return <TabNavigator tabNames={['Home', 'Catalog', 'Quotes', 'Orders', 'Account']} />;
+}
+
+export function SellerTabs(): ReactElement {
+  return <TabNavigator tabNames={['Inbox', 'Alerts', 'Account']} />;
+}
+
+const styles = StyleSheet.create({
+  label: typography.badge,
+});

@@ -1,0 +1,13 @@
+import type { AreaRoutes } from '../types';
+
+declare module '../types' {
+  interface RouteParams {
+    Cart: undefined;
+    Checkout: { addressId: string };
+  }
+}
+
+export const cartRoutes: AreaRoutes = {
+  tabs: {},
+  buyer: {},
+};

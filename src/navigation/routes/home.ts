@@ -1,0 +1,5 @@
+import type { AreaRoutes } from '../types';
+
+export const homeRoutes: AreaRoutes = {
+  tabs: {},
+};
