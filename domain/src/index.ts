@@ -16,3 +16,4 @@ export * from './states';
 export * from './text';
 export * from './tiers';
 export * from './units';
+export * from './references';

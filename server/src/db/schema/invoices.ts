@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../columns';
+import { companies } from './companies';
+import { files } from './files';
+import { subOrders } from './orders';
+
+/** Every uploaded version of a sub-order's tax invoice. */
+export const invoices = pgTable(
+  'invoices',
+  {
+    id: primaryId(),
+    subOrderId: uuid()
+      .notNull()
+      .references(() => subOrders.id),
+    sellerId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id),
+    invoiceNo: text().notNull(),
+    invoiceDate: date().notNull(),
+    /** The result of `getInvoiceNumberKey`. */
+    numberKey: text().notNull(),
+    isCurrent: boolean().notNull(),
+    uploadedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.fileId),
+    uniqueIndex('invoices_current')
+      .on(table.subOrderId)
+      .where(sql`${table.isCurrent}`),
+    uniqueIndex('invoices_seller_number')
+      .on(table.sellerId, table.numberKey)
+      .where(sql`${table.isCurrent}`),
+  ],
+);

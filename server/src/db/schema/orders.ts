@@ -1,0 +1,114 @@
+import { ORDER_STATUSES, PAYMENT_MODES, SUB_ORDER_STATUSES, TAX_SPLITS, type LineTax, type Unit } from '@dhuri/domain';
+import { sql } from 'drizzle-orm';
+import { check, date, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, paise, primaryId, sequenceNumber } from '../columns';
+import { companies, users, type PostalAddress } from './companies';
+
+export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
+export const subOrderStatus = pgEnum('sub_order_status', SUB_ORDER_STATUSES);
+export const paymentMode = pgEnum('payment_mode', PAYMENT_MODES);
+export const taxSplit = pgEnum('tax_split', TAX_SPLITS);
+
+/** A company as it was at checkout. */
+export interface PartySnapshot {
+  legalName: string;
+  gstin: string;
+  stateCode: string;
+  billingAddress: PostalAddress;
+}
+
+/** A line as it was priced at checkout. It has either `productId` or `quoteId`. */
+export interface OrderLine extends LineTax {
+  productId: string | null;
+  quoteId: string | null;
+  name: string;
+  image: string | null;
+  unit: Unit;
+  hsn: string;
+  qty: number;
+  unitPaise: number;
+  gstRatePct: number;
+}
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: primaryId(),
+    number: sequenceNumber(10_001),
+    buyerCompanyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    placedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    buyer: jsonb().$type<PartySnapshot>().notNull(),
+    /** No foreign key: the address can be deleted, and `deliveryAddress` is the record. */
+    addressId: uuid().notNull(),
+    deliveryAddress: jsonb().$type<PostalAddress & { label: string }>().notNull(),
+    contactName: text(),
+    contactPhone: text(),
+    poNumber: text(),
+    status: orderStatus().notNull(),
+    paymentMode: paymentMode().notNull(),
+    paymentRef: text(),
+    paymentDeadline: instant(),
+    totalPaise: paise().notNull(),
+    createdAt: instant().notNull(),
+    /** When the order was paid or its credit was reserved. Sellers cannot see the order before then. */
+    confirmedAt: instant(),
+  },
+  (table) => [
+    index().on(table.buyerCompanyId, table.number),
+    index('orders_awaiting_payment')
+      .on(table.paymentDeadline)
+      .where(sql`${table.status} = 'payment_pending'`),
+  ],
+);
+
+export const subOrders = pgTable(
+  'sub_orders',
+  {
+    id: primaryId(),
+    number: sequenceNumber(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    sellerId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    seller: jsonb().$type<PartySnapshot>().notNull(),
+    lines: jsonb().$type<OrderLine[]>().notNull(),
+    taxSplit: taxSplit().notNull(),
+    subtotalPaise: paise().notNull(),
+    shippingPaise: paise().notNull(),
+    taxPaise: paise().notNull(),
+    totalPaise: paise().notNull(),
+    status: subOrderStatus().notNull(),
+    eta: date().notNull(),
+    courier: text(),
+    awb: text(),
+    deliveredAt: instant(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index().on(table.sellerId, table.number),
+    check(
+      'sub_orders_total',
+      sql`${table.totalPaise} = ${table.subtotalPaise} + ${table.shippingPaise} + ${table.taxPaise}`,
+    ),
+  ],
+);
+
+export const trackingEvents = pgTable(
+  'tracking_events',
+  {
+    number: sequenceNumber().primaryKey(),
+    subOrderId: uuid()
+      .notNull()
+      .references(() => subOrders.id),
+    status: subOrderStatus().notNull(),
+    note: text(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.subOrderId)],
+);

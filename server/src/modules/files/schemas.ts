@@ -1,0 +1,21 @@
+import { z } from '@hono/zod-openapi';
+import { fileKind } from '../../db/schema/files';
+
+export const StoredFileSchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    kind: z.enum(fileKind.enumValues),
+    contentType: z.string(),
+    sizeBytes: z.int(),
+  })
+  .openapi('StoredFile');
+
+export const AttachmentSchema = z
+  .object({ ...StoredFileSchema.shape, url: z.string().openapi({ description: 'Path of the authorised download.' }) })
+  .openapi('Attachment');
+
+export const UploadFormSchema = z.object({ file: z.instanceof(File).openapi({ type: 'string', format: 'binary' }) });
+
+export type StoredFile = z.infer<typeof StoredFileSchema>;
+export type Attachment = z.infer<typeof AttachmentSchema>;

@@ -1,0 +1,3 @@
+import type { ModuleJobs } from '../../jobs/job';
+
+export const paymentJobs: ModuleJobs = { queued: [], periodic: [] };
