@@ -17,3 +17,4 @@ export * from './text';
 export * from './tiers';
 export * from './units';
 export * from './references';
+export * from './claims';

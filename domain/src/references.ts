@@ -10,3 +10,7 @@ export function formatRfqReference(rfqNumber: number): string {
 export function formatTicketReference(ticketNumber: number): string {
   return `SR-${ticketNumber}`;
 }
+
+export function formatClaimReference(claimNumber: number): string {
+  return `CL-${claimNumber}`;
+}

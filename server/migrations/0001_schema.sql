@@ -1,4 +1,6 @@
 CREATE TYPE "public"."unit" AS ENUM('piece', 'box', 'pack', 'set', 'pair', 'roll', 'can', 'unit', 'kg', 'litre', 'metre');--> statement-breakpoint
+CREATE TYPE "public"."claim_reason" AS ENUM('damaged', 'wrong_item', 'not_received');--> statement-breakpoint
+CREATE TYPE "public"."claim_status" AS ENUM('open', 'resolved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."category_id" AS ENUM('cutting-tools', 'power-hand-tools', 'safety', 'abrasives-adhesives', 'facility-furniture');--> statement-breakpoint
 CREATE TYPE "public"."company_kind" AS ENUM('buyer', 'seller');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'hi');--> statement-breakpoint
@@ -89,6 +91,22 @@ CREATE TABLE "products" (
 	"active" boolean NOT NULL,
 	CONSTRAINT "products_sellerId_sku_unique" UNIQUE("seller_id","sku"),
 	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claims_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1),
+	"sub_order_id" uuid NOT NULL,
+	"reason" "claim_reason" NOT NULL,
+	"description" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" "claim_status" NOT NULL,
+	"outcome" text,
+	"refund_paise" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "claims_number_unique" UNIQUE("number"),
+	CONSTRAINT "claims_refund" CHECK ("claims"."refund_paise" = 0 or ("claims"."refund_paise" > 0 and "claims"."status" = 'resolved'))
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -284,6 +302,7 @@ ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_product_id_products_id_fk" F
 ALTER TABLE "cart_quotes" ADD CONSTRAINT "cart_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_quotes" ADD CONSTRAINT "cart_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +324,8 @@ CREATE INDEX "addresses_company_id_number_index" ON "addresses" USING btree ("co
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "claims_sub_order_id_index" ON "claims" USING btree ("sub_order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_open" ON "claims" USING btree ("sub_order_id") WHERE "claims"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "companies_gstin_index" ON "companies" USING btree ("gstin");--> statement-breakpoint
 CREATE UNIQUE INDEX "companies_verified_seller_gstin" ON "companies" USING btree ("gstin") WHERE "companies"."kind" = 'seller' and "companies"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
