@@ -1,13 +1,13 @@
-import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, sequenceNumber } from '../columns';
+import { bigint, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { primaryId } from '../columns';
 import { companies } from './companies';
 
 export const addresses = pgTable(
   'addresses',
   {
     id: primaryId(),
-    /** The company's address with the lowest number is its default. */
-    number: sequenceNumber(),
+    /** The sort order. The company's address with the lowest number is its default. */
+    number: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
@@ -21,5 +21,5 @@ export const addresses = pgTable(
     contactName: text(),
     contactPhone: text(),
   },
-  (table) => [index().on(table.companyId, table.number)],
+  (table) => [index().on(table.companyId, table.number), index().on(table.contactPhone)],
 );

@@ -34,6 +34,8 @@ export const companies = pgTable(
     rejectionReason: text(),
     categories: categoryId().array().notNull().default([]),
     createdAt: instant().notNull(),
+    /** Set when the last member requests deletion. */
+    closedAt: instant(),
   },
   (table) => [
     index().on(table.gstin),

@@ -10,7 +10,20 @@ export const invitations = pgTable(
       .notNull()
       .references(() => companies.id),
     phone: text().notNull(),
-    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
   },
-  (table) => [unique().on(table.companyId, table.phone), index().on(table.phone)],
+  (table) => [unique().on(table.companyId, table.phone), index().on(table.phone), index().on(table.expiresAt)],
+);
+
+/** One row per invitation SMS. It outlives the invitation, so that cancelling does not reset the daily limit. */
+export const invitationSends = pgTable(
+  'invitation_sends',
+  {
+    id: primaryId(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.companyId, table.sentAt)],
 );

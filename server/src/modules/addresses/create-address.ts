@@ -1,22 +1,19 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { addresses } from '../../db/schema/addresses';
-import { createValidationError } from '../../errors';
+import { AppError } from '../../errors';
 import type { Buyer } from '../auth/actors';
-import { findPincode } from '../pincodes/find-pincode';
+import { resolveAddressValues } from './address-values';
 import { ADDRESS_COLUMNS } from './list-addresses';
 import type { Address, AddressInput } from './schemas';
 
-export async function insertAddress(tx: Transaction, companyId: string, input: AddressInput): Promise<Address> {
-  const location = await findPincode(tx, input.pincode);
-  const stateCode = input.stateCode ?? location?.stateCode;
-  if (!stateCode)
-    throw createValidationError([
-      { path: 'stateCode', message: `is required, because pin code ${input.pincode} is not listed` },
-    ]);
+/** The address book is returned in one response. */
+const MAX_ADDRESS_COUNT = 100;
 
-  const values = { ...input, companyId, stateCode, lat: location?.lat, lng: location?.lng };
+export async function insertAddress(tx: Transaction, companyId: string, input: AddressInput): Promise<Address> {
+  const values = { ...(await resolveAddressValues(tx, companyId, input)), companyId };
   return getOnlyRow(await tx.insert(addresses).values(values).returning(ADDRESS_COLUMNS));
 }
 
@@ -26,5 +23,12 @@ export function createAddress(
   input: AddressInput,
   request?: IdempotentRequest,
 ): Promise<Address> {
-  return runIdempotently(context, request, (tx) => insertAddress(tx, buyer.companyId, input));
+  return runIdempotently(context, request, async (tx) => {
+    if ((await tx.$count(addresses, eq(addresses.companyId, buyer.companyId))) >= MAX_ADDRESS_COUNT) {
+      throw new AppError(409, 'address_limit', `A company can have at most ${MAX_ADDRESS_COUNT} addresses`, {
+        maxCount: MAX_ADDRESS_COUNT,
+      });
+    }
+    return insertAddress(tx, buyer.companyId, input);
+  });
 }

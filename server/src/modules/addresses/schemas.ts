@@ -16,6 +16,7 @@ export const AddressInputSchema = PostalAddressInputSchema.extend({
   label: NameSchema,
   contactName: NameSchema.nullish(),
   contactPhone: PhoneSchema.nullish(),
+  makeDefault: z.boolean().optional().openapi({ description: 'Moves the address to the start of the list.' }),
 }).openapi('AddressInput');
 
 export const AddressSchema = z

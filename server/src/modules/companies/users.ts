@@ -30,6 +30,10 @@ export async function joinCompany(tx: Transaction, { userId, ...membership }: Me
   if (rowCount === 0) throw new AppError(409, 'company_exists', 'The user already belongs to a company');
 }
 
+export async function leaveCompany(tx: Transaction, userId: string): Promise<void> {
+  await tx.update(users).set({ companyId: null, joinedAt: null, isTeamManager: false }).where(eq(users.id, userId));
+}
+
 export async function updateUser(db: Queryable, userId: string, changes: UserChanges): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   await db

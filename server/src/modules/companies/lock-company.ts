@@ -1,0 +1,19 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Transaction } from '../../db/database';
+import { companies } from '../../db/schema/companies';
+import { requireFound } from '../../errors';
+
+export type CompanyRow = typeof companies.$inferSelect;
+
+/**
+ * Serialises changes to a company and its team. Take it before any other lock.
+ * It does not block inserts that refer to the company. A closed company is not found.
+ */
+export async function lockCompany(tx: Transaction, companyId: string): Promise<CompanyRow> {
+  const [company] = await tx
+    .select()
+    .from(companies)
+    .where(and(eq(companies.id, companyId), isNull(companies.closedAt)))
+    .for('no key update');
+  return requireFound(company, 'Company');
+}

@@ -1,0 +1,51 @@
+import type { CategoryId } from '@dhuri/domain';
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/database';
+import { AppError } from '../../errors';
+import { lockCompany, type CompanyRow } from './lock-company';
+import { updateCompany } from './update-company';
+
+async function lockSeller(tx: Transaction, companyId: string): Promise<CompanyRow> {
+  const company = await lockCompany(tx, companyId);
+  if (company.kind !== 'seller') throw new AppError(409, 'not_a_seller', `Company ${companyId} is a buyer`);
+  return company;
+}
+
+export async function verifySeller(
+  context: Context,
+  tx: Transaction,
+  { companyId }: { companyId: string },
+): Promise<CompanyRow> {
+  const seller = await lockSeller(tx, companyId);
+  if (seller.verification === 'verified') {
+    throw new AppError(409, 'already_verified', `Seller ${companyId} is already verified`);
+  }
+  return updateCompany(context, tx, {
+    companyId,
+    changes: { verification: 'verified', rejectionReason: null },
+    notificationType: 'company.verified',
+  });
+}
+
+/** Rejects a pending seller, or revokes the verification of a verified one. The seller sees `reason`. */
+export async function rejectSeller(
+  context: Context,
+  tx: Transaction,
+  { companyId, reason }: { companyId: string; reason: string },
+): Promise<CompanyRow> {
+  await lockSeller(tx, companyId);
+  return updateCompany(context, tx, {
+    companyId,
+    changes: { verification: 'rejected', rejectionReason: reason },
+    notificationType: 'company.rejected',
+  });
+}
+
+export async function setSellerCategories(
+  context: Context,
+  tx: Transaction,
+  { companyId, categories }: { companyId: string; categories: CategoryId[] },
+): Promise<CompanyRow> {
+  await lockSeller(tx, companyId);
+  return updateCompany(context, tx, { companyId, changes: { categories: [...new Set(categories)] } });
+}
