@@ -14,6 +14,7 @@ import reports from './reports.json';
 import rfqs from './rfqs.json';
 import seller from './seller.json';
 import support from './support.json';
+import system from './system.json';
 
 export const en = {
   account,
@@ -32,4 +33,5 @@ export const en = {
   rfqs,
   seller,
   support,
+  system,
 };

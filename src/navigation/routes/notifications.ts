@@ -1,3 +1,4 @@
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -7,6 +8,6 @@ declare module '../types' {
 }
 
 export const notificationsRoutes: AreaRoutes = {
-  tabs: {},
-  buyer: {},
+  tabs: { Alerts: NotificationsScreen },
+  buyer: { Notifications: NotificationsScreen },
 };

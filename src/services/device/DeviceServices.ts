@@ -25,8 +25,6 @@ export interface LocalImage {
   name: string;
 }
 
-export type PhotoSelection = { status: 'granted'; images: LocalImage[] } | { status: 'denied' | 'blocked' };
-
 /** Identifies a file in app storage. The absolute URI is never persisted, because an iOS update changes it. */
 export interface StoredFileKey {
   id: string;
@@ -60,7 +58,9 @@ export interface FileService {
 export interface PushService {
   /** Asks for the notification permission. Returns null if it is refused or the build has no push configuration. */
   getPushToken(): Promise<string | null>;
-  /** Calls `listener` with the `url` of each tapped notification, including the one that launched the app. */
+  /** Invalidates the token and dismisses the delivered notifications. */
+  unregister(): Promise<void>;
+  /** Calls `listener` with the `dhuri://` link of each tapped notification, including the one that launched the app. */
   subscribeToTaps(listener: (url: string) => void): () => void;
 }
 
@@ -116,9 +116,9 @@ export interface DeviceServices {
     requestPermission(): Promise<PermissionStatus>;
     Preview: ComponentType<CameraPreviewProps>;
   };
-  /** A cancelled picker returns no files. */
+  /** The system pickers need no permission. A cancelled picker returns no files. */
   pickers: {
-    pickPhotos(options: { maxCount: number }): Promise<PhotoSelection>;
+    pickPhotos(options: { maxCount: number }): Promise<LocalImage[]>;
     pickFiles(options: { contentTypes: string[]; allowsMultiple: boolean }): Promise<LocalFile[]>;
   };
   images: {
