@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../constants/theme';
-import { useIsTabScreen } from '../hooks/useBottomInset';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -17,15 +16,20 @@ interface HeaderProps {
   children?: ReactNode;
   /** A row under the title, for filter chips. */
   bottom?: ReactNode;
-  /** Replaces the default action of the back button, which every screen above the tabs has. */
+  /** Replaces the default action of the back button, which every screen except a stack's first has. */
   onBack?: () => void;
+}
+
+function useHasPreviousScreen(): boolean {
+  const { key } = useRoute();
+  return useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
 }
 
 export function Header({ title, subtitle, actions, children, bottom, onBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasBackButton = !useIsTabScreen();
+  const hasBackButton = useHasPreviousScreen();
   const sideStyle = children ? styles.compactSide : styles.side;
 
   return (

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes } from '../constants/theme';
+import { useResolveApiUrl } from '../hooks/useApi';
 import { Icon } from './Icon';
 
 const PLACEHOLDER_ICON_SCALE = 0.42;
@@ -17,13 +18,14 @@ interface ProductImageProps {
 }
 
 export function ProductImage({ url, size = sizes.thumbnail, label, style }: ProductImageProps): ReactElement {
+  const resolveApiUrl = useResolveApiUrl();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
 
   return (
     <View style={[styles.frame, { width: size, height: size }, style]}>
       {url && url !== failedUrl ? (
         <Image
-          source={{ uri: url }}
+          source={{ uri: resolveApiUrl(url) }}
           recyclingKey={url}
           contentFit="contain"
           cachePolicy="memory-disk"

@@ -3,6 +3,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmDialogHost } from '../components/ConfirmDialogHost';
+import { DeliveryPincodeProvider } from '../components/pincode/DeliveryPincodeProvider';
+import { PincodeSheet } from '../components/pincode/PincodeSheet';
 import { ToastHost } from '../components/ToastHost';
 import { colors, fonts } from '../constants/theme';
 
@@ -37,7 +39,12 @@ export function NavigationShell({ resetKey, children }: NavigationShellProps): R
     <>
       <StatusBar style="dark" />
       <NavigationContainer key={resetKey} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <DeliveryPincodeProvider>
+          <BottomSheetModalProvider>
+            {children}
+            <PincodeSheet />
+          </BottomSheetModalProvider>
+        </DeliveryPincodeProvider>
       </NavigationContainer>
       <ConfirmDialogHost />
       <ToastHost />

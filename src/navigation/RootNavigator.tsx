@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../context/SessionContext';
+import { useLanguageSync } from '../hooks/useLanguageSync';
+import { useMe } from '../hooks/useMe';
 import { AudienceNavigator } from './AudienceNavigator';
 import { useIncomingLinks } from './deepLinks';
 import { NavigationShell } from './NavigationShell';
@@ -8,7 +10,10 @@ import type { Audience } from './types';
 
 function useAudience(): Audience {
   const { user } = useSession();
+  const verification = useMe().data?.company?.verification;
+
   if (!user) return 'signedOut';
+  if (user.role === 'seller' && verification !== 'verified') return 'unverifiedSeller';
   return user.role ?? 'onboarding';
 }
 
@@ -16,6 +21,7 @@ export function RootNavigator(): ReactElement {
   const { user } = useSession();
   const audience = useAudience();
   useIncomingLinks();
+  useLanguageSync();
 
   return (
     <NavigationShell resetKey={`${audience}:${user?.id}`}>

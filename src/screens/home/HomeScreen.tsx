@@ -1,0 +1,44 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { GroupGap } from '../../components/Divider';
+import { Group } from '../../components/Group';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CategoryGrid } from './CategoryGrid';
+import { HomeHeader } from './HomeHeader';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <CategoryGrid />
+        <GroupGap />
+        <Group>
+          <ListRow
+            leading={<IconCircle icon="document-text-outline" />}
+            title={t('rfq.title')}
+            subtitle={t('rfq.subtitle')}
+            trailing={
+              <Button
+                variant="tinted"
+                size="small"
+                label={t('rfq.action')}
+                aria-label={t('rfq.actionLabel')}
+                onPress={() => navigation.navigate('RfqCreate')}
+              />
+            }
+          />
+        </Group>
+      </ScrollContent>
+    </Screen>
+  );
+}
