@@ -18,3 +18,4 @@ export * from './tiers';
 export * from './units';
 export * from './references';
 export * from './claims';
+export * from './support';
