@@ -19,3 +19,4 @@ export * from './units';
 export * from './references';
 export * from './claims';
 export * from './support';
+export * from './quotes';

@@ -260,7 +260,8 @@ CREATE TABLE "quotes" (
 	"status" "quote_status" NOT NULL,
 	"order_deadline" timestamp with time zone,
 	"sent_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "quotes_rfqId_sellerId_unique" UNIQUE("rfq_id","seller_id")
+	CONSTRAINT "quotes_rfqId_sellerId_unique" UNIQUE("rfq_id","seller_id"),
+	CONSTRAINT "quotes_order_deadline" CHECK (("quotes"."status" = 'accepted') = ("quotes"."order_deadline" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "rfqs" (
@@ -274,9 +275,11 @@ CREATE TABLE "rfqs" (
 	"attachment_ids" uuid[] NOT NULL,
 	"needed_by" date NOT NULL,
 	"pincode" text NOT NULL,
+	"city" text,
 	"state_code" text NOT NULL,
 	"status" "rfq_status" NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"accepted_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "shipping_rules" (
@@ -384,7 +387,9 @@ CREATE INDEX "tracking_events_sub_order_id_index" ON "tracking_events" USING btr
 CREATE INDEX "pincodes_lat_lng_index" ON "pincodes" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "quotes_seller_id_number_index" ON "quotes" USING btree ("seller_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_one_accepted" ON "quotes" USING btree ("rfq_id") WHERE "quotes"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "quotes_sent" ON "quotes" USING btree ("valid_until") WHERE "quotes"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "rfqs_buyer_company_id_number_index" ON "rfqs" USING btree ("buyer_company_id","number");--> statement-breakpoint
+CREATE INDEX "rfqs_open" ON "rfqs" USING btree ("number") WHERE "rfqs"."status" in ('open', 'quoted');--> statement-breakpoint
 CREATE INDEX "ticket_messages_ticket_id_number_index" ON "ticket_messages" USING btree ("ticket_id","number");--> statement-breakpoint
 CREATE INDEX "tickets_user_id_number_index" ON "tickets" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "tickets_product_id_index" ON "tickets" USING btree ("product_id");--> statement-breakpoint

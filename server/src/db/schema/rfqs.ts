@@ -1,11 +1,23 @@
-import type { Unit } from '@dhuri/domain';
+import { QUOTE_STATUSES, RFQ_STATUSES, type Unit } from '@dhuri/domain';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, jsonb, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId, sequenceNumber } from '../columns';
 import { categoryId, companies, users } from './companies';
 
-export const rfqStatus = pgEnum('rfq_status', ['open', 'quoted', 'accepted', 'closed', 'expired']);
-export const quoteStatus = pgEnum('quote_status', ['sent', 'accepted', 'lost', 'expired']);
+export const rfqStatus = pgEnum('rfq_status', RFQ_STATUSES);
+export const quoteStatus = pgEnum('quote_status', QUOTE_STATUSES);
 
 export interface RfqItem {
   desc: string;
@@ -38,11 +50,19 @@ export const rfqs = pgTable(
     attachmentIds: uuid().array().notNull(),
     neededBy: date().notNull(),
     pincode: text().notNull(),
+    /** Null when the pin code is neither in the buyer's address book nor in the pin code table. */
+    city: text(),
     stateCode: text().notNull(),
     status: rfqStatus().notNull(),
     createdAt: instant().notNull(),
+    acceptedAt: instant(),
   },
-  (table) => [index().on(table.buyerCompanyId, table.number)],
+  (table) => [
+    index().on(table.buyerCompanyId, table.number),
+    index('rfqs_open')
+      .on(table.number)
+      .where(sql`${table.status} in ('open', 'quoted')`),
+  ],
 );
 
 export const quotes = pgTable(
@@ -56,7 +76,9 @@ export const quotes = pgTable(
     sellerId: uuid()
       .notNull()
       .references(() => companies.id),
+    /** Increases with each revision. The buyer accepts one particular version. */
     version: integer().notNull(),
+    /** One line per RFQ item, in `itemIndex` order. */
     lines: jsonb().$type<QuoteLine[]>().notNull(),
     leadDays: integer().notNull(),
     validUntil: date().notNull(),
@@ -71,5 +93,12 @@ export const quotes = pgTable(
     uniqueIndex('quotes_one_accepted')
       .on(table.rfqId)
       .where(sql`${table.status} = 'accepted'`),
+    index('quotes_sent')
+      .on(table.validUntil)
+      .where(sql`${table.status} = 'sent'`),
+    check('quotes_order_deadline', sql`(${table.status} = 'accepted') = (${table.orderDeadline} is not null)`),
   ],
 );
+
+export type RfqRow = typeof rfqs.$inferSelect;
+export type QuoteRow = typeof quotes.$inferSelect;
