@@ -72,6 +72,27 @@ CREATE TABLE "cart_quotes" (
 	CONSTRAINT "cart_quotes_user_id_quote_id_pk" PRIMARY KEY("user_id","quote_id")
 );
 --> statement-breakpoint
+CREATE TABLE "facet_counts" (
+	"category_id" "category_id" NOT NULL,
+	"product_type" text NOT NULL,
+	"facet_key" text NOT NULL,
+	"product_count" integer NOT NULL,
+	CONSTRAINT "facet_counts_product_type_category_id_facet_key_pk" PRIMARY KEY("product_type","category_id","facet_key")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"unit_paise" bigint NOT NULL,
+	"variant_hash" bigint NOT NULL,
+	"category_id" "category_id" NOT NULL,
+	"word_count" smallint NOT NULL,
+	"product_type" text NOT NULL,
+	"brand_key" text NOT NULL,
+	"spec_keys" text[] NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seller_id" uuid NOT NULL,
@@ -94,6 +115,11 @@ CREATE TABLE "products" (
 	"active" boolean NOT NULL,
 	CONSTRAINT "products_sellerId_sku_unique" UNIQUE("seller_id","sku"),
 	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"term" text PRIMARY KEY NOT NULL,
+	"word" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "claims" (
@@ -336,6 +362,7 @@ ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_quotes" ADD CONSTRAINT "cart_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_quotes" ADD CONSTRAINT "cart_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +392,14 @@ CREATE INDEX "addresses_contact_phone_index" ON "addresses" USING btree ("contac
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "listings_terms_index" ON "listings" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "listings_unit_paise_product_id_index" ON "listings" USING btree ("unit_paise","product_id");--> statement-breakpoint
+CREATE INDEX "listings_category_id_unit_paise_product_id_index" ON "listings" USING btree ("category_id","unit_paise","product_id");--> statement-breakpoint
+CREATE INDEX "listings_product_type_unit_paise_product_id_index" ON "listings" USING btree ("product_type","unit_paise","product_id");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_unit_paise_product_id_index" ON "listings" USING btree ("seller_id","unit_paise","product_id");--> statement-breakpoint
+CREATE INDEX "search_words_initial" ON "search_words" USING btree (left("term", 1));--> statement-breakpoint
+CREATE INDEX "search_words_sound" ON "search_words" USING btree (metaphone("term", 8));--> statement-breakpoint
+CREATE INDEX "search_words_trigrams" ON "search_words" USING gin ("term" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "claims_sub_order_id_index" ON "claims" USING btree ("sub_order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_open" ON "claims" USING btree ("sub_order_id") WHERE "claims"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "companies_gstin_index" ON "companies" USING btree ("gstin");--> statement-breakpoint

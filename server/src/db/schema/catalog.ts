@@ -1,7 +1,22 @@
 import { UNITS, type PriceTier } from '@dhuri/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, jsonb, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { primaryId } from '../columns';
+import {
+  bigint,
+  boolean,
+  check,
+  customType,
+  index,
+  primaryKey,
+  smallint,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { paise, primaryId } from '../columns';
 import { categoryId, companies } from './companies';
 
 export const unit = pgEnum('unit', UNITS);
@@ -40,4 +55,68 @@ export const products = pgTable(
     active: boolean().notNull(),
   },
   (table) => [unique().on(table.sellerId, table.sku), check('products_stock_not_negative', sql`${table.stock} >= 0`)],
+);
+
+export type Product = typeof products.$inferSelect;
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/**
+ * The search index: one row for each active product of a verified seller.
+ * It is apart from `products`, so that a change of stock writes none of these indexes.
+ */
+export const listings = pgTable(
+  'listings',
+  {
+    productId: uuid()
+      .primaryKey()
+      .references(() => products.id),
+    sellerId: uuid().notNull(),
+    /** The price of one unit, for filters and sorting. Responses read prices from `products`. */
+    unitPaise: paise().notNull(),
+    /** Equal for the offers of several sellers or brands that have the same name and decisive specs. */
+    variantHash: bigint({ mode: 'number' }).notNull(),
+    categoryId: categoryId().notNull(),
+    /** Of equally good matches, the one with fewer other words ranks first. */
+    wordCount: smallint().notNull(),
+    productType: text().notNull(),
+    brandKey: text().notNull(),
+    specKeys: text().array().notNull(),
+    terms: tsvector().notNull(),
+  },
+  (table) => [
+    // Every search would scan the pending list that fastupdate keeps.
+    index().using('gin', table.terms).with({ fastupdate: 'off' }),
+    index().on(table.unitPaise, table.productId),
+    index().on(table.categoryId, table.unitPaise, table.productId),
+    index().on(table.productType, table.unitPaise, table.productId),
+    index().on(table.sellerId, table.unitPaise, table.productId),
+  ],
+);
+
+/** The number of listings with each brand and decisive spec value, so that browsing counts no rows. */
+export const facetCounts = pgTable(
+  'facet_counts',
+  {
+    categoryId: categoryId().notNull(),
+    productType: text().notNull(),
+    facetKey: text().notNull(),
+    productCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.productType, table.categoryId, table.facetKey] })],
+);
+
+/** The vocabulary that typos are corrected against. */
+export const searchWords = pgTable(
+  'search_words',
+  {
+    term: text().primaryKey(),
+    /** The spelling that a correction shows. */
+    word: text().notNull(),
+  },
+  (table) => [
+    index('search_words_initial').on(sql`left(${table.term}, 1)`),
+    index('search_words_sound').on(sql`metaphone(${table.term}, 8)`),
+    index('search_words_trigrams').using('gin', table.term.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
+  ],
 );

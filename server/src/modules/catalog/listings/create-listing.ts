@@ -1,0 +1,95 @@
+import { crc32 } from 'node:zlib';
+import { getTierUnitPaise } from '@dhuri/domain';
+import type { listings, Product, ProductSpec } from '../../../db/schema/catalog';
+import {
+  createCodeTerm,
+  createDetailTerm,
+  createDimensionsTerm,
+  createKeyTerm,
+  createMeasureTerm,
+  createNumberTerm,
+  normalizeCode,
+} from '../search/terms';
+import { createWordToken, isWord, tokenize, type Token, type WordToken } from '../search/tokenize';
+import { createBrandKey, createSpecKey, getDecisiveSpecs } from './facet-keys';
+
+export type ListedProduct = Omit<Product, 'sellerId'>;
+
+type NewListing = Omit<typeof listings.$inferInsert, 'sellerId' | 'terms'> & { terms: string[] };
+
+function getWords(token: Token): WordToken[] {
+  if (isWord(token)) return [token];
+  const countNoun = token.unit?.isCountNoun ? token.unit.base : undefined;
+  return [token.series, countNoun].filter((word) => word !== undefined).map(createWordToken);
+}
+
+function getNumberTerms(token: Token): string[] {
+  if (isWord(token)) return [];
+  const { value, unit, series, previousDimension } = token;
+  const terms = [createNumberTerm(value)];
+  if (unit) terms.push(createMeasureTerm(value * unit.factor, unit.base));
+  if (series) terms.push(series + createNumberTerm(value));
+  // An M8 thread is also asked for as 8 mm.
+  if (series === 'm') terms.push(createMeasureTerm(value, 'mm'));
+  if (previousDimension !== undefined) terms.push(createDimensionsTerm(previousDimension, value));
+  return terms;
+}
+
+/** "Flutes: 4" is read as "4 flutes". */
+function tokenizeSpecValue(spec: ProductSpec): Token[] {
+  return /^\d+$/.test(spec.value) ? tokenize(`${spec.value} ${spec.name}`).slice(0, 1) : tokenize(spec.value);
+}
+
+/** "End mills" is also written "endmills". */
+function joinAdjacentWords(words: WordToken[]): WordToken[] {
+  return words.slice(1).map((word, index) => createWordToken(`${words[index]?.text}${word.text}`));
+}
+
+/** Derives a product's row of the search index, and the words that it adds to the vocabulary. */
+export function createListing(product: ListedProduct): { listing: NewListing; words: WordToken[] } {
+  const nameTokens = tokenize(product.name);
+  const typeWords = tokenize(product.productType).filter(isWord);
+  const [firstSpecTokens = [], ...otherSpecs] = product.specs.map(tokenizeSpecValue);
+  const otherSpecTokens = otherSpecs.flat();
+  const mainTokens = [...nameTokens, ...typeWords, ...tokenize(product.brand), ...firstSpecTokens];
+  const detailTokens = tokenize([product.partNumber, ...product.specs.map(({ name }) => name)].join(', '));
+
+  const mainWords = [
+    ...mainTokens.flatMap(getWords),
+    ...otherSpecTokens.filter(isWord),
+    ...joinAdjacentWords(typeWords),
+  ];
+  const detailWords = [...detailTokens, ...otherSpecTokens].flatMap(getWords);
+  const mainTerms = new Set([...mainWords.map(({ term }) => term), ...mainTokens.flatMap(getNumberTerms)]);
+  const detailTerms = [
+    ...detailWords.map(({ term }) => term),
+    ...[...detailTokens, ...otherSpecTokens].flatMap(getNumberTerms),
+  ].filter((term) => !mainTerms.has(term));
+  const typeNouns = [...typeWords.slice(-1), ...joinAdjacentWords(typeWords.slice(-2))];
+  const keyTerms = [...typeNouns.map(({ term }) => term), ...firstSpecTokens.flatMap(getNumberTerms)];
+  const codes = [product.sku, product.partNumber ?? ''].map(normalizeCode).filter((code) => code !== '');
+
+  const brandKey = createBrandKey(product.brand);
+  const specKeys = [...new Set(getDecisiveSpecs(product.specs).map(createSpecKey))];
+  return {
+    listing: {
+      productId: product.id,
+      categoryId: product.categoryId,
+      productType: product.productType,
+      brandKey,
+      specKeys,
+      unitPaise: getTierUnitPaise(product.priceTiers, 1),
+      wordCount: nameTokens.filter(isWord).length + typeWords.length,
+      variantHash: crc32([product.name, product.unit, ...specKeys].join('\n').toLowerCase()),
+      terms: [
+        ...mainTerms,
+        ...detailTerms.map(createDetailTerm),
+        ...keyTerms.map(createKeyTerm),
+        ...codes.map(createCodeTerm),
+        brandKey,
+        ...specKeys,
+      ],
+    },
+    words: [...mainWords, ...detailWords],
+  };
+}
