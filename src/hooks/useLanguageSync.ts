@@ -17,8 +17,7 @@ export function useLanguageSync(): void {
 
   const { mutate: saveLanguage } = useMutation({
     mutationFn: (newLanguage: Language) => unwrapResponse(api.PATCH('/me', { body: { language: newLanguage } })),
-    onSuccess: () =>
-      Promise.all([ME_QUERY_KEY, ['notifications']].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }),
   });
 
   useEffect(() => {

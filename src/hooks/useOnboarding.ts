@@ -11,7 +11,6 @@ import { ME_QUERY_KEY } from './useMe';
 function useEnterCompany(): (request: Promise<IssuedTokens>) => Promise<void> {
   const { api, tokens } = useAppServices();
   const { signIn } = useSession();
-  const queryClient = useQueryClient();
 
   // The company exists when an earlier request succeeded and its response was lost. A refresh returns its tokens.
   function recoverTokens(error: unknown): Promise<IssuedTokens> {
@@ -20,11 +19,7 @@ function useEnterCompany(): (request: Promise<IssuedTokens>) => Promise<void> {
     return unwrapResponse(api.POST('/auth/refresh', { body: { refreshToken } }));
   }
 
-  return async (request) => {
-    const issuedTokens = await request.catch(recoverTokens);
-    await queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY });
-    await signIn(issuedTokens);
-  };
+  return async (request) => signIn(await request.catch(recoverTokens));
 }
 
 export function useCreateCompany(): UseMutationResult<void, Error, Schema<'CompanyInput'>> {
@@ -33,11 +28,33 @@ export function useCreateCompany(): UseMutationResult<void, Error, Schema<'Compa
   return useMutation({ mutationFn: (body) => enterCompany(unwrapResponse(api.POST('/companies', { body }))) });
 }
 
+function useInvalidateMe(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY });
+}
+
+export function useAcceptInvitation(id: string): UseMutationResult<void, Error, { userName: string }> {
+  const { api } = useAppServices();
+  const enterCompany = useEnterCompany();
+  return useMutation({
+    mutationFn: (body) =>
+      enterCompany(unwrapResponse(api.POST('/invitations/{id}/accept', { params: { path: { id } }, body }))),
+    onError: useInvalidateMe(),
+  });
+}
+
+export function useDeclineInvitation(id: string): UseMutationResult<void, Error, void> {
+  const { api } = useAppServices();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.POST('/invitations/{id}/decline', { params: { path: { id } } })),
+    onSettled: useInvalidateMe(),
+  });
+}
+
 export function useResubmitCompany(): UseMutationResult<Schema<'Me'>, Error, Schema<'CompanyDetails'>> {
   const { api } = useAppServices();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => unwrapResponse(api.PUT('/me/company', { body })),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }),
+    onSettled: useInvalidateMe(),
   });
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { colors, typography } from '../constants/theme';
+import { useUnreadNotificationCount } from '../hooks/useNotifications';
 import { getTabScreen } from './routes';
 import type { TabName, TabParamList } from './types';
 
@@ -21,7 +22,12 @@ const TAB_ICONS = {
   Alerts: 'notifications',
 } as const;
 
-function TabNavigator({ tabNames }: { tabNames: TabName[] }): ReactElement {
+interface TabNavigatorProps {
+  tabNames: TabName[];
+  badgeCounts?: Partial<Record<TabName, number>>;
+}
+
+function TabNavigator({ tabNames, badgeCounts }: TabNavigatorProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -31,6 +37,8 @@ function TabNavigator({ tabNames }: { tabNames: TabName[] }): ReactElement {
         headerShown: false,
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarBadge: badgeCounts?.[route.name] || undefined,
+        tabBarBadgeStyle: styles.badge,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
@@ -58,9 +66,15 @@ export function BuyerTabs(): ReactElement {
 }
 
 export function SellerTabs(): ReactElement {
-  return <TabNavigator tabNames={['Inbox', 'Alerts', 'Account']} />;
+  const unreadCount = useUnreadNotificationCount();
+  return <TabNavigator tabNames={['Inbox', 'Alerts', 'Account']} badgeCounts={{ Alerts: unreadCount }} />;
 }
 
 const styles = StyleSheet.create({
   label: typography.badge,
+  badge: {
+    backgroundColor: colors.primary,
+    fontFamily: typography.badge.fontFamily,
+    fontSize: typography.badge.fontSize,
+  },
 });

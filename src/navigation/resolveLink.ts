@@ -4,19 +4,25 @@ type LinkTarget = { [Name in RouteName]: { name: Name; params: RouteParams[Name]
 type TargetsByResource = Partial<Record<string, (id: string) => LinkTarget>>;
 
 /** Matches the end of the path, so that the `exp://host/--/` prefix of a development build also works. */
-const LINK_PATTERN = /\/(products|orders|seller-orders|rfqs|tickets)\/([\w-]+)\/?(?:[?#]|$)/;
+const LINK_PATTERN = /\/([a-z-]+)\/([\w-]+)\/?(?:[?#]|$)/;
+
+const SHARED_TARGETS: TargetsByResource = {
+  tickets: (ticketId) => ({ name: 'Ticket', params: { ticketId } }),
+  company: () => ({ name: 'Company', params: undefined }),
+};
 
 const TARGETS: Record<'buyer' | 'seller', TargetsByResource> = {
   buyer: {
+    ...SHARED_TARGETS,
     products: (productId) => ({ name: 'Product', params: { productId } }),
     orders: (orderId) => ({ name: 'Order', params: { orderId } }),
     rfqs: (rfqId) => ({ name: 'Rfq', params: { rfqId } }),
-    tickets: (ticketId) => ({ name: 'Ticket', params: { ticketId } }),
+    credit: () => ({ name: 'CreditStatement', params: undefined }),
   },
   seller: {
+    ...SHARED_TARGETS,
     'seller-orders': (subOrderId) => ({ name: 'SellerOrder', params: { subOrderId } }),
     rfqs: (rfqId) => ({ name: 'SellerRfq', params: { rfqId } }),
-    tickets: (ticketId) => ({ name: 'Ticket', params: { ticketId } }),
   },
 };
 

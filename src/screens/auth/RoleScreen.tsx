@@ -6,10 +6,12 @@ import { Header } from '../../components/Header';
 import { RadioCard } from '../../components/RadioCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { DetailSkeleton, SkeletonFrame } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import type { RouteProps } from '../../navigation/types';
 import { AccountExitActions } from './AccountExitActions';
+import { InvitationForm } from './InvitationForm';
 import { STEP_COUNT, StepIntro } from './StepIntro';
 
 const ROLE_OPTIONS = [
@@ -17,10 +19,22 @@ const ROLE_OPTIONS = [
   { role: 'seller', icon: 'storefront-outline' },
 ] as const;
 
+/** The first screen of a user without a company. A colleague's invitation comes before the choice of a role. */
 export function RoleScreen({ navigation }: RouteProps<'Role'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const me = useMe();
   const [selectedRole, setSelectedRole] = useState<'buyer' | 'seller'>('buyer');
+  const invitation = me.data?.invitations[0];
+
+  if (invitation) return <InvitationForm key={invitation.id} invitation={invitation} />;
+  if (me.isLoading)
+    return (
+      <Screen header={<Header title={t('role.header')} />}>
+        <SkeletonFrame>
+          <DetailSkeleton />
+        </SkeletonFrame>
+      </Screen>
+    );
 
   return (
     <Screen

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { BrandHeader } from '../../components/BrandHeader';
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
+import { NotificationsButton } from '../../components/NotificationsButton';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useDeliveryPincode } from '../../context/DeliveryPincodeContext';
@@ -31,6 +32,7 @@ export function HomeHeader(): ReactElement {
             <Icon name="chevron-down" color="textInverse" size={sizes.iconSmall} />
           </View>
         </Touchable>
+        <NotificationsButton isOnBrand />
       </View>
       <Touchable onPress={() => navigation.navigate('Search')} style={styles.search}>
         <Icon name="search" color="textSecondary" size={sizes.iconMedium} />

@@ -1,0 +1,21 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { renderComponent } from '../../test/render';
+import { showToast } from './toast';
+
+test('shows and announces the message', async () => {
+  await renderComponent(<></>);
+
+  act(() => showToast({ message: 'Added to cart' }));
+
+  expect(screen.getByText('Added to cart')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added to cart');
+});
+
+test('plays the error haptic for a failure', async () => {
+  const { device } = await renderComponent(<></>);
+
+  act(() => showToast({ tone: 'danger', message: 'Not saved' }));
+
+  expect(device.haptics.playError).toHaveBeenCalled();
+});

@@ -1,0 +1,66 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useFormik } from 'formik';
+import { object } from 'yup';
+import { renderScreen } from '../../../test/render';
+import { pincodeSchema } from '../../utils/fieldSchemas';
+import { Header } from '../Header';
+import { FormTextField } from './FormFields';
+import { FormScreen } from './FormScreen';
+import { SubmitButton } from './SubmitButton';
+
+function PincodeFormScreen({ navigation }) {
+  const form = useFormik({
+    initialValues: { pincode: '' },
+    validationSchema: object({ pincode: pincodeSchema }),
+    onSubmit: async () => navigation.goBack(),
+  });
+  return (
+    <FormScreen form={form} header={<Header title="Address" />} footer={<SubmitButton label="Save" />}>
+      <FormTextField name="pincode" label="Pin code" />
+    </FormScreen>
+  );
+}
+
+const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('shows an error after the user leaves an invalid field', async () => {
+  await renderScreen(PincodeFormScreen);
+
+  await userEvent.type(screen.getByLabelText('Pin code'), '11');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/A pin code has 6 digits/);
+});
+
+test('shows no error while the user is still typing', async () => {
+  await renderScreen(PincodeFormScreen);
+
+  await userEvent.type(screen.getByLabelText('Pin code'), '11', { skipBlur: true });
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('leaves an edited form only after the user confirms', async () => {
+  const { getCurrentRoute } = await renderScreen(PincodeFormScreen);
+  fireEvent.changeText(screen.getByLabelText('Pin code'), '11');
+
+  await pressButton('Back');
+  expect(getCurrentRoute().name).toBe('ScreenUnderTest');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+});
+
+test('leaves without a question after a submit', async () => {
+  const { getCurrentRoute } = await renderScreen(PincodeFormScreen);
+  fireEvent.changeText(screen.getByLabelText('Pin code'), '110001');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+});
+
+test('disables the submit button offline', async () => {
+  await renderScreen(PincodeFormScreen, { isOffline: true });
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+});
