@@ -32,7 +32,10 @@ export default function createConfig(): ExpoConfig {
       googleServicesFile: env.GOOGLE_SERVICES_FILE,
       // A backup would copy the cached orders and drafts off the device.
       allowBackup: false,
+      // Libraries declare these for features that the app does not use.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',

@@ -43,9 +43,12 @@ function createFakeFiles(bytesByUri: Map<string, Uint8Array<ArrayBuffer>>) {
     },
     deleteUpload: ({ id }) => deleteByPrefix(`uploads://${id}`),
     deleteAllUploads: () => deleteByPrefix('uploads://'),
-    async saveDownload({ id }, { bytes }) {
-      bytesByUri.set(`downloads://${id}`, bytes);
-      return `downloads://${id}`;
+    createDownload({ id }) {
+      const uri = `downloads://${id}`;
+      return {
+        append: (chunk) => bytesByUri.set(uri, new Uint8Array([...(bytesByUri.get(uri) ?? []), ...chunk])),
+        getUri: () => uri,
+      };
     },
     deleteAllDownloads: () => deleteByPrefix('downloads://'),
     shareFile: jest.fn<Promise<void>, Parameters<FileService['shareFile']>>(async () => undefined),

@@ -33,7 +33,13 @@ export const browserFiles: FileService = {
 
   deleteAllUploads: () => clear(),
 
-  saveDownload: async (_key, { bytes, contentType }) => URL.createObjectURL(new Blob([bytes], { type: contentType })),
+  createDownload(_key, contentType) {
+    const chunks: BlobPart[] = [];
+    return {
+      append: (chunk) => chunks.push(chunk),
+      getUri: () => URL.createObjectURL(new Blob(chunks, { type: contentType })),
+    };
+  },
 
   // Downloads are object URLs, which end with the page.
   deleteAllDownloads: async () => undefined,

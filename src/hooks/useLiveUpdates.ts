@@ -6,14 +6,12 @@ import { useSession } from '../context/SessionContext';
 import { isApiError } from '../services/api/ApiError';
 import { connectRealtime } from '../services/api/realtime';
 import { registerPushToken } from '../services/session/registerPushToken';
-import { useLanguage } from './useLanguage';
 
 /** Keeps the socket connected and the push token registered while a member of a company is signed in and online. */
 export function useLiveUpdates(): void {
   const services = useAppServices();
   const { user } = useSession();
   const { isOffline } = useNetworkStatus();
-  const language = useLanguage();
   const activeUserId = user?.companyId && !isOffline ? user.id : null;
 
   useEffect(() => (activeUserId === null ? undefined : connectRealtime(services)), [services, activeUserId]);
@@ -21,8 +19,8 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     if (activeUserId === null) return;
     // A failed registration is repeated on the next reconnect or start.
-    registerPushToken(services.api, services.device.push, language).catch((error: unknown) => {
+    registerPushToken(services.api, services.device.push).catch((error: unknown) => {
       if (!isApiError(error)) services.device.crashReporter.reportError(error);
     });
-  }, [services, activeUserId, language]);
+  }, [services, activeUserId]);
 }

@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { ConnectivityMonitor } from '../offline/connectivityMonitor';
 import type { TokenManager } from '../session/tokenManager';
-import { fetchWithTimeout, type BufferedResponse } from './fetchWithTimeout';
+import { fetchWithTimeout } from './fetchWithTimeout';
 import type { paths } from './schema.generated';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -11,16 +11,15 @@ const HTTP_NO_CONTENT = 204;
 export type ApiClient = Client<paths>;
 export type ApiFetch = (request: Request) => Promise<Response>;
 
-function toTextResponse({ status, contentType, bytes }: BufferedResponse): Response {
-  // React Native's Response decodes bytes as Latin-1, so it is given text.
-  const body = status === HTTP_NO_CONTENT ? null : new TextDecoder().decode(bytes);
-  return new Response(body, { status, headers: { 'Content-Type': contentType } });
+/** Returns a copy whose body is already in memory, so that the client's later read cannot stall or fail. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const { status } = response;
+  return new Response(status === HTTP_NO_CONTENT ? null : await response.text(), { status });
 }
 
 /** Sends requests without an access token. */
 export function createPublicFetch(connectivity: ConnectivityMonitor): ApiFetch {
-  return async (request) =>
-    toTextResponse(await connectivity.trackRequest(() => fetchWithTimeout(request, REQUEST_TIMEOUT_MS)));
+  return (request) => connectivity.trackRequest(() => fetchWithTimeout(request, REQUEST_TIMEOUT_MS, bufferResponse));
 }
 
 export function createAuthorizedFetch(publicFetch: ApiFetch, tokens: TokenManager): ApiFetch {

@@ -1,26 +1,27 @@
 import { createTransportError } from './ApiError';
 
-export interface BufferedResponse {
-  status: number;
-  contentType: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
+/** A reader of a large body calls `restartTimeout` for each chunk, so that only a stall times out. */
+type ResponseReader<Result> = (response: Response, restartTimeout: () => void) => Promise<Result>;
 
-/** Reads the whole body within the timeout, because a weak connection can stall after the headers. */
-export async function fetchWithTimeout(request: Request, timeoutMs: number): Promise<BufferedResponse> {
+/** The timeout also covers `readResponse`, because a weak connection can stall after the headers. */
+export async function fetchWithTimeout<Result>(
+  request: Request,
+  timeoutMs: number,
+  readResponse: ResponseReader<Result>,
+): Promise<Result> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
+  let timer = setTimeout(abort, timeoutMs);
   request.signal.addEventListener('abort', abort);
   if (request.signal.aborted) abort();
 
+  function restartTimeout(): void {
+    clearTimeout(timer);
+    timer = setTimeout(abort, timeoutMs);
+  }
+
   try {
-    const response = await fetch(request, { signal: controller.signal, credentials: 'omit' });
-    return {
-      status: response.status,
-      contentType: response.headers.get('Content-Type') ?? 'application/octet-stream',
-      bytes: new Uint8Array(await response.arrayBuffer()),
-    };
+    return await readResponse(await fetch(request, { signal: controller.signal, credentials: 'omit' }), restartTimeout);
   } catch (error) {
     if (request.signal.aborted) throw error;
     if (controller.signal.aborted) throw createTransportError('timeout', `No response within ${timeoutMs} ms.`);

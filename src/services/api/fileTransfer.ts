@@ -1,4 +1,4 @@
-import type { DeviceServices, FileUploadRequest, LocalFile } from '../device/DeviceServices';
+import type { DeviceServices, DownloadedFile, FileUploadRequest, LocalFile } from '../device/DeviceServices';
 import type { ConnectivityMonitor } from '../offline/connectivityMonitor';
 import type { TokenManager } from '../session/tokenManager';
 import { parseJsonBody } from './apiClient';
@@ -6,8 +6,10 @@ import { createResponseError, createTransportError } from './ApiError';
 import { fetchWithTimeout } from './fetchWithTimeout';
 import type { ResponseBody } from './types';
 
-// Enough for the largest file, 10 MB, at 300 kbit/s.
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+// The native HTTP clients apply the same limit to a stalled upload.
+const STALL_TIMEOUT_MS = 60_000;
+
+type DownloadResult = { status: number; file: DownloadedFile } | { status: number; errorBody: unknown };
 
 interface FileTransferDependencies {
   apiUrl: string;
@@ -22,7 +24,7 @@ export interface FileTransfer {
   /** Returns the server's id for the file. */
   uploadFile(file: LocalFile, options: UploadOptions): Promise<string>;
   /** Downloads an authorised API path into app storage under `name`. */
-  downloadFile(source: { path: string; name: string }): Promise<LocalFile>;
+  downloadFile(source: { path: string; name: string }): Promise<DownloadedFile>;
 }
 
 export function createFileTransfer({ apiUrl, device, connectivity, tokens }: FileTransferDependencies): FileTransfer {
@@ -32,9 +34,23 @@ export function createFileTransfer({ apiUrl, device, connectivity, tokens }: Fil
     return tokens.sendAuthorized((headers) => connectivity.trackRequest(() => send(headers), { isLongRunning: true }));
   }
 
+  /** Writes chunk by chunk, because a year's invoices can be larger than the phone's free memory. */
+  async function saveResponse(response: Response, name: string, restartTimeout: () => void): Promise<DownloadResult> {
+    const { status } = response;
+    if (!response.ok || !response.body) return { status, errorBody: parseJsonBody(await response.text()) };
+
+    const contentType = response.headers.get('Content-Type') ?? 'application/octet-stream';
+    const writer = device.files.createDownload({ id: device.createUuid(), name }, contentType);
+    const reader = response.body.getReader();
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      writer.append(chunk.value);
+      restartTimeout();
+    }
+    return { status, file: { uri: writer.getUri(), name, contentType } };
+  }
+
   return {
     async uploadFile(file, { idempotencyKey, signal, onProgress }) {
-      // The native HTTP clients abort an upload that stalls for 60 seconds.
       const { status, body } = await sendTransfer((headers) =>
         device.files
           .sendUpload({
@@ -53,13 +69,13 @@ export function createFileTransfer({ apiUrl, device, connectivity, tokens }: Fil
     },
 
     async downloadFile({ path, name }) {
-      const { status, bytes, contentType } = await sendTransfer((headers) =>
-        fetchWithTimeout(new Request(apiUrl + path, { headers }), DOWNLOAD_TIMEOUT_MS),
+      const result = await sendTransfer((headers) =>
+        fetchWithTimeout(new Request(apiUrl + path, { headers }), STALL_TIMEOUT_MS, (response, restartTimeout) =>
+          saveResponse(response, name, restartTimeout),
+        ),
       );
-      if (status >= 300) throw createResponseError(status, parseJsonBody(new TextDecoder().decode(bytes)));
-
-      const uri = await device.files.saveDownload({ id: device.createUuid(), name }, { bytes, contentType });
-      return { uri, name, contentType, sizeBytes: bytes.length };
+      if ('errorBody' in result) throw createResponseError(result.status, result.errorBody);
+      return result.file;
     },
   };
 }

@@ -40,6 +40,14 @@ export interface FileUploadRequest {
   onProgress: (fraction: number) => void;
 }
 
+export type DownloadedFile = Omit<LocalFile, 'sizeBytes'>;
+
+export interface DownloadWriter {
+  append(chunk: Uint8Array<ArrayBuffer>): void;
+  /** Call after the last chunk. */
+  getUri(): string;
+}
+
 export interface FileService {
   /** Copies the file at `sourceUri` to storage that survives a restart. */
   storeUpload(key: StoredFileKey, sourceUri: string): Promise<void>;
@@ -48,11 +56,10 @@ export interface FileService {
   sendUpload(request: FileUploadRequest): Promise<{ status: number; body: string }>;
   deleteUpload(key: StoredFileKey): Promise<void>;
   deleteAllUploads(): Promise<void>;
-  /** Returns the URI of the saved file. */
-  saveDownload(key: StoredFileKey, content: { bytes: Uint8Array<ArrayBuffer>; contentType: string }): Promise<string>;
+  createDownload(key: StoredFileKey, contentType: string): DownloadWriter;
   deleteAllDownloads(): Promise<void>;
   /** Opens the system share sheet, which also offers viewing and saving. */
-  shareFile(file: Omit<LocalFile, 'sizeBytes'>): Promise<void>;
+  shareFile(file: DownloadedFile): Promise<void>;
 }
 
 export interface PushService {

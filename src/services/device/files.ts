@@ -60,12 +60,11 @@ export const files: FileService = {
     }
   },
 
-  async saveDownload(key, { bytes }) {
+  createDownload(key) {
     const file = getFile(getDownloadDirectory(), key);
     createParentDirectory(file);
     file.create({ overwrite: true });
-    file.write(bytes);
-    return file.uri;
+    return { append: (chunk) => file.write(chunk, { append: true }), getUri: () => file.uri };
   },
 
   deleteAllDownloads: async () => deleteDirectory(getDownloadDirectory()),

@@ -50,11 +50,8 @@ export function createConnectivityMonitor(apiUrl: string, network: DeviceService
   }
 
   function checkServer(): Promise<void> {
-    pendingCheck ??= fetchWithTimeout(new Request(`${apiUrl}/health`), HEALTH_CHECK_TIMEOUT_MS)
-      .then(
-        ({ status }) => status === 200,
-        () => false,
-      )
+    pendingCheck ??= fetchWithTimeout(new Request(`${apiUrl}/health`), HEALTH_CHECK_TIMEOUT_MS, async ({ ok }) => ok)
+      .catch(() => false)
       .then((isReachable) => {
         pendingCheck = undefined;
         setOffline(!isReachable);

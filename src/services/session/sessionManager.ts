@@ -42,6 +42,8 @@ export async function restoreSession(dependencies: SessionDependencies): Promise
     return { user, hasExpired, data: await openUserData(user?.id ?? null, queryClient, uploadDependencies) };
   }
 
+  // Nothing refers to the downloads of an earlier run.
+  await device.files.deleteAllDownloads();
   const initialState = await openSession((await tokens.restoreTokens())?.accessToken);
   const store = createStore(() => initialState);
 
