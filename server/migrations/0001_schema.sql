@@ -31,6 +31,15 @@ CREATE TABLE "addresses" (
 	"contact_phone" text
 );
 --> statement-breakpoint
+CREATE TABLE "audit_records" (
+	"number" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_records_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"operator" text NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "otp_challenges" (
 	"phone_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text,
@@ -389,6 +398,7 @@ ALTER TABLE "invitation_sends" ADD CONSTRAINT "invitation_sends_company_id_compa
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_company_id_number_index" ON "addresses" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "addresses_contact_phone_index" ON "addresses" USING btree ("contact_phone");--> statement-breakpoint
+CREATE INDEX "audit_records_subject_id_number_index" ON "audit_records" USING btree ("subject_id","number");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
