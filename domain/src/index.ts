@@ -20,3 +20,4 @@ export * from './references';
 export * from './claims';
 export * from './support';
 export * from './quotes';
+export * from './cart';

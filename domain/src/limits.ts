@@ -13,3 +13,4 @@ export const MAX_TOTAL_PAISE = 100_000_000_000;
 export const MAX_NAME_LENGTH = 120;
 export const MAX_LINE_TEXT_LENGTH = 200;
 export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_PO_NUMBER_LENGTH = 40;

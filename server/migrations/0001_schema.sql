@@ -5,11 +5,16 @@ CREATE TYPE "public"."category_id" AS ENUM('cutting-tools', 'power-hand-tools', 
 CREATE TYPE "public"."company_kind" AS ENUM('buyer', 'seller');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'hi');--> statement-breakpoint
 CREATE TYPE "public"."verification_status" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."credit_entry_kind" AS ENUM('reservation', 'release', 'repayment');--> statement-breakpoint
 CREATE TYPE "public"."file_kind" AS ENUM('image', 'pdf', 'drawing');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('payment_pending', 'placed', 'partially_shipped', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."payment_mode" AS ENUM('online', 'credit');--> statement-breakpoint
 CREATE TYPE "public"."sub_order_status" AS ENUM('placed', 'accepted', 'rejected', 'shipped', 'in_transit', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."tax_split" AS ENUM('intra', 'inter');--> statement-breakpoint
+CREATE TYPE "public"."unpaid_cancellation_reason" AS ENUM('expired', 'buyer');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('pending', 'captured', 'failed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('rejected', 'cancelled', 'claim', 'late_payment', 'duplicate_payment', 'wrong_amount');--> statement-breakpoint
+CREATE TYPE "public"."refund_status" AS ENUM('pending', 'paid', 'failed', 'owed');--> statement-breakpoint
 CREATE TYPE "public"."quote_status" AS ENUM('sent', 'accepted', 'lost', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."rfq_status" AS ENUM('open', 'quoted', 'accepted', 'closed', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."shipping_zone" AS ENUM('local', 'regional', 'national');--> statement-breakpoint
@@ -158,7 +163,8 @@ CREATE TABLE "companies" (
 	"rejection_reason" text,
 	"categories" "category_id"[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"closed_at" timestamp with time zone
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "companies_gstin_id_unique" UNIQUE("gstin","id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -172,6 +178,35 @@ CREATE TABLE "users" (
 	"created_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "credit_accounts" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"gstin" text NOT NULL,
+	"limit_paise" bigint NOT NULL,
+	"used_paise" bigint DEFAULT 0 NOT NULL,
+	"credit_days" integer NOT NULL,
+	CONSTRAINT "credit_accounts_not_negative" CHECK ("credit_accounts"."used_paise" >= 0 and "credit_accounts"."limit_paise" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "credit_dues" (
+	"sub_order_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"credit_days" integer NOT NULL,
+	"outstanding_paise" bigint NOT NULL,
+	CONSTRAINT "credit_dues_not_negative" CHECK ("credit_dues"."outstanding_paise" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "credit_entries" (
+	"number" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "credit_entries_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"kind" "credit_entry_kind" NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"balance_paise" bigint NOT NULL,
+	"sub_order_id" uuid,
+	"note" text,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "credit_entries_amount_positive" CHECK ("credit_entries"."amount_paise" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -227,6 +262,11 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ordered_quotes" (
+	"quote_id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1),
@@ -238,13 +278,16 @@ CREATE TABLE "orders" (
 	"contact_name" text,
 	"contact_phone" text,
 	"po_number" text,
+	"preview" jsonb NOT NULL,
 	"status" "order_status" NOT NULL,
+	"cancellation_reason" "unpaid_cancellation_reason",
 	"payment_mode" "payment_mode" NOT NULL,
 	"payment_ref" text,
 	"payment_deadline" timestamp with time zone,
 	"total_paise" bigint NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"confirmed_at" timestamp with time zone
+	"confirmed_at" timestamp with time zone,
+	CONSTRAINT "orders_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
 CREATE TABLE "sub_orders" (
@@ -263,6 +306,7 @@ CREATE TABLE "sub_orders" (
 	"eta" date NOT NULL,
 	"courier" text,
 	"awb" text,
+	"confirmed_at" timestamp with time zone,
 	"delivered_at" timestamp with time zone,
 	CONSTRAINT "sub_orders_total" CHECK ("sub_orders"."total_paise" = "sub_orders"."subtotal_paise" + "sub_orders"."shipping_paise" + "sub_orders"."tax_paise")
 );
@@ -273,6 +317,31 @@ CREATE TABLE "tracking_events" (
 	"status" "sub_order_status" NOT NULL,
 	"note" text,
 	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"status" "payment_status" NOT NULL,
+	"captured_paise" bigint DEFAULT 0 NOT NULL,
+	"payment_ref" text,
+	"is_applied" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "refunds_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"sub_order_id" uuid,
+	"payment_id" uuid,
+	"amount_paise" bigint NOT NULL,
+	"reason" "refund_reason" NOT NULL,
+	"status" "refund_status" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount_paise" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "pincodes" (
@@ -375,16 +444,27 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_product_id_products_id_fk" FOREI
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_accounts" ADD CONSTRAINT "credit_accounts_gstin_company_id_companies_gstin_id_fk" FOREIGN KEY ("gstin","company_id") REFERENCES "public"."companies"("gstin","id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "credit_dues" ADD CONSTRAINT "credit_dues_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_dues" ADD CONSTRAINT "credit_dues_company_id_credit_accounts_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."credit_accounts"("company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_company_id_credit_accounts_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."credit_accounts"("company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ordered_quotes" ADD CONSTRAINT "ordered_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ordered_quotes" ADD CONSTRAINT "ordered_quotes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_company_id_companies_id_fk" FOREIGN KEY ("buyer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_placed_by_users_id_fk" FOREIGN KEY ("placed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sub_orders" ADD CONSTRAINT "sub_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sub_orders" ADD CONSTRAINT "sub_orders_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_rfq_id_rfqs_id_fk" FOREIGN KEY ("rfq_id") REFERENCES "public"."rfqs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rfqs" ADD CONSTRAINT "rfqs_buyer_company_id_companies_id_fk" FOREIGN KEY ("buyer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +482,8 @@ CREATE INDEX "audit_records_subject_id_number_index" ON "audit_records" USING bt
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cart_lines_product_id_index" ON "cart_lines" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "cart_quotes_quote_id_index" ON "cart_quotes" USING btree ("quote_id");--> statement-breakpoint
 CREATE INDEX "listings_terms_index" ON "listings" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_unit_paise_product_id_index" ON "listings" USING btree ("unit_paise","product_id");--> statement-breakpoint
 CREATE INDEX "listings_category_id_unit_paise_product_id_index" ON "listings" USING btree ("category_id","unit_paise","product_id");--> statement-breakpoint
@@ -412,10 +494,13 @@ CREATE INDEX "search_words_sound" ON "search_words" USING btree (metaphone("term
 CREATE INDEX "search_words_trigrams" ON "search_words" USING gin ("term" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "claims_sub_order_id_index" ON "claims" USING btree ("sub_order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_open" ON "claims" USING btree ("sub_order_id") WHERE "claims"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "companies_gstin_index" ON "companies" USING btree ("gstin");--> statement-breakpoint
 CREATE UNIQUE INDEX "companies_verified_seller_gstin" ON "companies" USING btree ("gstin") WHERE "companies"."kind" = 'seller' and "companies"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_team_manager" ON "users" USING btree ("company_id") WHERE "users"."is_team_manager";--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_accounts_gstin" ON "credit_accounts" USING btree ("gstin") WHERE "credit_accounts"."limit_paise" > 0;--> statement-breakpoint
+CREATE INDEX "credit_dues_open" ON "credit_dues" USING btree ("company_id") WHERE "credit_dues"."outstanding_paise" > 0;--> statement-breakpoint
+CREATE INDEX "credit_entries_company_id_number_index" ON "credit_entries" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "credit_entries_sub_order_id_index" ON "credit_entries" USING btree ("sub_order_id");--> statement-breakpoint
 CREATE INDEX "files_uploaded_by_index" ON "files" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not "files"."is_attached";--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -424,11 +509,21 @@ CREATE UNIQUE INDEX "invoices_current" ON "invoices" USING btree ("sub_order_id"
 CREATE UNIQUE INDEX "invoices_seller_number" ON "invoices" USING btree ("seller_id","number_key") WHERE "invoices"."is_current";--> statement-breakpoint
 CREATE INDEX "notifications_user_id_number_index" ON "notifications" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "ordered_quotes_order_id_index" ON "ordered_quotes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_company_id_number_index" ON "orders" USING btree ("buyer_company_id","number");--> statement-breakpoint
+CREATE INDEX "orders_active" ON "orders" USING btree ("buyer_company_id","number") WHERE "orders"."status" in ('payment_pending', 'placed', 'partially_shipped');--> statement-breakpoint
 CREATE INDEX "orders_awaiting_payment" ON "orders" USING btree ("payment_deadline") WHERE "orders"."status" = 'payment_pending';--> statement-breakpoint
 CREATE INDEX "sub_orders_order_id_index" ON "sub_orders" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sub_orders_seller_id_number_index" ON "sub_orders" USING btree ("seller_id","number");--> statement-breakpoint
+CREATE INDEX "sub_orders_seller_id_status_number_index" ON "sub_orders" USING btree ("seller_id","status","number");--> statement-breakpoint
 CREATE INDEX "tracking_events_sub_order_id_index" ON "tracking_events" USING btree ("sub_order_id");--> statement-breakpoint
+CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_applied" ON "payments" USING btree ("order_id") WHERE "payments"."is_applied";--> statement-breakpoint
+CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_sub_order_id_index" ON "refunds" USING btree ("sub_order_id");--> statement-breakpoint
+CREATE INDEX "refunds_for_operator" ON "refunds" USING btree ("number") WHERE "refunds"."status" in ('failed', 'owed');--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_one_per_capture" ON "refunds" USING btree ("payment_id") WHERE "refunds"."sub_order_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_one_per_cancellation" ON "refunds" USING btree ("sub_order_id") WHERE "refunds"."reason" in ('rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "pincodes_lat_lng_index" ON "pincodes" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "quotes_seller_id_number_index" ON "quotes" USING btree ("seller_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_one_accepted" ON "quotes" USING btree ("rfq_id") WHERE "quotes"."status" = 'accepted';--> statement-breakpoint

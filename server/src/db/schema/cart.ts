@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { sequenceNumber } from '../columns';
 import { products } from './catalog';
 import { users } from './companies';
@@ -20,6 +20,7 @@ export const cartLines = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.productId] }),
+    index().on(table.productId),
     check('cart_lines_qty_positive', sql`${table.qty} > 0`),
   ],
 );
@@ -35,5 +36,5 @@ export const cartQuotes = pgTable(
       .notNull()
       .references(() => quotes.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.quoteId] })],
+  (table) => [primaryKey({ columns: [table.userId, table.quoteId] }), index().on(table.quoteId)],
 );

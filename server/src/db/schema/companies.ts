@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '@dhuri/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 
 export const companyKind = pgEnum('company_kind', ['buyer', 'seller']);
@@ -38,7 +38,7 @@ export const companies = pgTable(
     closedAt: instant(),
   },
   (table) => [
-    index().on(table.gstin),
+    unique().on(table.gstin, table.id),
     uniqueIndex('companies_verified_seller_gstin')
       .on(table.gstin)
       .where(sql`${table.kind} = 'seller' and ${table.verification} = 'verified'`),

@@ -3,11 +3,13 @@ import { sql } from 'drizzle-orm';
 import { check, date, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, sequenceNumber } from '../columns';
 import { companies, users, type PostalAddress } from './companies';
+import { quotes } from './rfqs';
 
 export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
 export const subOrderStatus = pgEnum('sub_order_status', SUB_ORDER_STATUSES);
 export const paymentMode = pgEnum('payment_mode', PAYMENT_MODES);
 export const taxSplit = pgEnum('tax_split', TAX_SPLITS);
+export const unpaidCancellationReason = pgEnum('unpaid_cancellation_reason', ['expired', 'buyer']);
 
 /** A company as it was at checkout. */
 export interface PartySnapshot {
@@ -30,11 +32,17 @@ export interface OrderLine extends LineTax {
   gstRatePct: number;
 }
 
+/** What the order list shows of the lines, so that it reads none of them. */
+export interface OrderPreview {
+  lineCount: number;
+  lines: Pick<OrderLine, 'name' | 'image'>[];
+}
+
 export const orders = pgTable(
   'orders',
   {
     id: primaryId(),
-    number: sequenceNumber(10_001),
+    number: sequenceNumber(10_001).unique(),
     buyerCompanyId: uuid()
       .notNull()
       .references(() => companies.id),
@@ -48,7 +56,10 @@ export const orders = pgTable(
     contactName: text(),
     contactPhone: text(),
     poNumber: text(),
+    preview: jsonb().$type<OrderPreview>().notNull(),
     status: orderStatus().notNull(),
+    /** Set only when the order was cancelled before payment. */
+    cancellationReason: unpaidCancellationReason(),
     paymentMode: paymentMode().notNull(),
     paymentRef: text(),
     paymentDeadline: instant(),
@@ -59,6 +70,9 @@ export const orders = pgTable(
   },
   (table) => [
     index().on(table.buyerCompanyId, table.number),
+    index('orders_active')
+      .on(table.buyerCompanyId, table.number)
+      .where(sql`${table.status} in ('payment_pending', 'placed', 'partially_shipped')`),
     index('orders_awaiting_payment')
       .on(table.paymentDeadline)
       .where(sql`${table.status} = 'payment_pending'`),
@@ -87,11 +101,14 @@ export const subOrders = pgTable(
     eta: date().notNull(),
     courier: text(),
     awb: text(),
+    /** A copy of the order's, so that a seller's lists need no join to hide unpaid sub-orders. */
+    confirmedAt: instant(),
     deliveredAt: instant(),
   },
   (table) => [
     index().on(table.orderId),
     index().on(table.sellerId, table.number),
+    index().on(table.sellerId, table.status, table.number),
     check(
       'sub_orders_total',
       sql`${table.totalPaise} = ${table.subtotalPaise} + ${table.shippingPaise} + ${table.taxPaise}`,
@@ -112,3 +129,20 @@ export const trackingEvents = pgTable(
   },
   (table) => [index().on(table.subOrderId)],
 );
+
+/** The primary key lets a quote be ordered once. The row is deleted when its order is cancelled before payment. */
+export const orderedQuotes = pgTable(
+  'ordered_quotes',
+  {
+    quoteId: uuid()
+      .primaryKey()
+      .references(() => quotes.id, { onDelete: 'cascade' }),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+  },
+  (table) => [index().on(table.orderId)],
+);
+
+export type OrderRow = typeof orders.$inferSelect;
+export type SubOrderRow = typeof subOrders.$inferSelect;

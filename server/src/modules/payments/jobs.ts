@@ -1,3 +1,4 @@
 import type { ModuleJobs } from '../../jobs/job';
+import { payRefundJob } from './refunds';
 
-export const paymentJobs: ModuleJobs = { queued: [], periodic: [] };
+export const paymentJobs: ModuleJobs = { queued: [payRefundJob], periodic: [] };
