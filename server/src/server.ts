@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import type { Hono } from 'hono';
+
 import type { Context } from './context';
 import type { JobContext } from './jobs/job';
 import { startWorker } from './jobs/worker';
@@ -15,11 +15,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+interface HttpApp {
+  fetch: Parameters<typeof getRequestListener>[0];
+}
+
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const IDLE_CONNECTION_SWEEP_MS = 100;
 
 /** Serves HTTP and Socket.IO on the configured port. */
-export async function startHttpServer(context: Context, app: Pick<Hono, 'fetch'>): Promise<RunningServer> {
+export async function startHttpServer(context: Context, app: HttpApp): Promise<RunningServer> {
   const httpServer = createServer(getRequestListener(app.fetch));
   await once(httpServer.listen(context.config.port, context.config.host), 'listening');
   const socketServer = startSocketServer(context, httpServer);
@@ -39,7 +43,7 @@ export async function startHttpServer(context: Context, app: Pick<Hono, 'fetch'>
 }
 
 /** Serves HTTP and Socket.IO, and runs the job worker. */
-export async function startServer(context: Context, app: Pick<Hono, 'fetch'>): Promise<RunningServer> {
+export async function startServer(context: Context, app: HttpApp): Promise<RunningServer> {
   const httpServer = await startHttpServer(context, app);
   const worker = await startWorker(httpServer.jobContext);
 
