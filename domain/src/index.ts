@@ -21,3 +21,5 @@ export * from './claims';
 export * from './support';
 export * from './quotes';
 export * from './cart';
+export * from './report-period';
+export * from './shipment';

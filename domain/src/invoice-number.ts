@@ -9,3 +9,8 @@ export function isInvoiceNumber(text: string): boolean {
 export function getInvoiceNumberKey(invoiceNo: string, invoiceDate: IsoDate): string {
   return `${getFinancialYear(invoiceDate)}:${invoiceNo.toUpperCase()}`;
 }
+
+/** A slash becomes an underscore, which no invoice number contains, so distinct numbers give distinct names. */
+export function getInvoiceFileName(invoiceNo: string): string {
+  return `Invoice-${invoiceNo.replaceAll('/', '_')}.pdf`;
+}

@@ -48,3 +48,6 @@ export function deriveOrderStatus(subOrderStatuses: readonly SubOrderStatus[]): 
   if (activeStatuses.every((status) => status === 'delivered')) return 'completed';
   return activeStatuses.some(hasSubOrderShipped) ? 'partially_shipped' : 'placed';
 }
+
+/** A seller can upload an invoice once it has accepted the sub-order, unless that was cancelled since. */
+export const INVOICEABLE_STATUSES: readonly SubOrderStatus[] = ['accepted', 'shipped', 'in_transit', 'delivered'];

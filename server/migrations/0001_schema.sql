@@ -245,6 +245,8 @@ CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sub_order_id" uuid NOT NULL,
 	"seller_id" uuid NOT NULL,
+	"buyer_company_id" uuid NOT NULL,
+	"version" integer NOT NULL,
 	"file_id" uuid NOT NULL,
 	"invoice_no" text NOT NULL,
 	"invoice_date" date NOT NULL,
@@ -308,6 +310,7 @@ CREATE TABLE "sub_orders" (
 	"awb" text,
 	"confirmed_at" timestamp with time zone,
 	"delivered_at" timestamp with time zone,
+	"has_invoice" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "sub_orders_total" CHECK ("sub_orders"."total_paise" = "sub_orders"."subtotal_paise" + "sub_orders"."shipping_paise" + "sub_orders"."tax_paise")
 );
 --> statement-breakpoint
@@ -452,6 +455,7 @@ ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_sub_order_id_sub_ord
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_buyer_company_id_companies_id_fk" FOREIGN KEY ("buyer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ordered_quotes" ADD CONSTRAINT "ordered_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -505,6 +509,8 @@ CREATE INDEX "files_uploaded_by_index" ON "files" USING btree ("uploaded_by");--
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not "files"."is_attached";--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invoices_file_id_index" ON "invoices" USING btree ("file_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_version" ON "invoices" USING btree ("sub_order_id","version");--> statement-breakpoint
+CREATE INDEX "invoices_buyer_date" ON "invoices" USING btree ("buyer_company_id","invoice_date","sub_order_id") WHERE "invoices"."is_current";--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_current" ON "invoices" USING btree ("sub_order_id") WHERE "invoices"."is_current";--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_seller_number" ON "invoices" USING btree ("seller_id","number_key") WHERE "invoices"."is_current";--> statement-breakpoint
 CREATE INDEX "notifications_user_id_number_index" ON "notifications" USING btree ("user_id","number");--> statement-breakpoint
@@ -516,6 +522,8 @@ CREATE INDEX "orders_awaiting_payment" ON "orders" USING btree ("payment_deadlin
 CREATE INDEX "sub_orders_order_id_index" ON "sub_orders" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sub_orders_seller_id_number_index" ON "sub_orders" USING btree ("seller_id","number");--> statement-breakpoint
 CREATE INDEX "sub_orders_seller_id_status_number_index" ON "sub_orders" USING btree ("seller_id","status","number");--> statement-breakpoint
+CREATE INDEX "sub_orders_invoice_due" ON "sub_orders" USING btree ("seller_id","number") WHERE (not "sub_orders"."has_invoice" and "sub_orders"."status" in ('accepted', 'shipped', 'in_transit', 'delivered'));--> statement-breakpoint
+CREATE INDEX "sub_orders_delivered" ON "sub_orders" USING btree ("delivered_at") WHERE "sub_orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE INDEX "tracking_events_sub_order_id_index" ON "tracking_events" USING btree ("sub_order_id");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_applied" ON "payments" USING btree ("order_id") WHERE "payments"."is_applied";--> statement-breakpoint

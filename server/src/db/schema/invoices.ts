@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { companies } from './companies';
 import { files } from './files';
@@ -16,6 +16,11 @@ export const invoices = pgTable(
     sellerId: uuid()
       .notNull()
       .references(() => companies.id),
+    buyerCompanyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    /** Counts from 1 within the sub-order. */
+    version: integer().notNull(),
     fileId: uuid()
       .notNull()
       .references(() => files.id),
@@ -28,6 +33,10 @@ export const invoices = pgTable(
   },
   (table) => [
     index().on(table.fileId),
+    uniqueIndex('invoices_version').on(table.subOrderId, table.version),
+    index('invoices_buyer_date')
+      .on(table.buyerCompanyId, table.invoiceDate, table.subOrderId)
+      .where(sql`${table.isCurrent}`),
     uniqueIndex('invoices_current')
       .on(table.subOrderId)
       .where(sql`${table.isCurrent}`),

@@ -1,6 +1,6 @@
 import { ORDER_STATUSES, PAYMENT_MODES, SUB_ORDER_STATUSES, TAX_SPLITS, type LineTax, type Unit } from '@dhuri/domain';
-import { sql } from 'drizzle-orm';
-import { check, date, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { boolean, check, date, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, sequenceNumber } from '../columns';
 import { companies, users, type PostalAddress } from './companies';
 import { quotes } from './rfqs';
@@ -79,6 +79,11 @@ export const orders = pgTable(
   ],
 );
 
+/** Both the condition of a partial index and that of the queries which use it. */
+export function isInvoiceDue({ status, hasInvoice }: { status: Column; hasInvoice: Column }): SQL {
+  return sql`(not ${hasInvoice} and ${status} in ('accepted', 'shipped', 'in_transit', 'delivered'))`;
+}
+
 export const subOrders = pgTable(
   'sub_orders',
   {
@@ -104,11 +109,17 @@ export const subOrders = pgTable(
     /** A copy of the order's, so that a seller's lists need no join to hide unpaid sub-orders. */
     confirmedAt: instant(),
     deliveredAt: instant(),
+    /** Lets an index find the sub-orders whose invoice is due. */
+    hasInvoice: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.orderId),
     index().on(table.sellerId, table.number),
     index().on(table.sellerId, table.status, table.number),
+    index('sub_orders_invoice_due').on(table.sellerId, table.number).where(isInvoiceDue(table)),
+    index('sub_orders_delivered')
+      .on(table.deliveredAt)
+      .where(sql`${table.deliveredAt} is not null`),
     check(
       'sub_orders_total',
       sql`${table.totalPaise} = ${table.subtotalPaise} + ${table.shippingPaise} + ${table.taxPaise}`,

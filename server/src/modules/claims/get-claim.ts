@@ -1,0 +1,32 @@
+import { and, eq, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Queryable } from '../../db/database';
+import { claims } from '../../db/schema/claims';
+import { orders, subOrders } from '../../db/schema/orders';
+import { createNotFoundError, requireFound } from '../../errors';
+import type { CompanyActor } from '../auth/actors';
+import { downloadFile, listAttachments } from '../files/stored-files';
+import { listClaims, type ClaimRecord } from './list-claims';
+import type { Claim } from './schemas';
+
+/** The buyer and the seller both see a claim. */
+async function getVisibleClaim(db: Queryable, { companyId }: CompanyActor, claimId: string): Promise<ClaimRecord> {
+  const isParty = or(eq(orders.buyerCompanyId, companyId), eq(subOrders.sellerId, companyId));
+  const [record] = await listClaims(db, and(eq(claims.id, claimId), isParty));
+  return requireFound(record, 'Claim');
+}
+
+export async function getClaim(db: Queryable, actor: CompanyActor, claimId: string): Promise<Claim> {
+  const { claim, photoIds } = await getVisibleClaim(db, actor, claimId);
+  return { ...claim, photos: await listAttachments(db, photoIds, `/claims/${claimId}/photos`) };
+}
+
+export async function downloadClaimPhoto(
+  context: Context,
+  actor: CompanyActor,
+  input: { claimId: string; fileId: string },
+): Promise<Response> {
+  const { photoIds } = await getVisibleClaim(context.db, actor, input.claimId);
+  if (!photoIds.includes(input.fileId)) throw createNotFoundError('Photo');
+  return downloadFile(context, input.fileId);
+}
