@@ -45,6 +45,12 @@ function joinAdjacentWords(words: WordToken[]): WordToken[] {
   return words.slice(1).map((word, index) => createWordToken(`${words[index]?.text}${word.text}`));
 }
 
+/** The words that say what a product is: "mill" and "endmill" for end mills, also "key" for hex key sets. */
+function getTypeNouns(typeWords: WordToken[]): WordToken[] {
+  const nounCount = ['set', 'kit'].includes(typeWords.at(-1)?.term ?? '') ? 2 : 1;
+  return [...typeWords.slice(-nounCount), ...joinAdjacentWords(typeWords.slice(-nounCount - 1))];
+}
+
 /** Derives a product's row of the search index, and the words that it adds to the vocabulary. */
 export function createListing(product: ListedProduct): { listing: NewListing; words: WordToken[] } {
   const nameTokens = tokenize(product.name);
@@ -65,7 +71,7 @@ export function createListing(product: ListedProduct): { listing: NewListing; wo
     ...detailWords.map(({ term }) => term),
     ...[...detailTokens, ...otherSpecTokens].flatMap(getNumberTerms),
   ].filter((term) => !mainTerms.has(term));
-  const typeNouns = [...typeWords.slice(-1), ...joinAdjacentWords(typeWords.slice(-2))];
+  const typeNouns = getTypeNouns(typeWords);
   const keyTerms = [...typeNouns.map(({ term }) => term), ...firstSpecTokens.flatMap(getNumberTerms)];
   const codes = [product.sku, product.partNumber ?? ''].map(normalizeCode).filter((code) => code !== '');
 

@@ -2,7 +2,7 @@ import type { ProductSpec } from '../../../db/schema/catalog';
 
 /** How many of a product's first specs identify it among the products of its type, and become filters. */
 const DECISIVE_SPEC_COUNT = 4;
-const BRAND_PREFIX = '@';
+export const BRAND_PREFIX = '@';
 const SPEC_PREFIX = '$';
 
 export function getDecisiveSpecs(specs: ProductSpec[]): ProductSpec[] {
@@ -18,9 +18,8 @@ export function createSpecKey(spec: ProductSpec): string {
   return `${SPEC_PREFIX}${spec.name}:${spec.value}`;
 }
 
-/** Returns null when `facetKey` is the key of a spec. */
-export function parseBrandKey(facetKey: string): string | null {
-  return facetKey.startsWith(BRAND_PREFIX) ? facetKey.slice(BRAND_PREFIX.length) : null;
+export function parseBrandKey(facetKey: string): string {
+  return facetKey.slice(BRAND_PREFIX.length);
 }
 
 /** Parses `name:value`. A spec name has no colon. */

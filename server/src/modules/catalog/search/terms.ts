@@ -20,10 +20,11 @@ export function createDimensionsTerm(first: number, second: number): string {
 
 /** Returns a part number or SKU without its separators. */
 export function normalizeCode(text: string): string {
-  return normalizeText(text)
-    .replaceAll('×', 'x')
-    .replace(/[^\p{L}\p{M}\d]/gu, '')
-    .slice(0, MAX_CODE_LENGTH);
+  const characters =
+    normalizeText(text)
+      .replaceAll('×', 'x')
+      .match(/[\p{L}\p{M}\d]/gu) ?? [];
+  return characters.slice(0, MAX_CODE_LENGTH).join('');
 }
 
 export function createCodeTerm(code: string): string {

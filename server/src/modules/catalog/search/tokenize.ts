@@ -22,7 +22,6 @@ export interface NumberToken {
 
 export type Token = WordToken | NumberToken;
 
-const MAX_WORD_LENGTH = 40;
 /** Latin accents, and the Devanagari nukta, which people type or omit freely. */
 const OPTIONAL_MARKS = /[\u0300-\u036F\u093C]/g;
 const MULTIPLICATION_SIGN = /(?<=\d ?(?:mm|cm|m|inch|in|ft|")?) ?[x×*] ?(?=\.?\d)/g;
@@ -36,7 +35,7 @@ const NUMBER_PATTERN = new RegExp(
 );
 /** Letters that a digit follows are the series of the next number, as in "2525 M12". */
 const UNIT_PATTERN = new RegExp(String.raw`[ -]?(?<spelling>["°]|${LETTERS}+(?![\p{L}\p{M}\d]))`, 'uy');
-const WORD_PATTERN = new RegExp(`${LETTERS}+`, 'uy');
+const WORD_PATTERN = new RegExp(`${LETTERS}{1,40}`, 'uy');
 /** Count nouns that are also written before their number, as in "Grit 60". */
 const LEADING_NOUNS = new Set(['grit', 'flute', 'ग्रिट']);
 
@@ -64,8 +63,7 @@ function removePluralSuffix(word: string): string {
   return word.replace(/s$/, '');
 }
 
-export function createWordToken(word: string): WordToken {
-  const text = word.slice(0, MAX_WORD_LENGTH);
+export function createWordToken(text: string): WordToken {
   return { kind: 'word', text, term: removePluralSuffix(text) };
 }
 
@@ -137,4 +135,11 @@ export function tokenize(input: string): Token[] {
 
 export function isWord(token: Token): token is WordToken {
   return token.kind === 'word';
+}
+
+/** Returns text that tokenizes to `tokens` again. */
+export function formatTokens(tokens: Token[]): string {
+  return tokens
+    .map((token) => (isWord(token) || token.previousDimension === undefined ? token.text : `× ${token.text}`))
+    .join(' ');
 }

@@ -1,0 +1,103 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { listings, products, type ProductSpec } from '../../db/schema/catalog';
+import { getProduct } from './get-product';
+import { getDecisiveSpecs } from './listings/facet-keys';
+import { createListingCondition } from './listings/listing-filter';
+import { listProductSummaries } from './product-summaries';
+import type { ProductSummary, RelatedProducts } from './schemas';
+import { sortBySpecValue } from './spec-order';
+
+type Sibling = Pick<ProductSummary, 'id' | 'name' | 'specs' | 'unitPaise' | 'stock'>;
+
+const MAX_SIBLING_COUNT = 200;
+const MAX_OTHER_SELLER_COUNT = 5;
+
+const isNumeric = (spec: ProductSpec): boolean => /\d/.test(spec.value);
+
+function getSpecValue(product: Sibling, name: string): string | undefined {
+  return product.specs.find((spec) => spec.name === name)?.value;
+}
+
+function countDifferences(left: Sibling, right: Sibling): number {
+  const rightWords = right.name.split(' ');
+  return (
+    left.specs.filter((spec) => getSpecValue(right, spec.name) !== spec.value).length +
+    left.name.split(' ').filter((word) => !rightWords.includes(word)).length
+  );
+}
+
+/** Siblings are of the same seller, brand and type, and agree in the decisive specs that are not numbers. */
+function listSiblings({ db }: Context, product: ProductSummary): Promise<Sibling[]> {
+  const condition = createListingCondition({
+    productType: product.productType,
+    sellerId: product.seller.id,
+    brands: [product.brand],
+    specs: getDecisiveSpecs(product.specs).filter((spec) => !isNumeric(spec)),
+  });
+  return db
+    .select({
+      id: products.id,
+      name: products.name,
+      specs: products.specs,
+      unitPaise: listings.unitPaise,
+      stock: products.stock,
+    })
+    .from(listings)
+    .innerJoin(products, eq(products.id, listings.productId))
+    .where(condition)
+    .limit(MAX_SIBLING_COUNT);
+}
+
+/** The size is the first decisive spec in which a sibling differs. Each size links to the most similar sibling. */
+function createSizes(product: ProductSummary, siblings: Sibling[]): RelatedProducts['sizes'] {
+  const sizeSpec = getDecisiveSpecs(product.specs).find(({ name, value }) =>
+    siblings.some((sibling) => (getSpecValue(sibling, name) ?? value) !== value),
+  );
+  if (!sizeSpec) return null;
+
+  const options = [
+    product,
+    ...siblings.toSorted((left, right) => countDifferences(product, left) - countDifferences(product, right)),
+  ]
+    .flatMap((sibling) => {
+      const value = getSpecValue(sibling, sizeSpec.name);
+      return value === undefined
+        ? []
+        : { productId: sibling.id, value, unitPaise: sibling.unitPaise, stock: sibling.stock };
+    })
+    .filter((option, index, allOptions) => allOptions.findIndex(({ value }) => value === option.value) === index);
+  return { specName: sizeSpec.name, options: sortBySpecValue(options) };
+}
+
+async function listOtherSellerProductIds({ db }: Context, product: ProductSummary): Promise<string[]> {
+  if (product.specs.length === 0) return [];
+  const condition = createListingCondition({
+    productType: product.productType,
+    brands: [],
+    specs: getDecisiveSpecs(product.specs),
+  });
+  const rows = await db
+    .select({ productId: listings.productId })
+    .from(listings)
+    .where(and(condition, ne(listings.sellerId, product.seller.id)))
+    .orderBy(listings.unitPaise, listings.productId)
+    .limit(MAX_OTHER_SELLER_COUNT);
+  return rows.map(({ productId }) => productId);
+}
+
+export async function listRelatedProducts(
+  context: Context,
+  productId: string,
+  pincode: string | undefined,
+): Promise<RelatedProducts> {
+  const product = await getProduct(context, productId, pincode);
+  const [siblings, otherProductIds] = await Promise.all([
+    listSiblings(context, product),
+    listOtherSellerProductIds(context, product),
+  ]);
+  return {
+    sizes: createSizes(product, siblings),
+    otherSellers: await listProductSummaries(context, otherProductIds, pincode),
+  };
+}
