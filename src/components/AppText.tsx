@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../constants/theme';
+import { colors, fontWeights, typography, type ColorName, type TextVariant } from '../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -12,6 +12,18 @@ interface AppTextProps extends TextProps {
 
 const DEVANAGARI_LETTER = /[\u0900-\u097F]/;
 
+function hasDevanagari(children: ReactNode): boolean {
+  return [children].flat().some((child) => typeof child === 'string' && DEVANAGARI_LETTER.test(child));
+}
+
+/**
+ * Inter has no Devanagari, and a fallback font ignores the weight of an Inter font file, so the system font is used.
+ * Letter spacing would break the line that joins the letters of a word.
+ */
+function getDevanagariStyle(variant: TextVariant): TextStyle {
+  return { fontFamily: 'System', fontWeight: fontWeights[typography[variant].fontFamily], letterSpacing: 0 };
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -20,16 +32,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  // Letter spacing breaks the line that joins the letters of a Devanagari word.
-  const isDevanagari = typeof textProps.children === 'string' && DEVANAGARI_LETTER.test(textProps.children);
-
   return (
     <Text
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
-        isDevanagari && styles.unspaced,
+        hasDevanagari(textProps.children) && getDevanagariStyle(variant),
         style,
       ]}
       {...textProps}
@@ -38,6 +47,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  unspaced: { letterSpacing: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -38,6 +38,13 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
+export const fontWeights = {
+  [fonts.regular]: '400',
+  [fonts.medium]: '500',
+  [fonts.semibold]: '600',
+  [fonts.bold]: '700',
+} as const;
+
 export const typography = {
   amount: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -55,7 +55,6 @@ export function AddressFields({ line1Label }: { line1Label: string }): ReactElem
         <FormTextField
           name="city"
           label={t('fields.city')}
-          autoComplete="postal-address-locality"
           textContentType="addressCity"
           autoCapitalize="words"
           returnKeyType="done"

@@ -50,7 +50,9 @@ export function SignInHero(): ReactElement {
       <AppText role="heading" variant="amount" color="textInverse">
         {t('signIn.headline')}
       </AppText>
-      <AppText color="textInverseSecondary">{t('signIn.tagline')}</AppText>
+      <AppText variant="smallMedium" color="textInverseSecondary">
+        {t('signIn.tagline')}
+      </AppText>
       <View aria-hidden style={styles.tiles}>
         {tileRows.map((names, rowIndex) => (
           <View key={rowIndex} style={styles.tileRow}>
