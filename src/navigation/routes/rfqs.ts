@@ -1,4 +1,9 @@
 import type { CategoryId, Unit } from '@dhuri/domain';
+import { RfqCreateScreen } from '../../screens/rfqs/create/RfqCreateScreen';
+import { RfqScreen } from '../../screens/rfqs/detail/RfqScreen';
+import { RfqListScreen } from '../../screens/rfqs/RfqListScreen';
+import { QuoteFormScreen } from '../../screens/rfqs/seller/QuoteFormScreen';
+import { SellerRfqScreen } from '../../screens/rfqs/seller/SellerRfqScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -19,7 +24,7 @@ declare module '../types' {
 }
 
 export const rfqsRoutes: AreaRoutes = {
-  tabs: {},
-  buyer: {},
-  seller: {},
+  tabs: { Quotes: RfqListScreen },
+  buyer: { RfqCreate: RfqCreateScreen, Rfq: RfqScreen },
+  seller: { SellerRfq: SellerRfqScreen, QuoteForm: QuoteFormScreen },
 };

@@ -1,4 +1,29 @@
+import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { MEMBER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
+import { describeDownload } from '../../http/describe';
+import { IdParamsSchema, IdSchema } from '../../http/fields';
+import { registerBuyerRfqRoutes } from './buyer-routes';
+import { downloadRfqAttachment } from './download-attachment';
+import { registerSellerRfqRoutes } from './seller-routes';
 
-export const registerRfqRoutes: (api: Api, context: Context) => void = () => {};
+export function registerRfqRoutes(api: Api, context: Context): void {
+  registerBuyerRfqRoutes(api, context);
+  registerSellerRfqRoutes(api, context);
+
+  api.openapi(
+    createRoute({
+      operationId: 'downloadRfqAttachment',
+      method: 'get',
+      path: '/rfqs/{id}/attachments/{fileId}',
+      ...MEMBER_ACCESS,
+      request: { params: IdParamsSchema.extend({ fileId: IdSchema }) },
+      responses: { 200: describeDownload('The photo or drawing, for the buyer and the sellers that see the RFQ.') },
+    }),
+    (c) => {
+      const { id, fileId } = c.req.valid('param');
+      return downloadRfqAttachment(context, c.var.actor, { rfqId: id, fileId });
+    },
+  );
+}

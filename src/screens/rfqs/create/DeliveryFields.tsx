@@ -1,0 +1,64 @@
+import { STATE_CODES } from '@dhuri/domain';
+import { useField, useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDateField } from '../../../components/form/FormFields';
+import { SelectField } from '../../../components/form/SelectField';
+import { TextField } from '../../../components/form/TextField';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePincodeDetails } from '../../../hooks/usePincode';
+import { getNeededByRange, type RfqValues } from './rfqForm';
+
+/** Required while it is mounted. */
+function StateField(): ReactElement {
+  const { t } = useTranslation(['rfqs', 'common']);
+  const { getStateName } = useFormatters();
+  const [{ value }, { error, touched }, { setValue }] = useField<string>({
+    name: 'stateCode',
+    validate: (stateCode) => (stateCode ? undefined : t('common:validation.choice')),
+  });
+  const options = STATE_CODES.map((stateCode) => ({ value: stateCode, label: getStateName(stateCode) })).sort(
+    (left, right) => left.label.localeCompare(right.label),
+  );
+
+  return (
+    <SelectField
+      label={t('create.state')}
+      hint={t('create.stateHint')}
+      options={options}
+      value={value}
+      error={touched ? error : undefined}
+      onChange={setValue}
+    />
+  );
+}
+
+export function DeliveryFields(): ReactElement {
+  const { t } = useTranslation('rfqs');
+  const { getStateName } = useFormatters();
+  const { values, errors, touched, setValues, setFieldTouched } = useFormikContext<RfqValues>();
+  const location = usePincodeDetails(values.pincode).data;
+
+  return (
+    <>
+      <FormDateField
+        name="neededBy"
+        label={t('create.neededBy')}
+        hint={t('create.neededByHint')}
+        {...getNeededByRange()}
+      />
+      <TextField
+        label={t('create.pincode')}
+        value={values.pincode}
+        error={touched.pincode ? errors.pincode : undefined}
+        success={location ? `${location.district}, ${getStateName(location.stateCode)}` : undefined}
+        onChangeText={(pincode) => setValues({ ...values, pincode, stateCode: '' })}
+        onBlur={() => setFieldTouched('pincode')}
+        inputMode="numeric"
+        autoComplete="postal-code"
+        returnKeyType="done"
+      />
+      {location === null && <StateField />}
+    </>
+  );
+}

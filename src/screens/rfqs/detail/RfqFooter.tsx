@@ -1,0 +1,109 @@
+import { formatRupees, getTradeName } from '@dhuri/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { confirmAction } from '../../../components/confirmAction';
+import { Notice } from '../../../components/Notice';
+import { showToast } from '../../../components/toast';
+import { useNetworkStatus } from '../../../context/NetworkContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useAcceptQuote, useRestoreQuote } from '../../../hooks/useRfqs';
+import type { Schema } from '../../../services/api/types';
+
+type Rfq = Schema<'Rfq'>;
+type Quote = Schema<'ComparedQuote'>;
+
+/** The fewest leading words with at least 6 characters: "Ajikrupa", but "Shree Ganesh". */
+const SHORT_NAME = /^.{6,}?(?=\s|$)/;
+
+function AcceptQuoteAction({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactElement {
+  const { t } = useTranslation('rfqs');
+  const { formatWeekdayDate } = useFormatters();
+  const { isOffline } = useNetworkStatus();
+  const getErrorMessage = useErrorMessage('rfqs');
+  const navigation = useAppNavigation();
+  const acceptQuote = useAcceptQuote();
+
+  if (quote.status === 'expired') return <Notice tone="neutral" message={t('errors.quote_expired')} />;
+  if (!quote.price) return <Notice tone="neutral" message={t('errors.quote_unavailable')} />;
+
+  const seller = getTradeName(quote.seller.legalName);
+  const amount = formatRupees(quote.price.totalPaise);
+  const date = formatWeekdayDate(quote.price.eta);
+
+  // `quote` is the version on screen at the press. The server refuses it if the seller has revised it since.
+  async function confirmAndAccept(): Promise<void> {
+    const consequence = t(rfq.quotes.length > 1 ? 'accept.consequenceWithOthers' : 'accept.consequence');
+    const isConfirmed = await confirmAction({
+      title: t('accept.title', { seller }),
+      message: `${t('accept.terms', { amount, date })} ${consequence}`,
+      confirmLabel: t('accept.confirm'),
+    });
+    if (!isConfirmed) return;
+
+    try {
+      await acceptQuote.mutateAsync({ id: quote.id, version: quote.version });
+      showToast({ message: t('accept.done') });
+      navigation.navigate('Cart');
+    } catch (error) {
+      showToast({ tone: 'danger', message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Button
+      label={t('accept.action', { seller: SHORT_NAME.exec(seller)?.[0] ?? seller, amount })}
+      isLoading={acceptQuote.isPending}
+      isDisabled={isOffline}
+      onPress={confirmAndAccept}
+    />
+  );
+}
+
+/** Puts the quote in the cart first, in case it was removed or a colleague accepted it. */
+function OrderQuoteAction({ quoteId }: { quoteId: string }): ReactElement {
+  const { t } = useTranslation('rfqs');
+  const { isOffline } = useNetworkStatus();
+  const getErrorMessage = useErrorMessage('rfqs');
+  const navigation = useAppNavigation();
+  const restoreQuote = useRestoreQuote();
+
+  function openCart(): void {
+    restoreQuote.mutate(quoteId, {
+      onSuccess: () => navigation.navigate('Cart'),
+      onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <Button
+      icon="cart-outline"
+      label={t('detail.orderQuote')}
+      isLoading={restoreQuote.isPending}
+      isDisabled={isOffline}
+      onPress={openCart}
+    />
+  );
+}
+
+/** The next step for an RFQ that has a quote or has ended. */
+export function RfqFooter({ rfq, selectedQuote }: { rfq: Rfq; selectedQuote?: Quote }): ReactElement {
+  const { t } = useTranslation('rfqs');
+  const navigation = useAppNavigation();
+  const { award, title, categoryId, items } = rfq;
+  const orderId = award?.orderId;
+
+  if (rfq.status === 'quoted' && selectedQuote) return <AcceptQuoteAction rfq={rfq} quote={selectedQuote} />;
+  if (award?.status === 'orderable') return <OrderQuoteAction quoteId={award.quoteId} />;
+  if (orderId)
+    return <Button label={t('detail.viewOrder')} onPress={() => navigation.navigate('Order', { orderId })} />;
+  return (
+    <Button
+      icon="refresh"
+      label={t('detail.requestAgain')}
+      onPress={() => navigation.push('RfqCreate', { prefill: { title, categoryId, items } })}
+    />
+  );
+}

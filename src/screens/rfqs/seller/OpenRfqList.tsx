@@ -1,0 +1,72 @@
+import { countDaysBetween, DAY_MS, toIstDate } from '@dhuri/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { PagedList } from '../../../components/PagedList';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { StatusPill } from '../../../components/StatusPill';
+import type { Tone } from '../../../constants/theme';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenRfqs } from '../../../hooks/useSellerRfqs';
+import type { Schema } from '../../../services/api/types';
+import { formatDestination } from '../formatDestination';
+import { RfqRow } from '../RfqRow';
+
+const FLAG_TONES = {
+  notDeliverable: 'neutral',
+  closesToday: 'pending',
+  closesTomorrow: 'pending',
+  new: 'info',
+} as const satisfies Record<string, Tone>;
+
+function getFlag(rfq: Schema<'OpenRfq'>): keyof typeof FLAG_TONES | undefined {
+  const now = new Date();
+  const remainingDays = countDaysBetween(toIstDate(now), rfq.neededBy);
+  if (!rfq.isDeliverable) return 'notDeliverable';
+  if (remainingDays === 0) return 'closesToday';
+  if (remainingDays === 1) return 'closesTomorrow';
+  return now.getTime() - Date.parse(rfq.createdAt) < DAY_MS ? 'new' : undefined;
+}
+
+function OpenRfqRow({ rfq }: { rfq: Schema<'OpenRfq'> }): ReactElement {
+  const { t } = useTranslation(['quotes', 'rfqs']);
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const flag = getFlag(rfq);
+
+  return (
+    <RfqRow
+      rfq={rfq}
+      status={flag && <StatusPill label={t(`open.flags.${flag}`)} tone={FLAG_TONES[flag]} />}
+      caption={`${formatDestination(rfq)} · ${t('rfqs:neededBy', { date: formatDate(rfq.neededBy) })}`}
+      captionIcon="location-outline"
+      action={
+        rfq.isDeliverable && (
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('send')}
+            aria-label={t('open.sendFor', { title: rfq.title })}
+            onPress={() => navigation.navigate('QuoteForm', { rfqId: rfq.id })}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('SellerRfq', { rfqId: rfq.id })}
+    />
+  );
+}
+
+export function OpenRfqList({ header }: { header?: ReactElement }): ReactElement {
+  const { t } = useTranslation('quotes');
+  return (
+    <PagedList
+      query={useOpenRfqs()}
+      header={header}
+      renderItem={({ item }) => <OpenRfqRow rfq={item} />}
+      skeleton={<ListSkeleton imageSize={0} />}
+      empty={<EmptyState image="chuck" title={t('open.emptyTitle')} message={t('open.emptyMessage')} />}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import { formatRupeesExact } from '@dhuri/domain';
+import { useFormik } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { GroupGap } from '../../../components/Divider';
+import { FooterSummary } from '../../../components/FooterSummary';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { Group } from '../../../components/Group';
+import { Header } from '../../../components/Header';
+import { Notice } from '../../../components/Notice';
+import { QueryContent } from '../../../components/QueryContent';
+import { Screen } from '../../../components/Screen';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { showToast } from '../../../components/toast';
+import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
+import { spacing } from '../../../constants/theme';
+import { useNetworkStatus } from '../../../context/NetworkContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePersistedDraft } from '../../../hooks/usePersistedDraft';
+import { useSellerRfq, useSendQuote } from '../../../hooks/useSellerRfqs';
+import type { RouteProps } from '../../../navigation/types';
+import type { Schema } from '../../../services/api/types';
+import { formatDestination } from '../formatDestination';
+import { createLineFormValidator } from '../lines/createLineFormValidator';
+import { useDraftAutosave } from '../useDraftAutosave';
+import {
+  createQuoteInput,
+  createQuoteValues,
+  previewQuote,
+  quoteLineSchema,
+  quoteSchema,
+  type QuoteValues,
+} from './quoteForm';
+import { QuoteLineFields } from './QuoteLineFields';
+import { QuoteTermFields } from './QuoteTermFields';
+import { useQuotingBlocker } from './useQuotingBlocker';
+
+function QuoteForm({ rfq }: { rfq: Schema<'SellerRfq'> }): ReactElement {
+  const { t } = useTranslation('quotes');
+  const { formatWeekdayDate } = useFormatters();
+  const { isOffline } = useNetworkStatus();
+  const getErrorMessage = useErrorMessage('quotes');
+  const navigation = useAppNavigation();
+  const sendQuote = useSendQuote(rfq.id);
+  const blocker = useQuotingBlocker(rfq);
+  const { initialDraft, saveDraft, clearDraft } = usePersistedDraft<QuoteValues>(`quote:${rfq.id}`);
+  const [validate] = useState(() => createLineFormValidator<QuoteValues>(quoteSchema, quoteLineSchema));
+
+  const form = useFormik<QuoteValues>({
+    initialValues: initialDraft ?? createQuoteValues(rfq),
+    validate,
+    onSubmit: async (values, { setStatus }) => {
+      try {
+        const { version } = await sendQuote.mutateAsync(createQuoteInput(values));
+        clearDraft();
+        showToast({ message: t(version === 1 ? 'form.sent' : 'form.revised') });
+        navigation.goBack();
+      } catch (error) {
+        setStatus(getErrorMessage(error));
+      }
+    },
+  });
+  useDraftAutosave(form.values, saveDraft);
+
+  const { price, pricedLines } = previewQuote(rfq, form.values);
+  const progress = { pricedCount: pricedLines.length, count: rfq.items.length };
+  const failure = blocker ?? (form.isSubmitting ? undefined : form.status);
+  const actionLabel = t(rfq.quote ? 'revise' : 'send');
+
+  const footer = (
+    <>
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <FooterSummary
+        amount={formatRupeesExact(price?.totalPaise ?? 0)}
+        caption={progress.pricedCount === progress.count ? t('buyerTotal') : t('form.progress', progress)}
+      >
+        <Button
+          label={actionLabel}
+          isLoading={form.isSubmitting}
+          isDisabled={isOffline || blocker !== undefined}
+          onPress={form.handleSubmit}
+        />
+      </FooterSummary>
+    </>
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      header={<Header title={actionLabel} subtitle={rfq.reference} />}
+      footer={footer}
+      offlineMessage={t('form.offline')}
+      isGrouped
+      isDraftSaved
+    >
+      <View style={styles.notice}>
+        <Notice
+          message={t('form.delivery', { destination: formatDestination(rfq), date: formatWeekdayDate(rfq.neededBy) })}
+        />
+      </View>
+      <QuoteLineFields items={rfq.items} />
+      <GroupGap />
+      <QuoteTermFields rfq={rfq} />
+      <GroupGap />
+      {price && (
+        <Group isPadded>
+          <TotalsBreakdown totals={price} deliveryStateCode={rfq.stateCode} lines={pricedLines} />
+        </Group>
+      )}
+    </FormScreen>
+  );
+}
+
+export function QuoteFormScreen({ route }: RouteProps<'QuoteForm'>): ReactElement {
+  const { t } = useTranslation('quotes');
+  const query = useSellerRfq(route.params.rfqId);
+  if (query.data) return <QuoteForm rfq={query.data} />;
+
+  return (
+    <Screen header={<Header title={t('send')} />}>
+      <QueryContent query={query} skeleton={<ListSkeleton imageSize={0} />}>
+        {() => null}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,154 @@
+import { formatRupees, GST_RATES_PCT } from '@dhuri/domain';
+import { useFormikContext } from 'formik';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { GroupGap } from '../../../components/Divider';
+import { FormFieldRow, FormSelectField, FormTextField } from '../../../components/form/FormFields';
+import { Group } from '../../../components/Group';
+import { spacing } from '../../../constants/theme';
+import type { Schema } from '../../../services/api/types';
+import { LineHeader } from '../lines/LineHeader';
+import { RevealLinesButton } from '../lines/RevealLinesButton';
+import { useDescribeItem } from '../lines/useDescribeItem';
+import { useLineAccordion } from '../lines/useLineAccordion';
+import { parseUnitPrice, type QuoteLineValues, type QuoteValues } from './quoteForm';
+
+/** A longer quote shows the fields of one line at a time. */
+const MAX_EXPANDED_LINE_COUNT = 5;
+const GST_OPTIONS = GST_RATES_PCT.map((ratePct) => ({ value: ratePct, label: `${ratePct}%` }));
+
+type Item = Schema<'RfqItem'>;
+
+function formatLineAmount(item: Item, line: QuoteLineValues | undefined): string | undefined {
+  const unitPaise = parseUnitPrice(line?.unitPrice ?? '');
+  return unitPaise === null ? undefined : formatRupees(unitPaise * item.qty);
+}
+
+function PriceFields({ item, index, autoFocus }: { item: Item; index: number; autoFocus?: boolean }): ReactElement {
+  const { t } = useTranslation('quotes');
+  const name = `lines.${index}`;
+
+  return (
+    <FormFieldRow names={[`${name}.unitPrice`, `${name}.hsn`]}>
+      <FormTextField
+        name={`${name}.unitPrice`}
+        label={t('form.unitPrice')}
+        aria-label={`${t('form.unitPrice')}, ${item.desc}`}
+        prefix="₹"
+        inputMode="decimal"
+        returnKeyType="next"
+        autoFocus={autoFocus}
+        style={styles.priceField}
+      />
+      <FormSelectField name={`${name}.gstRatePct`} label="GST" options={GST_OPTIONS} />
+      <FormTextField
+        name={`${name}.hsn`}
+        label="HSN"
+        aria-label={`HSN, ${item.desc}`}
+        inputMode="numeric"
+        returnKeyType="next"
+        style={styles.hsnField}
+      />
+    </FormFieldRow>
+  );
+}
+
+function ExpandedLines({ items }: { items: Item[] }): ReactElement[] {
+  const { values } = useFormikContext<QuoteValues>();
+  const describeItem = useDescribeItem();
+
+  return items.map((item, index) => (
+    <Fragment key={index}>
+      {index > 0 && <GroupGap />}
+      <Group isPadded>
+        <View>
+          <View style={styles.titleLine}>
+            <AppText variant="strong" style={styles.title}>
+              {item.desc}
+            </AppText>
+            <AppText variant="strong" isTabular>
+              {formatLineAmount(item, values.lines[index])}
+            </AppText>
+          </View>
+          <AppText variant="small" color="textSecondary">
+            {describeItem(item)}
+          </AppText>
+        </View>
+        <PriceFields item={item} index={index} />
+      </Group>
+    </Fragment>
+  ));
+}
+
+function CollapsibleLines({ items }: { items: Item[] }): ReactElement {
+  const { t } = useTranslation('quotes');
+  const { values, setFieldValue } = useFormikContext<QuoteValues>();
+  const describeItem = useDescribeItem();
+  const accordion = useLineAccordion(0);
+  const hasLineWithoutHsn = values.lines.some((line) => line.hsn === '');
+
+  function copyTaxToEmptyLines({ gstRatePct, hsn }: QuoteLineValues): void {
+    const lines = values.lines.map((line) => (line.hsn === '' ? { ...line, gstRatePct, hsn } : line));
+    void setFieldValue('lines', lines);
+  }
+
+  return (
+    <Group hasDividers>
+      {items.slice(0, accordion.revealedCount).map((item, index) => {
+        const line = values.lines[index];
+        const isExpanded = index === accordion.expandedIndex;
+        return (
+          <View key={index}>
+            <LineHeader
+              index={index}
+              title={item.desc}
+              summary={describeItem(item)}
+              amount={formatLineAmount(item, line)}
+              isExpanded={isExpanded}
+              isInvalid={accordion.isLineInvalid(index)}
+              onExpand={accordion.expandLine}
+            />
+            {isExpanded && line && (
+              <View style={styles.fields}>
+                <PriceFields item={item} index={index} autoFocus={index > 0 && line.unitPrice === ''} />
+                {index < items.length - 1 && (
+                  <Button
+                    variant="tinted"
+                    size="small"
+                    label={t('form.nextItem')}
+                    onPress={() => accordion.expandLine(index + 1)}
+                  />
+                )}
+                {line.hsn !== '' && hasLineWithoutHsn && (
+                  <Button
+                    variant="plain"
+                    size="small"
+                    label={t('form.copyTax')}
+                    onPress={() => copyTaxToEmptyLines(line)}
+                  />
+                )}
+              </View>
+            )}
+          </View>
+        );
+      })}
+      {accordion.hiddenCount > 0 && <RevealLinesButton lines={accordion} />}
+    </Group>
+  );
+}
+
+/** The unit price, GST rate and HSN of each item, in the enclosing form. */
+export function QuoteLineFields({ items }: { items: Item[] }): ReactElement {
+  return items.length > MAX_EXPANDED_LINE_COUNT ? <CollapsibleLines items={items} /> : <ExpandedLines items={items} />;
+}
+
+const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', gap: spacing.md },
+  title: { flex: 1 },
+  fields: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  priceField: { flex: 1.35 },
+  hsnField: { flex: 1.2 },
+});

@@ -1,0 +1,134 @@
+import { isRfqOpen } from '@dhuri/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AttachmentList } from '../../../components/attachments/AttachmentList';
+import { Button } from '../../../components/Button';
+import { DetailHeader } from '../../../components/DetailHeader';
+import { Group } from '../../../components/Group';
+import { Header } from '../../../components/Header';
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { Notice } from '../../../components/Notice';
+import { QueryContent } from '../../../components/QueryContent';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { DetailSkeleton } from '../../../components/Skeleton';
+import { StatusPill } from '../../../components/StatusPill';
+import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
+import { spacing } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSellerRfq } from '../../../hooks/useSellerRfqs';
+import type { RouteProps } from '../../../navigation/types';
+import type { Schema } from '../../../services/api/types';
+import { formatDestination } from '../formatDestination';
+import { RfqItemList } from '../lines/RfqItemList';
+import { QuoteStatusPill } from './QuoteStatusPill';
+import { useQuotingBlocker } from './useQuotingBlocker';
+
+type Rfq = Schema<'SellerRfq'>;
+
+function OwnQuote({ rfq, quote }: { rfq: Rfq; quote: Schema<'Quote'> }): ReactElement {
+  const { t } = useTranslation(['quotes', 'rfqs']);
+  const { formatWeekdayDate } = useFormatters();
+  const { price, leadDays } = quote;
+
+  return (
+    <>
+      <SectionLabel title={t('view.yourQuote')} />
+      <Group hasDividers>
+        <KeyValueRow
+          label={t('form.leadTime')}
+          value={leadDays === 0 ? t('rfqs:readyStock') : t('rfqs:dayCount', { count: leadDays })}
+        />
+        {price && <KeyValueRow label={t('view.arrivesBy')} value={formatWeekdayDate(price.eta)} />}
+        <KeyValueRow label={t('rfqs:validUntil')} value={formatWeekdayDate(quote.validUntil)} />
+        {price && (
+          <View style={styles.totals}>
+            <TotalsBreakdown
+              totals={price}
+              deliveryStateCode={rfq.stateCode}
+              lines={quote.lines}
+              totalLabel={t('buyerTotal')}
+            />
+          </View>
+        )}
+      </Group>
+    </>
+  );
+}
+
+function SellerRfqContent({ rfq }: { rfq: Rfq }): ReactElement {
+  const { t } = useTranslation(['quotes', 'rfqs']);
+  const { formatWeekdayDate, getCategoryName, getStateName } = useFormatters();
+  const blocker = useQuotingBlocker(rfq);
+  const { quote } = rfq;
+
+  return (
+    <>
+      <DetailHeader
+        status={
+          quote ? (
+            <QuoteStatusPill status={quote.status} rfqStatus={rfq.status} hasDot />
+          ) : (
+            <StatusPill label={t('view.open')} tone="info" hasDot />
+          )
+        }
+        title={rfq.title}
+        subtitle={`${rfq.buyerName} · ${getCategoryName(rfq.categoryId)}`}
+      >
+        {blocker && <Notice tone={quote?.status === 'accepted' ? 'success' : 'neutral'} message={blocker} />}
+      </DetailHeader>
+      <SectionLabel title={t('rfqs:delivery')} />
+      <Group hasDividers>
+        <KeyValueRow label={t('view.deliverTo')} value={`${formatDestination(rfq)}, ${getStateName(rfq.stateCode)}`} />
+        <KeyValueRow label={t('rfqs:create.neededBy')} value={formatWeekdayDate(rfq.neededBy)} />
+      </Group>
+      <RfqItemList items={rfq.items} quoteLines={quote?.lines} />
+      {rfq.attachments.length > 0 && (
+        <>
+          <SectionLabel title={t('rfqs:attachments')} />
+          <Group isPadded>
+            <AttachmentList attachments={rfq.attachments} />
+          </Group>
+        </>
+      )}
+      {quote && <OwnQuote rfq={rfq} quote={quote} />}
+    </>
+  );
+}
+
+export function SellerRfqScreen({ route, navigation }: RouteProps<'SellerRfq'>): ReactElement {
+  const { t } = useTranslation(['quotes', 'rfqs']);
+  const { rfqId } = route.params;
+  const query = useSellerRfq(rfqId);
+  const rfq = query.data;
+
+  const footer = rfq && isRfqOpen(rfq.status) && (
+    <Button
+      label={t(rfq.quote ? 'revise' : 'send')}
+      isDisabled={!rfq.shippingRule}
+      onPress={() => navigation.navigate('QuoteForm', { rfqId })}
+    />
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('rfqs:request', { reference: rfq?.reference ?? '' })} />}
+      footer={footer}
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+        {(loadedRfq) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <SellerRfqContent rfq={loadedRfq} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { padding: spacing.lg },
+});
