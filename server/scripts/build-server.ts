@@ -10,7 +10,7 @@ export async function buildServer(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     absWorkingDir: SERVER_DIRECTORY,
-    entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts' },
+    entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts', operator: 'src/operator.ts' },
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -27,7 +27,6 @@ export interface DemoBuyer extends Buyer {
 
 export interface DemoCompanies {
   buyer: DemoBuyer;
-  /** Has a credit limit of ₹10,000. */
   nearLimitBuyer: DemoBuyer;
   sellers: Record<DemoSellerSlug, Seller>;
 }

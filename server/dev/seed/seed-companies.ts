@@ -33,7 +33,6 @@ const BUYER = {
   legalName: 'Trivenika Precision Works Pvt Ltd',
   gstin: appendCheckCharacter('07ZZZCT5101A1Z'),
   billingAddress: { line1: '48, Barakhamba Lane', city: 'New Delhi', pincode: '110001' },
-  limitPaise: 50_000_000,
 };
 
 const NEAR_LIMIT_BUYER = {
@@ -42,7 +41,6 @@ const NEAR_LIMIT_BUYER = {
   legalName: 'Mayurika Engineering Works',
   gstin: appendCheckCharacter('07ZZZFM5202B1Z'),
   billingAddress: { line1: 'B-17, Mayapuri Industrial Area Phase I', city: 'New Delhi', pincode: '110064' },
-  limitPaise: 1_000_000,
 };
 
 const PENDING_SELLER = {
@@ -58,7 +56,7 @@ async function signUp(context: DevContext, kind: CompanyInput['kind'], company: 
   return { userId, companyId: await createCompany(context, userId, CompanyInputSchema.parse({ ...company, kind })) };
 }
 
-async function seedBuyer(context: DevContext, company: DemoCompany & { limitPaise: number }): Promise<DemoBuyer> {
+async function seedBuyer(context: DevContext, company: DemoCompany): Promise<DemoBuyer> {
   const buyer = await signUp(context, 'buyer', company);
   return { ...buyer, addressId: getOnlyRow(await listAddresses(context, buyer)).id };
 }

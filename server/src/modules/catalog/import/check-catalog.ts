@@ -21,6 +21,8 @@ export interface CheckedCatalog {
   /** Null without an images directory. */
   imageHashesByName: Map<string, string> | null;
   ignoredColumns: string[];
+  /** True when rows name images, but there is no images directory. */
+  areImagesSkipped: boolean;
 }
 
 /** Bounds the memory for a file that is not a catalogue at all. */
@@ -75,10 +77,11 @@ export async function checkCatalog(storage: FileStorage, source: CatalogSource):
   const imageHashesByName = new Map<string, string>();
   const problems: ImportProblem[] = [];
   let ignoredColumns: string[] = [];
+  let areImagesSkipped = false;
 
   for await (const { header, rows, fraction } of readProductRows(readSheet)) {
-    ignoredColumns =
-      header.indexes.has('images') && !loadImage ? [...header.ignoredColumns, 'images'] : header.ignoredColumns;
+    ignoredColumns = header.ignoredColumns;
+    areImagesSkipped ||= !loadImage && rows.some((row) => row.imageNames?.length);
     for (const row of rows) problems.push(...row.problems, ...checkSku(row, rowNumbersBySku));
     if (loadImage) for (const problem of await checkImages(rows, loadImage, imageHashesByName)) problems.push(problem);
 
@@ -89,5 +92,11 @@ export async function checkCatalog(storage: FileStorage, source: CatalogSource):
 
   if (problems.length > 0) throw createInvalidRowsError(problems);
   if (rowNumbersBySku.size === 0) throw createFileError('The file has a header but no products');
-  return { readSheet, rowNumbersBySku, imageHashesByName: loadImage && imageHashesByName, ignoredColumns };
+  return {
+    readSheet,
+    rowNumbersBySku,
+    imageHashesByName: loadImage && imageHashesByName,
+    ignoredColumns,
+    areImagesSkipped,
+  };
 }

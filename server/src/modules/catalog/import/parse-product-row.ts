@@ -54,7 +54,7 @@ const TIER_COLUMNS = [
 
 export const parseStock = createWholeNumberParser(0, MAX_STOCK);
 const parseWeightGrams = createWholeNumberParser(0, MAX_WEIGHT_GRAMS);
-const parseTierQuantity = createWholeNumberParser(2, MAX_QUANTITY);
+export const parseTierQuantity = createWholeNumberParser(2, MAX_QUANTITY);
 const parseProductName = createLineParser(MAX_LINE_TEXT_LENGTH);
 const parseDescription = createParagraphParser(MAX_MESSAGE_LENGTH);
 

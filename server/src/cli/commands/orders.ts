@@ -1,0 +1,150 @@
+import { formatOrderReference, formatRupeesExact, ORDER_STATUSES, type OrderStatus } from '@dhuri/domain';
+import { Argument, Option, type Command } from 'commander';
+import { AppError } from '../../errors';
+import { LineTextSchema } from '../../http/fields';
+import { cancelSubOrderAsOperator } from '../../modules/fulfilment/end-sub-order';
+import { getOrderForOperator, listOrdersForOperator } from '../../modules/orders/operator-orders';
+import type { Order } from '../../modules/orders/order-schemas';
+import type { SubOrder } from '../../modules/orders/sub-order-schemas';
+import { createLimitOption, createReferenceParser, createSchemaParser } from '../arguments';
+import { setHandler, type CliRuntime } from '../cli';
+import { findOneCompany, parseCompanyReference } from '../find-company';
+import { formatFields, formatOptionalPhone, formatTable, formatTime, truncateText } from '../format';
+
+function createOrderArgument(): Argument {
+  return new Argument('<order>', 'such as DH-10001').argParser(createReferenceParser(formatOrderReference));
+}
+
+function formatRefunds(refunds: Order['refunds']): string | null {
+  return refunds.map((refund) => `${formatRupeesExact(refund.amountPaise)} ${refund.status}`).join(', ') || null;
+}
+
+function formatSubOrder(subOrder: SubOrder): string {
+  const summary = formatFields({
+    Seller: `${subOrder.seller.legalName}, ${subOrder.seller.gstin}`,
+    Status: subOrder.status,
+    History: subOrder.events.map((event) => `${event.status} ${formatTime(event.at)}`).join(', ') || null,
+    ETA: subOrder.eta,
+    Shipment: subOrder.awb && `${subOrder.courier} ${subOrder.awb}`,
+    Invoice: subOrder.invoice?.invoiceNo,
+    Shipping: formatRupeesExact(subOrder.shippingPaise),
+    Tax: formatRupeesExact(subOrder.taxPaise),
+    Total: formatRupeesExact(subOrder.totalPaise),
+    Refunds: formatRefunds(subOrder.refunds),
+    'Credit released': subOrder.creditReleasedPaise > 0 ? formatRupeesExact(subOrder.creditReleasedPaise) : null,
+    Claims: subOrder.claims.map((claim) => `${claim.reference} ${claim.status}`).join(', ') || null,
+  });
+  const lines = formatTable(
+    subOrder.lines,
+    {
+      Item: (line) => truncateText(line.name),
+      HSN: (line) => line.hsn,
+      Qty: (line) => line.qty,
+      'Unit price': (line) => formatRupeesExact(line.unitPaise),
+      'GST %': (line) => line.gstRatePct,
+    },
+    '',
+  );
+  return `${summary}\n${lines}`;
+}
+
+function formatOrder(order: Order): string {
+  const { line1, city, pincode } = order.deliveryAddress;
+  const summary = formatFields({
+    Order: order.reference,
+    Status: order.status,
+    Placed: formatTime(order.createdAt),
+    Buyer: `${order.buyer.legalName}, ${order.buyer.gstin}`,
+    'Placed by': order.isPlacedByDeleted ? 'Deleted user' : order.placedByName,
+    'PO number': order.poNumber,
+    Address: `${line1}, ${city} ${pincode}`,
+    Contact: [order.contactName, formatOptionalPhone(order.contactPhone)].filter(Boolean).join(', ') || null,
+    Payment: [order.paymentMode, order.paymentRef].filter(Boolean).join(', '),
+    Total: formatRupeesExact(order.totalPaise),
+    Refunds: formatRefunds(order.refunds),
+  });
+  return [summary, ...order.subOrders.map(formatSubOrder)].join('\n\n');
+}
+
+function selectSubOrder(order: Order, sellerReference: string | undefined): SubOrder {
+  const [subOrder, otherSubOrder] = order.subOrders.filter(
+    ({ seller }) => sellerReference === undefined || [seller.gstin, seller.id].includes(sellerReference),
+  );
+  if (subOrder && !otherSubOrder) return subOrder;
+
+  const sellers = order.subOrders.map(({ seller }) => `${seller.gstin} (${seller.legalName})`).join(', ');
+  throw new AppError(400, 'seller_required', `Pass --seller with one of the sellers of ${order.reference}: ${sellers}`);
+}
+
+function registerList(orders: Command, runtime: CliRuntime): void {
+  const command = orders
+    .command('list')
+    .description('list orders, newest first')
+    .option('--buyer <buyer>', 'GSTIN or company id', parseCompanyReference)
+    .addOption(new Option('--status <status>', 'only this status').choices(ORDER_STATUSES))
+    .addOption(createLimitOption());
+
+  setHandler<{ buyer?: string; status?: OrderStatus; limit: number }>(runtime, command, async ({ context, input }) => {
+    const { buyer, status, limit } = input;
+    const companyId = buyer && (await findOneCompany(context.db, buyer, { kind: 'buyer', allowsClosed: true })).id;
+    const rows = await listOrdersForOperator(context, { companyId, status, limit });
+    const text = formatTable(
+      rows,
+      {
+        Order: (order) => order.reference,
+        Placed: (order) => formatTime(order.createdAt),
+        Buyer: (order) => truncateText(order.buyerName),
+        Status: (order) => order.status,
+        Payment: (order) => order.paymentMode,
+        Total: (order) => formatRupeesExact(order.totalPaise),
+      },
+      'No order matches.',
+    );
+    return { data: rows, text };
+  });
+}
+
+function registerShow(orders: Command, runtime: CliRuntime): void {
+  const command = orders.command('show').description('an order with its sub-orders').addArgument(createOrderArgument());
+
+  setHandler<{ order: number }>(runtime, command, async ({ context, input }) => {
+    const order = await getOrderForOperator(context, input.order);
+    return { data: order, text: formatOrder(order) };
+  });
+}
+
+function registerCancel(subOrders: Command, runtime: CliRuntime): void {
+  const command = subOrders
+    .command('cancel')
+    .description('cancel a sub-order that has not shipped, and return its stock and money')
+    .addArgument(createOrderArgument())
+    .option('--seller <seller>', 'GSTIN or company id; required when the order has several', parseCompanyReference)
+    .requiredOption('--reason <text>', 'shown to both parties', createSchemaParser(LineTextSchema));
+
+  setHandler<{ order: number; seller?: string; reason: string }>(
+    runtime,
+    command,
+    async ({ context, input, commitChange }) => {
+      const order = await getOrderForOperator(context, input.order);
+      const { id, seller, status, totalPaise } = selectSubOrder(order, input.seller);
+      if (status === 'cancelled') throw new AppError(409, 'already_cancelled', 'The sub-order is already cancelled');
+
+      return commitChange(async (tx) => {
+        await cancelSubOrderAsOperator(context, tx, { subOrderId: id, reason: input.reason });
+        return {
+          subjectId: id,
+          details: { order: order.reference, totalPaise },
+          data: { subOrderId: id, status: 'cancelled', totalPaise },
+          text: `Cancelled the part of ${order.reference} from ${seller.legalName}. The buyer gets ${formatRupeesExact(totalPaise)} back.`,
+        };
+      });
+    },
+  );
+}
+
+export function registerOrderCommands(program: Command, runtime: CliRuntime): void {
+  const orders = program.command('orders').description('list and show orders');
+  registerList(orders, runtime);
+  registerShow(orders, runtime);
+  registerCancel(program.command('sub-orders').description("cancel one seller's part of an order"), runtime);
+}
