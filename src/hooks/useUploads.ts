@@ -12,6 +12,9 @@ export interface UploadGroup extends Pick<UploadQueue, 'retryUpload' | 'removeUp
   fileIds: string[];
   /** Every file is uploaded, so the form can be submitted. True when there are none. */
   isComplete: boolean;
+  /** Picked files are being converted and copied, and are not in `uploads` yet. */
+  isPreparing: boolean;
+  trackPreparation: (prepare: () => Promise<void>) => Promise<void>;
   addUpload: (file: LocalFile, followUp?: FollowUpRequest) => Promise<void>;
   /** Call after the record that refers to the files is created, or when its draft is discarded. */
   clearUploads: () => Promise<void>;
@@ -24,11 +27,14 @@ export function useUploads(groupKey: string): UploadGroup {
     queue.store,
     useShallow((state) => state.uploads.filter((upload) => upload.groupKey === groupKey)),
   );
+  const isPreparing = useStore(queue.store, (state) => state.preparingGroupKeys.includes(groupKey));
 
   return {
     uploads,
     fileIds: uploads.flatMap((upload) => upload.fileId ?? []),
-    isComplete: uploads.every((upload) => upload.status === 'uploaded'),
+    isComplete: !isPreparing && uploads.every((upload) => upload.status === 'uploaded'),
+    isPreparing,
+    trackPreparation: (prepare) => queue.trackPreparation(groupKey, prepare),
     addUpload: (file, followUp) => queue.addUpload(groupKey, file, followUp),
     retryUpload: queue.retryUpload,
     removeUpload: queue.removeUpload,

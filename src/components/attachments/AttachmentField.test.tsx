@@ -3,12 +3,19 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/apiStub';
 import { renderComponent } from '../../../test/render';
 import { useUploads } from '../../hooks/useUploads';
+import { Button } from '../Button';
 import { AttachmentField } from './AttachmentField';
 
 const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 function Form({ accepts }) {
-  return <AttachmentField label="Attachments" group={useUploads('form')} accepts={accepts} />;
+  const group = useUploads('form');
+  return (
+    <>
+      <AttachmentField label="Attachments" group={group} accepts={accepts} />
+      <Button label="Submit" isDisabled={!group.isComplete} onPress={jest.fn()} />
+    </>
+  );
 }
 
 async function openSourceSheet({ accepts = 'drawings', ...options } = {}) {
@@ -38,6 +45,16 @@ test('converts a photo from the file picker to JPEG', async () => {
 
   await screen.findByText(/^Uploaded/);
   expect(api.getRequests('POST', '/files')[0].body.get('file').type).toBe('image/jpeg');
+});
+
+test('the form is incomplete while a photo is being converted', async () => {
+  const { device, chooseFiles } = await openSourceSheet();
+  device.images.convertToJpeg.mockReturnValue(new Promise(() => undefined));
+
+  await chooseFiles(device.createFile('part.jpg', 'image/jpeg'));
+
+  expect(await screen.findByText('Preparing files…')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
 
 test('attaches a camera photo after the user accepts it', async () => {

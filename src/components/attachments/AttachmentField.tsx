@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENT_COUNT } from '@dhuri/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { UploadGroup } from '../../hooks/useUploads';
@@ -23,6 +23,7 @@ interface AttachmentFieldProps extends FieldProps {
 export function AttachmentField({ group, accepts, hint, ...fieldProps }: AttachmentFieldProps): ReactElement {
   const { t } = useTranslation('attachments');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const addLabel = group.isPreparing ? t('status.preparing') : t(`add.${accepts}`);
   const isFull = group.uploads.length >= MAX_ATTACHMENT_COUNT;
 
   return (
@@ -32,10 +33,20 @@ export function AttachmentField({ group, accepts, hint, ...fieldProps }: Attachm
           <UploadCard key={upload.id} upload={upload} group={group} />
         ))}
         {!isFull && (
-          <Touchable aria-label={t(`add.${accepts}`)} onPress={() => setIsSheetOpen(true)} style={styles.addButton}>
-            <Icon name={accepts === 'photos' ? 'camera-outline' : 'attach'} color="primary" />
+          <Touchable
+            aria-label={addLabel}
+            aria-busy={group.isPreparing}
+            disabled={group.isPreparing}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.addButton}
+          >
+            {group.isPreparing ? (
+              <ActivityIndicator aria-hidden color={colors.primary} />
+            ) : (
+              <Icon name={accepts === 'photos' ? 'camera-outline' : 'attach'} color="primary" />
+            )}
             <AppText variant="strong" color="primary" style={styles.addLabel}>
-              {t(`add.${accepts}`)}
+              {addLabel}
             </AppText>
           </Touchable>
         )}

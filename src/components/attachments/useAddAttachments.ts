@@ -30,7 +30,7 @@ export function useAddAttachments(group: UploadGroup, accepts: AcceptedFiles): (
     return null;
   }
 
-  return async (files) => {
+  async function addFiles(files: PickedFile[]): Promise<void> {
     let attachedCount = group.uploads.length;
     let message: string | undefined;
 
@@ -47,5 +47,7 @@ export function useAddAttachments(group: UploadGroup, accepts: AcceptedFiles): (
         });
     }
     if (message) showToast({ tone: 'danger', message });
-  };
+  }
+
+  return (files) => group.trackPreparation(() => addFiles(files));
 }

@@ -18,7 +18,9 @@ export interface UploadQueueDependencies {
 }
 
 export interface UploadQueue {
-  store: StoreApi<{ uploads: Upload[] }>;
+  store: StoreApi<{ uploads: Upload[]; preparingGroupKeys: string[] }>;
+  /** Marks the group as incomplete while `prepare` converts and adds its files. */
+  trackPreparation(groupKey: string, prepare: () => Promise<void>): Promise<void>;
   /** Resolves once the file is copied and the entry is on disk. An entry with a `followUp` leaves the queue when that succeeds. */
   addUpload(groupKey: string, file: LocalFile, followUp?: FollowUpRequest): Promise<void>;
   /** Queues a failed upload again, optionally with a corrected `followUp`. An uploaded file is not sent again. */
@@ -41,7 +43,7 @@ export async function openUploadQueue(
       status: upload.status === 'uploading' ? 'queued' : upload.status,
     })),
   );
-  const store = createStore(() => ({ uploads: restoredUploads }));
+  const store = createStore(() => ({ uploads: restoredUploads, preparingGroupKeys: [] as string[] }));
 
   let active: { id: string; controller: AbortController } | undefined;
   let retryCount = 0;
@@ -134,6 +136,13 @@ export async function openUploadQueue(
   return {
     store,
     removeUpload,
+
+    async trackPreparation(groupKey, prepare) {
+      store.setState((state) => ({ preparingGroupKeys: [...state.preparingGroupKeys, groupKey] }));
+      await prepare().finally(() =>
+        store.setState((state) => ({ preparingGroupKeys: state.preparingGroupKeys.filter((key) => key !== groupKey) })),
+      );
+    },
 
     async addUpload(groupKey, file, followUp) {
       const key = { id: device.createUuid(), name: file.name };
