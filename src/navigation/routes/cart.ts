@@ -1,13 +1,14 @@
+import { OrdersScreen } from '../../screens/cart/OrdersScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
   interface RouteParams {
     Cart: undefined;
-    Checkout: { addressId: string };
+    Checkout: undefined;
   }
 }
 
 export const cartRoutes: AreaRoutes = {
-  tabs: {},
+  tabs: { Orders: OrdersScreen },
   buyer: {},
 };
