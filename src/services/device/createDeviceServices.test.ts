@@ -6,6 +6,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createDeviceServices } from './createDeviceServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 jest.mock('expo-haptics');
