@@ -5,7 +5,7 @@ type CellValue = string | number | null | undefined;
 
 /** Every control character but the line feed, and the characters that reorder text. */
 const CONTROL_CHARACTER = /[^\P{Cc}\n]|[\u202A-\u202E\u2066-\u2069]/gu;
-const AMOUNT = /^−?₹[\d,.]+$/;
+const DECIMAL_NUMBER = /^−?₹?[\d,]+\.\d+$/;
 const MAX_CELL_LENGTH = 60;
 const BORDER_PARTS = ['top', 'top-mid', 'top-left', 'top-right', 'bottom', 'bottom-mid', 'bottom-left', 'bottom-right'];
 const ROW_PARTS = ['left', 'left-mid', 'mid', 'mid-mid', 'right', 'right-mid'];
@@ -40,7 +40,7 @@ export function formatTable<Row>(
 
   const values = rows.map((row) => Object.values(columns).map((getValue) => getValue(row)));
   const alignments = Object.keys(columns).map((_, index) =>
-    values.some((row) => typeof row[index] === 'number' || AMOUNT.test(String(row[index]))) ? 'right' : 'left',
+    values.some((row) => typeof row[index] === 'number' || DECIMAL_NUMBER.test(String(row[index]))) ? 'right' : 'left',
   );
   const headings = Object.keys(columns).map((heading) => heading.toUpperCase());
   return renderRows(
