@@ -1,3 +1,5 @@
+import { InboxScreen } from '../../screens/seller/InboxScreen';
+import { SellerOrderScreen } from '../../screens/seller/SellerOrderScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -7,6 +9,6 @@ declare module '../types' {
 }
 
 export const sellerRoutes: AreaRoutes = {
-  tabs: {},
-  seller: {},
+  tabs: { Inbox: InboxScreen },
+  seller: { SellerOrder: SellerOrderScreen },
 };

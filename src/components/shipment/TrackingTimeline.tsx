@@ -1,0 +1,116 @@
+import type { SubOrderStatus } from '@dhuri/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Schema } from '../../services/api/types';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+const MARKER_SIZE = 18;
+const MARKER_ICON_SIZE = 12;
+const CURRENT_RING_WIDTH = 6;
+const ROUTE: SubOrderStatus[] = ['placed', 'accepted', 'shipped', 'in_transit', 'delivered'];
+
+type TrackingEvent = Schema<'TrackingEvent'>;
+type StepState = 'done' | 'current' | 'upcoming' | 'ended';
+type Step = Partial<TrackingEvent> & { status: SubOrderStatus; state: StepState };
+
+function getLatestState(status: SubOrderStatus): StepState {
+  if (status === 'delivered') return 'done';
+  return ROUTE.includes(status) ? 'current' : 'ended';
+}
+
+/** Returns a step for each event, then one for each status that is still to come. */
+function createSteps(events: TrackingEvent[]): Step[] {
+  const steps = events.map((event, index): Step => ({
+    ...event,
+    state: index === events.length - 1 ? getLatestState(event.status) : 'done',
+  }));
+  const latestStep = steps.at(-1);
+  if (latestStep?.state !== 'current') return steps;
+  const upcomingStatuses = ROUTE.slice(ROUTE.indexOf(latestStep.status) + 1);
+  return [...steps, ...upcomingStatuses.map((status): Step => ({ status, state: 'upcoming' }))];
+}
+
+function StepRow({ step, nextStep }: { step: Step; nextStep: Step | undefined }): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatDateTime } = useFormatters();
+  const { status, state, note, at } = step;
+  const label = t(`timeline.${status}`);
+  const time = at ? formatDateTime(at) : undefined;
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={[label, time ?? t('timeline.upcoming'), note].filter(Boolean).join(', ')}
+      style={styles.step}
+    >
+      <View style={styles.rail}>
+        <View style={[styles.marker, styles[state]]}>
+          {state === 'done' && <Icon name="checkmark" color="textInverse" size={MARKER_ICON_SIZE} />}
+          {state === 'ended' && <Icon name="close" color="textInverse" size={MARKER_ICON_SIZE} />}
+        </View>
+        {nextStep && <View style={[styles.line, nextStep.at !== undefined && styles.travelledLine]} />}
+      </View>
+      <View style={[styles.texts, nextStep && styles.spaced]}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyMedium" color={at ? 'text' : 'textSecondary'}>
+            {label}
+          </AppText>
+          {time ? (
+            <AppText variant="small" color="textSecondary">
+              {time}
+            </AppText>
+          ) : null}
+        </View>
+        {note ? (
+          <AppText variant="small" color="textSecondary">
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export function TrackingTimeline({ events }: { events: TrackingEvent[] }): ReactElement {
+  const { t } = useTranslation('orders');
+  const steps = createSteps(events);
+  return (
+    <View role="list" aria-label={t('timeline.label')}>
+      {steps.map((step, index) => (
+        <StepRow key={index} step={step} nextStep={steps[index + 1]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center', paddingTop: (typography.bodyMedium.lineHeight - MARKER_SIZE) / 2 },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  done: { backgroundColor: colors.primary },
+  current: { borderWidth: CURRENT_RING_WIDTH, borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.infoFill}` },
+  upcoming: { borderWidth: sizes.borderSelected, borderColor: colors.inputBorder },
+  ended: { backgroundColor: colors.danger },
+  line: { flex: 1, width: sizes.borderSelected, marginTop: sizes.borderSelected, backgroundColor: colors.hairline },
+  travelledLine: { backgroundColor: colors.primary },
+  texts: { flex: 1 },
+  spaced: { paddingBottom: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,66 @@
+import { getInvoiceFileName } from '@dhuri/domain';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { showToast } from '../components/toast';
+import type { ResponseBody, Schema } from '../services/api/types';
+import { unwrapResponse } from '../services/api/unwrapResponse';
+import { useApi } from './useApi';
+import { useErrorMessage } from './useErrorMessage';
+import { useShareFile } from './useShareFile';
+
+export type ExportPeriod = { month: string } | { financialYear: string };
+
+interface ShareAction {
+  share: () => void;
+  isSharing: boolean;
+}
+
+export function useInvoiceMonths(): UseQueryResult<Schema<'InvoiceMonth'>[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['invoices', 'months'],
+    queryFn: async ({ signal }) => (await unwrapResponse(api.GET('/invoices/months', { signal }))).items,
+  });
+}
+
+export function usePurchases(month: string): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/invoices', 'get'>>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['invoices', 'list', month],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrapResponse(api.GET('/invoices', { params: { query: { month, cursor } }, signal })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+function useShareAction(file: { path: string; name: string }): ShareAction {
+  const { mutate, isPending } = useShareFile();
+  const getErrorMessage = useErrorMessage();
+  return {
+    share: () => mutate(file, { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) }),
+    isSharing: isPending,
+  };
+}
+
+/** Without `version`, shares the current invoice. */
+export function useShareInvoice(subOrderId: string, invoice: { invoiceNo: string; version?: number }): ShareAction {
+  const query = invoice.version === undefined ? '' : `?version=${invoice.version}`;
+  return useShareAction({
+    path: `/sub-orders/${subOrderId}/invoice${query}`,
+    name: getInvoiceFileName(invoice.invoiceNo),
+  });
+}
+
+export function useShareExport(period: ExportPeriod): ShareAction {
+  const [query, name] =
+    'month' in period
+      ? [`month=${period.month}`, period.month]
+      : [`financialYear=${period.financialYear}`, `FY${period.financialYear}`];
+  return useShareAction({ path: `/invoices/export?${query}`, name: `Dhuri-GST-${name}.zip` });
+}
