@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, tones, type Tone } from '../constants/theme';
+import { useIosAnnouncement } from '../hooks/useIosAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
@@ -24,6 +25,8 @@ interface NoticeProps {
 /** A tinted box with a message. The danger tone is an alert for screen readers. */
 export function Notice({ message, title, tone = 'info', icon = TONE_ICONS[tone], action }: NoticeProps): ReactElement {
   const { text, fill } = tones[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} size={sizes.iconMedium} />

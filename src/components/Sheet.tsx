@@ -14,6 +14,9 @@ import { AppText } from './AppText';
 import { confirmDiscard } from './confirmAction';
 import { IsInSheetContext } from './form/BareTextInput';
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './openSheets';
+
+const HANDLE_WIDTH = 40;
 
 interface SheetProps {
   isOpen: boolean;
@@ -68,6 +71,7 @@ function MountedSheet({
   }, [isOpen]);
 
   useBackButton(isOpen, requestClose);
+  useOpenSheetRegistration(isOpen, requestClose);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -137,8 +141,6 @@ function MountedSheet({
 function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
-
-const HANDLE_WIDTH = 40;
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },

@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { closeOpenSheets } from '../components/openSheets';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePendingLinkStore } from './deepLinks';
 import { resolveLink } from './resolveLink';
@@ -13,7 +14,9 @@ export function PendingLinkOpener({ role }: { role: 'buyer' | 'seller' }): null 
     if (url === null) return;
     usePendingLinkStore.setState({ url: null });
     const target = resolveLink(url, role);
-    if (target) navigation.dispatch(StackActions.push(target.name, target.params));
+    if (!target) return;
+    closeOpenSheets();
+    navigation.dispatch(StackActions.push(target.name, target.params));
   }, [url, role, navigation]);
 
   return null;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -13,6 +14,8 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, success, hint }: FieldMessageProps): ReactElement | null {
+  useIosAnnouncement(error);
+
   if (error) {
     return (
       <View accessible role="alert" aria-live="polite" style={styles.row}>

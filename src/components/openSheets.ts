@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { create } from 'zustand';
+
+const useOpenSheetsStore = create<{ closeCallbacks: (() => void)[] }>(() => ({ closeCallbacks: [] }));
+
+/** Registers a sheet while `isOpen`. `closeOpenSheets` calls `onClose`. */
+export function useOpenSheetRegistration(isOpen: boolean, onClose: () => void): void {
+  const handleClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const closeSheet = () => handleClose();
+    useOpenSheetsStore.setState(({ closeCallbacks }) => ({ closeCallbacks: [...closeCallbacks, closeSheet] }));
+    return () =>
+      useOpenSheetsStore.setState(({ closeCallbacks }) => ({
+        closeCallbacks: closeCallbacks.filter((callback) => callback !== closeSheet),
+      }));
+  }, [isOpen]);
+}
+
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetsStore((state) => state.closeCallbacks.length > 0);
+}
+
+export function closeOpenSheets(): void {
+  for (const closeSheet of useOpenSheetsStore.getState().closeCallbacks) closeSheet();
+}
