@@ -23,3 +23,4 @@ export * from './quotes';
 export * from './cart';
 export * from './report-period';
 export * from './shipment';
+export * from './pasted-list';

@@ -6,6 +6,7 @@ import { describeError, describeJson } from '../../http/describe';
 import { IdParamsSchema } from '../../http/fields';
 import { estimateShipping, getProduct } from './get-product';
 import { registerProductImageRoute } from './image-route';
+import { registerListRoutes } from './list/routes';
 import { listCategories } from './list-categories';
 import { listRelatedProducts } from './list-related-products';
 import {
@@ -105,4 +106,5 @@ export function registerCatalogRoutes(api: Api, context: Context): void {
   );
 
   registerProductImageRoute(api, context);
+  registerListRoutes(api, context);
 }

@@ -35,6 +35,12 @@ function getNumberTerms(token: Token): string[] {
   return terms;
 }
 
+/** A product has many lengths but one flute count or wattage, so these identify it from any spec. */
+function getRatingTerms(token: Token): string[] {
+  if (isWord(token) || !token.unit || token.unit.base === 'mm') return [];
+  return [createMeasureTerm(token.value * token.unit.factor, token.unit.base)];
+}
+
 /** "Flutes: 4" is read as "4 flutes". */
 function tokenizeSpecValue(spec: ProductSpec): Token[] {
   return /^\d+$/.test(spec.value) ? tokenize(`${spec.value} ${spec.name}`).slice(0, 1) : tokenize(spec.value);
@@ -58,19 +64,27 @@ export function createListing(product: ListedProduct): { listing: NewListing; wo
   const [firstSpecTokens = [], ...otherSpecs] = product.specs.map(tokenizeSpecValue);
   const otherSpecTokens = otherSpecs.flat();
   const mainTokens = [...nameTokens, ...typeWords, ...tokenize(product.brand), ...firstSpecTokens];
-  const detailTokens = tokenize([product.partNumber, ...product.specs.map(({ name }) => name)].join(', '));
+  const partNumberTokens = tokenize(product.partNumber ?? '');
+  const detailTokens = [
+    ...partNumberTokens,
+    ...otherSpecTokens,
+    ...product.specs.flatMap(({ name }) => tokenize(name)),
+  ];
 
   const mainWords = [
     ...mainTokens.flatMap(getWords),
-    ...otherSpecTokens.filter(isWord),
+    ...[...otherSpecTokens, ...partNumberTokens].filter(isWord),
     ...joinAdjacentWords(typeWords),
   ];
-  const detailWords = [...detailTokens, ...otherSpecTokens].flatMap(getWords);
-  const mainTerms = new Set([...mainWords.map(({ term }) => term), ...mainTokens.flatMap(getNumberTerms)]);
-  const detailTerms = [
-    ...detailWords.map(({ term }) => term),
-    ...[...detailTokens, ...otherSpecTokens].flatMap(getNumberTerms),
-  ].filter((term) => !mainTerms.has(term));
+  const detailWords = detailTokens.flatMap(getWords);
+  const mainTerms = new Set([
+    ...mainWords.map(({ term }) => term),
+    ...mainTokens.flatMap(getNumberTerms),
+    ...otherSpecTokens.flatMap(getRatingTerms),
+  ]);
+  const detailTerms = [...detailWords.map(({ term }) => term), ...detailTokens.flatMap(getNumberTerms)].filter(
+    (term) => !mainTerms.has(term),
+  );
   const typeNouns = getTypeNouns(typeWords);
   const keyTerms = [...typeNouns.map(({ term }) => term), ...firstSpecTokens.flatMap(getNumberTerms)];
   const codes = [product.sku, product.partNumber ?? ''].map(normalizeCode).filter((code) => code !== '');

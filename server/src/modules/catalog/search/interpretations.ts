@@ -83,6 +83,12 @@ export function interpretLiterally(query: string): Interpretation | null {
   return { ...interpretation, tsquery: matchAny([tsquery, codeQuery]), boosts: { ...boosts, code: codeQuery } };
 }
 
+/** A single word that is only a detail, such as the name of a spec, does not describe a product. */
+function interpretLoosely(clauses: Clause[]): Interpretation[] {
+  const isSingleWord = clauses.length === 1 && clauses[0]?.kind === 'word';
+  return isSingleWord ? [] : [interpretClauses(clauses, 'loose', 'approximate')];
+}
+
 /** Reads the last word, or a part number, as still being typed. */
 function interpretAsUnfinished(query: string, tokens: Token[]): Interpretation[] {
   const lastToken = tokens.at(-1);
@@ -157,7 +163,7 @@ export function listInterpretations(query: string, vocabulary: Vocabulary): Inte
   const tokens = tokenizeQuery(query);
   const typedInterpretations = [
     literalInterpretation,
-    interpretClauses(createClauses(tokens), 'loose', 'approximate'),
+    ...interpretLoosely(createClauses(tokens)),
     ...interpretAsUnfinished(query, tokens),
   ];
   if (tokens.length > MAX_REWRITTEN_TOKEN_COUNT) return typedInterpretations;

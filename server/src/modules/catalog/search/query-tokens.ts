@@ -3,8 +3,8 @@ import { createWordToken, isWord, normalizeText, tokenize, type Token } from './
 const STOP_WORDS = new Set(
   tokenize(`
     a an and the for of with to in x size sized no number dia diameter type colour color brand make price rate buy best
-    good quality need want required please industrial ka ki ke ko liye wala wali wale chahiye rang
-    का की के को लिए वाला वाली वाले चाहिए नंबर नम्बर साइज़ रंग
+    good quality need needed want required please pls kindly send urgent each industrial bhejo bhejna bhej ka ki ke ko liye wala wali wale chahiye rang
+    का की के को लिए वाला वाली वाले चाहिए भेजो भेजें नंबर नम्बर साइज़ रंग
   `).map(({ text }) => text),
 );
 
@@ -22,7 +22,7 @@ const NUMBER_WORDS = [
   'nine nau नौ',
   'ten das दस',
 ];
-const NUMBERS_BY_WORD = new Map(
+export const NUMBERS_BY_WORD: ReadonlyMap<string, number> = new Map(
   NUMBER_WORDS.flatMap((words, index) => words.split(' ').map((word) => [word, index || 0.5] as const)),
 );
 
