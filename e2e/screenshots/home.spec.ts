@@ -1,6 +1,32 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test, TEST_LOGINS } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { getButton, getPincodeChip } from '../support/signInSteps';
+
+test('Home of a buyer with orders', async ({ page, context, server, openApp }) => {
+  await openApp(await server.signIn(TEST_LOGINS.buyer));
+  await getButton(page, 'See all orders').waitFor();
+  await captureContent(page, 'home');
+
+  await context.setOffline(true);
+  await page.getByText('You are offline').waitFor();
+  await captureState(page, 'home-offline');
+});
+
+test('Home while the orders load or fail to', async ({ page, server, openApp }) => {
+  await failRequests(page, '/orders');
+  const releaseRequests = await stallRequests(page, '/orders');
+  await openApp(await server.signUp());
+  await page.getByText('110001 New Delhi').waitFor();
+  await captureState(page, 'home-loading');
+
+  await page.getByText('The connection is slow').waitFor();
+  await captureState(page, 'home-slow');
+
+  releaseRequests();
+  await page.getByText('Your orders did not load').waitFor();
+  await captureState(page, 'home-error');
+});
 
 test('Home of a new buyer, and the pin code sheet', async ({ page, server, openApp }) => {
   await openApp(await server.signUp());

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BrandHeader } from '../../components/BrandHeader';
+import { CartButton } from '../../components/CartButton';
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import { NotificationsButton } from '../../components/NotificationsButton';
@@ -33,6 +34,7 @@ export function HomeHeader(): ReactElement {
           </View>
         </Touchable>
         <NotificationsButton isOnBrand />
+        <CartButton isOnBrand />
       </View>
       <Touchable onPress={() => navigation.navigate('Search')} style={styles.search}>
         <Icon name="search" color="textSecondary" size={sizes.iconMedium} />

@@ -9,16 +9,19 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOrders } from '../../hooks/useOrders';
 import { CategoryGrid } from './CategoryGrid';
 import { HomeHeader } from './HomeHeader';
+import { RecentOrders } from './RecentOrders';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
+  const orders = useOrders('all');
 
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen header={<HomeHeader />} dataUpdatedAt={orders.dataUpdatedAt}>
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <CategoryGrid />
         <GroupGap />
@@ -38,6 +41,7 @@ export function HomeScreen(): ReactElement {
             }
           />
         </Group>
+        <RecentOrders query={orders} />
       </ScrollContent>
     </Screen>
   );
