@@ -64,7 +64,7 @@ export function createServerClient({ url, environment }) {
   async function runOperatorCommand(...commandArguments) {
     const { stdout } = await promisify(execFile)(
       'npm',
-      ['run', '--silent', 'operator', '--', ...commandArguments, '--json'],
+      ['run', '--silent', 'operator:dev', '--', ...commandArguments, '--json'],
       {
         cwd: SERVER_DIRECTORY,
         env: { ...process.env, ...environment },

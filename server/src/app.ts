@@ -19,6 +19,7 @@ import { registerNotificationRoutes } from './modules/notifications/routes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPincodeRoutes } from './modules/pincodes/routes';
 import { registerPrivacyRoutes } from './modules/privacy/routes';
+import { registerReorderRoutes } from './modules/reorders/routes';
 import { registerReportRoutes } from './modules/reports/routes';
 import { registerRfqRoutes } from './modules/rfqs/routes';
 import { registerSupportRoutes } from './modules/support/routes';
@@ -48,6 +49,7 @@ export function createApp(context: Context): Api {
   registerOrderRoutes(api, context);
   registerFulfilmentRoutes(api, context);
   registerClaimRoutes(api, context);
+  registerReorderRoutes(api, context);
   registerReportRoutes(api, context);
   registerRfqRoutes(api, context);
   registerTeamRoutes(api, context);

@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { Schema } from '../../services/api/types';
+import type { Formatters } from '../../utils/formatters';
+
+type ProductSummary = Schema<'ProductSummary'>;
+
+const ROW_SPEC_COUNT = 2;
+
+export function getProductTitle({ brand, name }: Pick<ProductSummary, 'brand' | 'name'>): string {
+  return name.toLowerCase().includes(brand.toLowerCase()) ? name : `${brand} ${name}`;
+}
+
+/** The most decisive specifications that the name does not already state. */
+export function summarizeSpecs({ name, specs }: Pick<ProductSummary, 'name' | 'specs'>): string {
+  return specs
+    .filter((spec) => !name.toLowerCase().includes(spec.value.toLowerCase()))
+    .slice(0, ROW_SPEC_COUNT)
+    .map((spec) => `${spec.name} ${spec.value}`)
+    .join(' · ');
+}
+
+/** Returns null when there is no estimate because the pin code is unknown. */
+export function describeDelivery(
+  delivery: ProductSummary['delivery'],
+  t: TFunction<'catalog'>,
+  formatters: Formatters,
+): string | null {
+  if (!delivery) return null;
+  return delivery.isDeliverable
+    ? t('delivery.by', { date: formatters.formatWeekdayDate(delivery.eta) })
+    : t('delivery.unavailableShort');
+}
