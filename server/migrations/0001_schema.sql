@@ -15,6 +15,7 @@ CREATE TYPE "public"."unpaid_cancellation_reason" AS ENUM('expired', 'buyer');--
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'captured', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."refund_reason" AS ENUM('rejected', 'cancelled', 'claim', 'late_payment', 'duplicate_payment', 'wrong_amount');--> statement-breakpoint
 CREATE TYPE "public"."refund_status" AS ENUM('pending', 'paid', 'failed', 'owed');--> statement-breakpoint
+CREATE TYPE "public"."deletion_status" AS ENUM('received', 'done');--> statement-breakpoint
 CREATE TYPE "public"."quote_status" AS ENUM('sent', 'accepted', 'lost', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."rfq_status" AS ENUM('open', 'quoted', 'accepted', 'closed', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."shipping_zone" AS ENUM('local', 'regional', 'national');--> statement-breakpoint
@@ -355,6 +356,20 @@ CREATE TABLE "pincodes" (
 	"lng" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"closed_company_id" uuid,
+	"status" "deletion_status" NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"erased_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pending_contact_erasures" (
+	"user_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	CONSTRAINT "pending_contact_erasures_user_id_order_id_pk" PRIMARY KEY("user_id","order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "quotes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "quotes_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -469,6 +484,10 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN K
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_closed_company_id_companies_id_fk" FOREIGN KEY ("closed_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_contact_erasures" ADD CONSTRAINT "pending_contact_erasures_user_id_deletion_requests_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."deletion_requests"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_contact_erasures" ADD CONSTRAINT "pending_contact_erasures_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_rfq_id_rfqs_id_fk" FOREIGN KEY ("rfq_id") REFERENCES "public"."rfqs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_seller_id_companies_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rfqs" ADD CONSTRAINT "rfqs_buyer_company_id_companies_id_fk" FOREIGN KEY ("buyer_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -533,6 +552,7 @@ CREATE INDEX "refunds_for_operator" ON "refunds" USING btree ("number") WHERE "r
 CREATE UNIQUE INDEX "refunds_one_per_capture" ON "refunds" USING btree ("payment_id") WHERE "refunds"."sub_order_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_one_per_cancellation" ON "refunds" USING btree ("sub_order_id") WHERE "refunds"."reason" in ('rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "pincodes_lat_lng_index" ON "pincodes" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "deletion_requests_received" ON "deletion_requests" USING btree ("requested_at") WHERE "deletion_requests"."status" = 'received';--> statement-breakpoint
 CREATE INDEX "quotes_seller_id_number_index" ON "quotes" USING btree ("seller_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_one_accepted" ON "quotes" USING btree ("rfq_id") WHERE "quotes"."status" = 'accepted';--> statement-breakpoint
 CREATE INDEX "quotes_sent" ON "quotes" USING btree ("valid_until") WHERE "quotes"."status" = 'sent';--> statement-breakpoint

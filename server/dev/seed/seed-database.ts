@@ -3,11 +3,12 @@ import type { DevContext } from '../dev-context';
 import type { DemoCompanies } from './demo-companies';
 import { seedCompanies } from './seed-companies';
 import { seedOnce } from './seed-once';
+import { seedSupport } from './seed-support';
 
 type HistoryStep = (context: DevContext, demo: DemoCompanies) => Promise<void>;
 
 /** Each step may move the clock back to date its records. */
-const HISTORY_STEPS: HistoryStep[] = [];
+const HISTORY_STEPS: HistoryStep[] = [seedSupport];
 
 const COMPANY_AGE_MS = 180 * DAY_MS;
 

@@ -76,6 +76,10 @@ async function getStoredResult(tx: Transaction, request: IdempotentRequest): Pro
   return storedKey.result;
 }
 
+export async function deleteUserIdempotencyKeys(tx: Transaction, userId: string): Promise<void> {
+  await tx.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, userId));
+}
+
 export async function deleteExpiredIdempotencyKeys({ db, clock }: Context): Promise<void> {
   await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, addMilliseconds(clock.now(), -KEY_LIFETIME_MS)));
 }

@@ -6,7 +6,7 @@ import { requireFound } from '../../errors';
 export type CompanyRow = typeof companies.$inferSelect;
 
 /**
- * Serialises changes to a company and its team. Take it before any other lock.
+ * Serialises changes to a company and its team. Only a cart's lock is taken before it.
  * It does not block inserts that refer to the company. A closed company is not found.
  */
 export async function lockCompany(tx: Transaction, companyId: string): Promise<CompanyRow> {

@@ -3,9 +3,12 @@ import type { Context } from '../../context';
 import { getOnlyRow, isUniqueViolation, type Transaction } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { AppError } from '../../errors';
+import { refreshSellerListings } from '../catalog/seller-listings';
 import type { NotificationType } from '../notifications/notification-content';
 import { notify } from '../notifications/notify';
 import type { CompanyRow } from './lock-company';
+
+const UNIQUE_GSTIN_CONSTRAINTS = ['companies_verified_seller_gstin', 'credit_accounts_gstin'];
 
 interface CompanyUpdate {
   companyId: string;
@@ -13,7 +16,7 @@ interface CompanyUpdate {
   notificationType?: NotificationType;
 }
 
-/** Applies an operator's change to a locked company and announces it to the members. */
+/** Changes a locked company, keeps its listings consistent with its verification, and tells its members. */
 export async function updateCompany(
   context: Context,
   tx: Transaction,
@@ -21,6 +24,7 @@ export async function updateCompany(
 ): Promise<CompanyRow> {
   try {
     const company = getOnlyRow(await tx.update(companies).set(changes).where(eq(companies.id, companyId)).returning());
+    if (changes.verification) await refreshSellerListings(tx, companyId);
     await notify(tx, context.clock.now(), [
       {
         to: { companyId },
@@ -30,7 +34,7 @@ export async function updateCompany(
     ]);
     return company;
   } catch (error) {
-    if (!isUniqueViolation(error, 'companies_verified_seller_gstin')) throw error;
-    throw new AppError(409, 'gstin_in_use', 'Another verified seller has this GSTIN');
+    if (!UNIQUE_GSTIN_CONSTRAINTS.some((name) => isUniqueViolation(error, name))) throw error;
+    throw new AppError(409, 'gstin_in_use', 'Another verified seller or credit account has this GSTIN');
   }
 }

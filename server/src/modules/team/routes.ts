@@ -10,6 +10,7 @@ import { acceptInvitation, declineInvitation } from './answer-invitation';
 import { cancelInvitation } from './cancel-invitation';
 import { getTeam } from './get-team';
 import { inviteColleague } from './invite-colleague';
+import { removeMember } from './remove-member';
 import { AcceptanceSchema, InvitationInputSchema, TeamSchema } from './schemas';
 
 export function registerTeamRoutes(api: Api, context: Context): void {
@@ -59,6 +60,25 @@ export function registerTeamRoutes(api: Api, context: Context): void {
     }),
     async (c) => {
       await cancelInvitation(context, c.var.actor, c.req.valid('param').id);
+      return c.body(null, 204);
+    },
+  );
+
+  api.openapi(
+    createRoute({
+      operationId: 'removeMember',
+      method: 'delete',
+      path: '/team/members/{id}',
+      ...MEMBER_ACCESS,
+      request: { params: IdParamsSchema },
+      responses: {
+        204: { description: 'The member is signed out and no longer belongs to the company.' },
+        403: describeError('forbidden', 'not_team_manager'),
+        409: describeError('cannot_remove_self'),
+      },
+    }),
+    async (c) => {
+      await removeMember(context, c.var.actor, c.req.valid('param').id);
       return c.body(null, 204);
     },
   );
