@@ -1,11 +1,15 @@
-import type { AreaRoutes } from '../types';
+import type { TicketTopic } from '@dhuri/domain';
+import { TicketCreateScreen } from '../../screens/support/TicketCreateScreen';
+import { TicketScreen } from '../../screens/support/TicketScreen';
+import { TicketsScreen } from '../../screens/support/TicketsScreen';
+import type { AreaRoutes, ScreenSet } from '../types';
 
 declare module '../types' {
   interface RouteParams {
     Tickets: undefined;
     TicketCreate:
       | {
-          topic?: 'technical' | 'bulk_scheduling' | 'order_issue';
+          topic?: TicketTopic;
           orderId?: string;
           productId?: string;
           qty?: number;
@@ -16,8 +20,6 @@ declare module '../types' {
   }
 }
 
-export const supportRoutes: AreaRoutes = {
-  unverifiedSeller: {},
-  buyer: {},
-  seller: {},
-};
+const screens: ScreenSet = { Tickets: TicketsScreen, TicketCreate: TicketCreateScreen, Ticket: TicketScreen };
+
+export const supportRoutes: AreaRoutes = { unverifiedSeller: screens, buyer: screens, seller: screens };

@@ -1,0 +1,90 @@
+import { formatRupees, sumValues } from '@dhuri/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { BrandGradient } from '../../components/BrandGradient';
+import { ProgressBar } from '../../components/ProgressBar';
+import { radii, spacing } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Schema } from '../../services/api/types';
+
+type Credit = Schema<'Credit'>;
+
+export interface CreditCardProps {
+  account: NonNullable<Credit['account']>;
+  dues: Credit['dues'];
+}
+
+function findNextDue(dues: Credit['dues']): { date: string; amountPaise: number } | undefined {
+  const [date] = dues.flatMap((due) => due.dueDate ?? []).sort();
+  if (date === undefined) return undefined;
+  return {
+    date,
+    amountPaise: sumValues(dues.filter((due) => due.dueDate === date).map((due) => due.outstandingPaise)),
+  };
+}
+
+export function CreditCard({ account, dues }: CreditCardProps): ReactElement {
+  const { t } = useTranslation('account');
+  const { formatDate } = useFormatters();
+  const { limitPaise, usedPaise, availablePaise, overduePaise, creditDays } = account;
+  const nextDue = findNextDue(dues);
+  const usage = t('credit.usage', { used: formatRupees(usedPaise), limit: formatRupees(limitPaise) });
+
+  return (
+    <BrandGradient style={styles.card}>
+      <View style={styles.line}>
+        <AppText variant="sectionLabel" color="textInverseSecondary">
+          {t('credit.available')}
+        </AppText>
+        <AppText variant="smallStrong" color="textInverse">
+          {t('credit.terms', { dayCount: creditDays })}
+        </AppText>
+      </View>
+      <AppText variant="amount" color="textInverse" style={styles.amount}>
+        {formatRupees(availablePaise)}
+      </AppText>
+      <ProgressBar
+        fraction={usedPaise / Math.max(limitPaise, 1)}
+        label={t('credit.used')}
+        color="accent"
+        trackColor="surfaceOnBrand"
+      />
+      <View style={styles.line}>
+        <AppText variant="caption" color="textInverse">
+          {usage}
+        </AppText>
+        {overduePaise > 0 ? (
+          <AppText variant="captionStrong" color="textInverse">
+            {t('credit.overdueAmount', { amount: formatRupees(overduePaise) })}
+          </AppText>
+        ) : (
+          nextDue && (
+            <AppText variant="caption" color="textInverse">
+              {t('credit.nextDue', { amount: formatRupees(nextDue.amountPaise), date: formatDate(nextDue.date) })}
+            </AppText>
+          )
+        )}
+      </View>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  amount: { marginTop: -spacing.xs },
+});

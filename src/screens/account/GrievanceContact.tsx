@@ -1,0 +1,44 @@
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/Group';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { QueryContent } from '../../components/QueryContent';
+import { SectionLabel } from '../../components/SectionLabel';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useGrievanceContact } from '../../hooks/usePrivacy';
+
+export function GrievanceContact(): ReactElement {
+  const { t } = useTranslation('account');
+  const copyText = useCopyText();
+  const query = useGrievanceContact();
+
+  async function composeEmail(email: string): Promise<void> {
+    try {
+      await openURL(`mailto:${email}`);
+    } catch {
+      // The phone has no mail app.
+      await copyText(email, t('grievance.email'));
+    }
+  }
+
+  return (
+    <>
+      <SectionLabel title={t('grievance.officer')} />
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={1} />}>
+        {({ name, email }) => (
+          <Group>
+            <ListRow
+              leading={<IconCircle icon="mail-outline" />}
+              title={name}
+              subtitle={email}
+              onPress={() => composeEmail(email)}
+            />
+          </Group>
+        )}
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupGap } from '../../components/Divider';
+import { FormTextField } from '../../components/form/FormFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Group } from '../../components/Group';
+import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
+import { showToast } from '../../components/toast';
+import { Touchable } from '../../components/Touchable';
+import { useAddresses, useSaveAddress } from '../../hooks/useAddresses';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import type { RouteProps } from '../../navigation/types';
+import { deliveryAddressSchema, toAddressInput, toAddressValues } from './addressForm';
+import { LocationFields } from './LocationFields';
+
+/** Editing is opened from a list of the addresses, so the address is in the cache. */
+export function AddressFormScreen({ navigation, route }: RouteProps<'AddressForm'>): ReactElement {
+  const addressId = route.params?.addressId;
+  const { t } = useTranslation('addresses');
+  const getErrorMessage = useErrorMessage('addresses');
+  const addresses = useAddresses().data ?? [];
+  const saveAddress = useSaveAddress(addressId);
+  const isDefault = addressId !== undefined && addresses[0]?.id === addressId;
+
+  const form = useFormik({
+    initialValues: toAddressValues(addresses.find((address) => address.id === addressId)),
+    validationSchema: deliveryAddressSchema,
+    onSubmit: async (values, { setStatus }) => {
+      try {
+        await saveAddress.mutateAsync(toAddressInput(values));
+        showToast({ message: t('form.saved') });
+        navigation.goBack();
+      } catch (error) {
+        setStatus(getErrorMessage(error));
+      }
+    },
+  });
+  const { makeDefault } = form.values;
+
+  return (
+    <FormScreen
+      form={form}
+      isGrouped
+      header={<Header title={t(addressId ? 'form.editTitle' : 'form.addTitle')} />}
+      footer={<SubmitButton label={t('form.save')} />}
+      offlineMessage={t('form.offline')}
+    >
+      <Group isPadded>
+        <FormTextField
+          name="label"
+          label={t('form.label')}
+          placeholder={t('form.labelExample')}
+          autoCapitalize="sentences"
+          returnKeyType="next"
+        />
+        <LocationFields />
+      </Group>
+
+      <SectionLabel title={t('form.contact')} />
+      <Group isPadded>
+        <FormTextField
+          name="contactName"
+          label={t('form.contactName')}
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+        />
+        <FormTextField
+          name="contactPhone"
+          label={t('form.contactPhone')}
+          hint={t('form.contactHint')}
+          prefix="+91"
+          inputMode="tel"
+          autoComplete="tel"
+          returnKeyType="done"
+        />
+      </Group>
+
+      {!isDefault && (
+        <>
+          <GroupGap />
+          <Group>
+            <Touchable
+              role="checkbox"
+              aria-checked={makeDefault}
+              feedback="highlight"
+              onPress={() => form.setFieldValue('makeDefault', !makeDefault)}
+            >
+              <ListRow
+                leading={
+                  <Icon
+                    name={makeDefault ? 'checkbox' : 'square-outline'}
+                    color={makeDefault ? 'primary' : 'textSecondary'}
+                  />
+                }
+                title={t('form.makeDefault')}
+              />
+            </Touchable>
+          </Group>
+        </>
+      )}
+    </FormScreen>
+  );
+}

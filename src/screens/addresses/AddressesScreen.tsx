@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { GroupGap } from '../../components/Divider';
+import { Header } from '../../components/Header';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useAddresses } from '../../hooks/useAddresses';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { RouteProps } from '../../navigation/types';
+import { AddressCard } from './AddressCard';
+
+/** Has no empty state, because a buyer always has an address. */
+export function AddressesScreen({ navigation }: RouteProps<'Addresses'>): ReactElement {
+  const { t } = useTranslation('addresses');
+  const query = useAddresses();
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  return (
+    <Screen
+      header={<Header title={t('title')} />}
+      dataUpdatedAt={query.dataUpdatedAt}
+      footer={<Button icon="add" label={t('add')} onPress={() => navigation.navigate('AddressForm')} />}
+    >
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} imageSize={0} />}>
+        {(addresses) => (
+          <FlashList
+            data={addresses}
+            keyExtractor={(address) => address.id}
+            renderItem={({ item, index }) => (
+              <AddressCard address={item} isDefault={index === 0} canDelete={addresses.length > 1} />
+            )}
+            ListHeaderComponent={GroupGap}
+            ItemSeparatorComponent={GroupGap}
+            ListFooterComponent={GroupGap}
+            maintainVisibleContentPosition={{ disabled: true }}
+            {...refreshProps}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
