@@ -6,7 +6,7 @@ import { orders, subOrders, type OrderLine, type PartySnapshot } from '../../db/
 import type { Buyer } from '../auth/actors';
 import { isActiveSubOrder } from './list-purchases';
 
-const BATCH_SIZE = 250;
+export const BATCH_SIZE = 100;
 
 export interface ExportedInvoice {
   subOrderId: string;
