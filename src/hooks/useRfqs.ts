@@ -72,12 +72,3 @@ export function useAcceptQuote(): UseMutationResult<void, Error, Schema<'QuoteVe
       ]),
   });
 }
-
-export function useRestoreQuote(): UseMutationResult<void, Error, string> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id) => unwrapResponse(api.PUT('/cart/quotes/{id}', { params: { path: { id } } })),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['cart'] }),
-  });
-}

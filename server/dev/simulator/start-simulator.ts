@@ -6,10 +6,11 @@ import type { DevContext } from '../dev-context';
 import { DEMO_SELLERS, TEST_SELLER_SLUG } from '../seed/demo-companies';
 import { simulateFulfilment } from './simulate-fulfilment';
 import { simulateSupport } from './simulate-support';
+import { simulateRfqs } from './simulate-rfqs';
 
 type SimulatorStep = (context: DevContext, sellers: Seller[]) => Promise<void>;
 
-const STEPS: SimulatorStep[] = [simulateFulfilment, simulateSupport];
+const STEPS: SimulatorStep[] = [simulateFulfilment, simulateSupport, simulateRfqs];
 
 const INTERVAL_MS = 5000;
 const SIMULATED_GSTINS = DEMO_SELLERS.filter(({ slug }) => slug !== TEST_SELLER_SLUG).map(({ gstin }) => gstin);

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { CartButton } from '../../components/CartButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
@@ -63,7 +64,7 @@ export function RfqListScreen(): ReactElement {
 
   return (
     <Screen
-      header={<Header title={t('common:tabs.Quotes')} bottom={filterControl} />}
+      header={<Header title={t('common:tabs.Quotes')} actions={<CartButton />} bottom={filterControl} />}
       footer={(hasItems || !query.data) && <Button {...createAction} />}
       background="surface"
       dataUpdatedAt={query.dataUpdatedAt}

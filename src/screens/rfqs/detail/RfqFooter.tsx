@@ -7,9 +7,10 @@ import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/toast';
 import { useNetworkStatus } from '../../../context/NetworkContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRestoreQuote } from '../../../hooks/useCart';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useAcceptQuote, useRestoreQuote } from '../../../hooks/useRfqs';
+import { useAcceptQuote } from '../../../hooks/useRfqs';
 import type { Schema } from '../../../services/api/types';
 
 type Rfq = Schema<'Rfq'>;

@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createApiStub } from '../../../../test/apiStub';
+import { renderComponent } from '../../../../test/render';
+import { createRfq, getDateAfterDays } from '../../../../test/rfqFixtures';
+import { SELLER } from '../../../../test/session';
+import { OpenRfqList } from './OpenRfqList';
+
+function renderList(overrides?) {
+  const api = createApiStub();
+  api.get('/seller/rfqs', { items: [createRfq(overrides)], nextCursor: null, totalCount: 1 });
+  return renderComponent(<OpenRfqList />, { api, user: SELLER, routes: ['QuoteForm'] });
+}
+
+test.each([
+  ['New', {}],
+  ['Closes tomorrow', { neededBy: getDateAfterDays(1) }],
+  ['Outside your area', { isDeliverable: false }],
+])('flags an RFQ as %s', async (expectedFlag, overrides) => {
+  await renderList(overrides);
+
+  expect(await screen.findByText(expectedFlag)).toBeOnTheScreen();
+});
+
+test("a row's button opens the quote form", async () => {
+  const { getCurrentRoute } = await renderList();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Send quote for Reamers for pump job' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'QuoteForm', params: { rfqId: 'rfq-1' } });
+});
