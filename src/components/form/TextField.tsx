@@ -13,6 +13,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   prefix?: ReactNode;
   /** Text or an element after the input, such as a unit. */
   suffix?: ReactNode;
+  /** A fixed height for a multiline input, whose text then scrolls. */
+  multilineHeight?: number;
 }
 
 function Affix({ children }: { children: ReactNode }): ReactNode {
@@ -28,6 +30,7 @@ export function TextField({
   style,
   prefix,
   suffix,
+  multilineHeight,
   onFocus,
   onBlur,
   ...inputProps
@@ -52,7 +55,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { height: multilineHeight }]]}
           {...nextKeyProps}
           {...inputProps}
         />

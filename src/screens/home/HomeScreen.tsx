@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOrders } from '../../hooks/useOrders';
+import { BuyAgainSection } from '../catalog/buyAgain/BuyAgainSection';
 import { CategoryGrid } from './CategoryGrid';
 import { HomeHeader } from './HomeHeader';
 import { RecentOrders } from './RecentOrders';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
           />
         </Group>
         <RecentOrders query={orders} />
+        <BuyAgainSection />
       </ScrollContent>
     </Screen>
   );
