@@ -76,6 +76,14 @@ test.each([
   });
 });
 
+test('the arrival date of an accepted quote follows the clock until it is ordered', async () => {
+  const { rfq } = await createAcceptedQuote(context, buyer, await createSeller(context));
+
+  context.clock.set('2027-01-12T06:00:00Z');
+
+  expect((await getRfq(rfq)).quotes[0].price.eta).toBe('2027-01-21');
+});
+
 test("the workbook has each quote's total as a number", async () => {
   const rows = await readWorkbook(await createRfqWithThreeQuotes());
 

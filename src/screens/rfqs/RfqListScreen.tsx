@@ -26,7 +26,7 @@ function BuyerRfqRow({ rfq }: { rfq: Schema<'RfqSummary'> }): ReactElement {
   const navigation = useAppNavigation();
   const captionParts = [rfq.reference, t('neededBy', { date: formatDate(rfq.neededBy) })];
   // The pill of an open RFQ already shows the count.
-  if (!isRfqOpen(rfq.status)) captionParts.push(t('quoteCount', { count: rfq.quoteCount }));
+  if (!isRfqOpen(rfq.status) && rfq.quoteCount > 0) captionParts.push(t('quoteCount', { count: rfq.quoteCount }));
 
   return (
     <RfqRow

@@ -1,14 +1,41 @@
 import { countDaysBetween, toIstDate, type IsoDate, type QuoteLabel, type QuoteStatus } from '@dhuri/domain';
-import writeExcelFile, { type Cell, type Row } from 'write-excel-file/node';
+import type { Style, Worksheet } from 'exceljs';
 import type { BuyerRfq, ComparedQuote, QuotePrice } from './schemas';
 
-const ITEM_HEADINGS = ['No.', 'Item', 'Specification', 'Quantity', 'Unit'];
-const ITEM_COLUMN_WIDTHS = [6, 36, 30, 10, 8];
-const QUOTE_HEADINGS = ['Unit price (₹)', 'GST %', 'HSN', 'Amount (₹)'];
-const QUOTE_COLUMN_WIDTHS = [14, 7, 11, 17];
+/** A string is always written as a text cell, so a description that starts with `=` is never evaluated. */
+type Value = string | number | Date;
 
-const HEADING_STYLE = { fontWeight: 'bold', backgroundColor: '#E8F3FF', wrap: true } as const;
-const LOWEST_STYLE = { fontWeight: 'bold', textColor: '#166534', backgroundColor: '#DCFCE7' } as const;
+interface SummaryRow {
+  heading: string;
+  getValue: (quote: ComparedQuote) => Value;
+  style?: Partial<Style>;
+}
+
+const WRAPPED: Partial<Style> = { alignment: { wrapText: true, vertical: 'top' } };
+const RUPEES: Partial<Style> = { numFmt: '#,##0.00' };
+const DATE: Partial<Style> = { numFmt: 'd mmm yyyy' };
+const HEADING: Partial<Style> = {
+  font: { bold: true },
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFE8F3FF' } },
+};
+const LOWEST: Partial<Style> = {
+  font: { bold: true, color: { argb: 'FF166534' } },
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFDCFCE7' } },
+};
+
+const ITEM_COLUMNS = [
+  { heading: 'No.', width: 6 },
+  { heading: 'Item', width: 36, style: WRAPPED },
+  { heading: 'Specification', width: 30, style: WRAPPED },
+  { heading: 'Quantity', width: 10 },
+  { heading: 'Unit', width: 8 },
+];
+const QUOTE_COLUMNS = [
+  { heading: 'Unit price (₹)', width: 14, style: RUPEES },
+  { heading: 'GST %', width: 7 },
+  { heading: 'HSN', width: 11 },
+  { heading: 'Amount (₹)', width: 17, style: RUPEES },
+];
 
 const LABEL_NAMES: Record<QuoteLabel, string> = {
   lowest_total: 'Lowest total',
@@ -22,50 +49,14 @@ const STATUS_NAMES: Record<QuoteStatus, string> = {
   expired: 'Expired',
 };
 
-/** A string becomes a text cell, so a description that starts with `=` is never evaluated. */
-const createTextCell = (value: string) => ({ value, type: String, wrap: true });
-const createAmountCell = (paise: number) => ({ value: paise / 100, type: Number, format: '#,##0.00' });
-const createDateCell = (date: IsoDate) => ({ value: new Date(date), type: Date, format: 'd mmm yyyy' });
+const SELLER_ROWS: SummaryRow[] = [
+  { heading: 'Seller', getValue: (quote) => quote.seller.legalName, style: HEADING },
+  { heading: 'GSTIN', getValue: (quote) => quote.seller.gstin },
+];
 
-type ValueCell = ReturnType<typeof createTextCell | typeof createAmountCell | typeof createDateCell>;
-
-/** The format requires a null in each column that a spanning cell covers. */
-function spanColumns(cell: ValueCell, columnSpan: number, style = {}): Cell[] {
-  return [{ ...cell, ...style, columnSpan }, ...Array<null>(columnSpan - 1).fill(null)];
-}
-
-function createSummaryRow(
-  rfq: BuyerRfq,
-  heading: string,
-  getCell: (quote: ComparedQuote) => ValueCell,
-  style = {},
-): Row {
-  return [
-    ...spanColumns(createTextCell(heading), ITEM_HEADINGS.length, style),
-    ...rfq.quotes.flatMap((quote) => spanColumns(getCell(quote), QUOTE_HEADINGS.length, { align: 'right', ...style })),
-  ];
-}
-
-function createPriceRow(rfq: BuyerRfq, heading: string, getCell: (price: QuotePrice) => ValueCell, style = {}): Row {
-  return createSummaryRow(rfq, heading, ({ price }) => (price ? getCell(price) : createTextCell('Unavailable')), style);
-}
-
-function createItemRows(rfq: BuyerRfq): Row[] {
-  return rfq.items.map((item, itemIndex) => [
-    itemIndex + 1,
-    createTextCell(item.desc),
-    createTextCell(item.spec),
-    item.qty,
-    item.unit,
-    ...rfq.quotes
-      .flatMap((quote) => quote.lines[itemIndex] ?? [])
-      .flatMap((line) => [
-        { ...createAmountCell(line.unitPaise), ...(line.unitPaise === rfq.lowestUnitPaise[itemIndex] && LOWEST_STYLE) },
-        line.gstRatePct,
-        createTextCell(line.hsn),
-        createAmountCell(line.unitPaise * item.qty),
-      ]),
-  ]);
+/** Returns the 1-based number of the quote's first column. */
+function getColumnNumber(quoteIndex: number): number {
+  return ITEM_COLUMNS.length + quoteIndex * QUOTE_COLUMNS.length + 1;
 }
 
 function describeLateness(neededBy: IsoDate, eta: IsoDate): string {
@@ -73,48 +64,84 @@ function describeLateness(neededBy: IsoDate, eta: IsoDate): string {
   return lateDays > 0 ? `${lateDays} ${lateDays === 1 ? 'day' : 'days'} late` : 'On time';
 }
 
-/** Builds the comparative statement: one row per item and one block of columns per quote. */
-export function createComparisonWorkbook(rfq: BuyerRfq, now: Date): Promise<Buffer> {
-  const createFactRow = (heading: string, cell: ValueCell): Row => [null, heading, { ...cell, align: 'left' }];
-  const rows: Row[] = [
-    spanColumns(createTextCell(`Comparative statement ${rfq.reference}`), ITEM_HEADINGS.length, { fontWeight: 'bold' }),
-    createFactRow('Request', createTextCell(rfq.title)),
-    createFactRow('Delivery pin code', createTextCell(rfq.pincode)),
-    createFactRow('Needed by', createDateCell(rfq.neededBy)),
-    createFactRow('Prepared on', createDateCell(toIstDate(now))),
-    [],
-    createSummaryRow(rfq, 'Seller', (quote) => createTextCell(quote.seller.legalName), HEADING_STYLE),
-    createSummaryRow(rfq, 'GSTIN', (quote) => createTextCell(quote.seller.gstin)),
-    [...ITEM_HEADINGS, ...rfq.quotes.flatMap(() => QUOTE_HEADINGS)].map((value) => ({ value, ...HEADING_STYLE })),
-    ...createItemRows(rfq),
-    [],
-    createPriceRow(rfq, 'Subtotal (₹)', (price) => createAmountCell(price.subtotalPaise)),
-    createPriceRow(rfq, 'Shipping (₹)', (price) => createAmountCell(price.shippingPaise)),
-    createPriceRow(rfq, 'GST (₹)', (price) => createAmountCell(price.taxPaise)),
-    createPriceRow(
-      rfq,
-      'Total with shipping and GST (₹)',
-      (price) => createAmountCell(price.totalPaise),
-      HEADING_STYLE,
-    ),
-    createSummaryRow(rfq, 'Lead time (days)', (quote) => ({ value: quote.leadDays, type: Number, format: '0' })),
-    createPriceRow(rfq, 'Arrives by', (price) => createDateCell(price.eta)),
-    createPriceRow(rfq, 'Against the needed-by date', (price) =>
-      createTextCell(describeLateness(rfq.neededBy, price.eta)),
-    ),
-    createSummaryRow(rfq, 'Valid until', (quote) => createDateCell(quote.validUntil)),
-    createSummaryRow(rfq, 'Status', (quote) => createTextCell(STATUS_NAMES[quote.status])),
-    createSummaryRow(rfq, 'Remarks', (quote) =>
-      createTextCell(quote.labels.map((label) => LABEL_NAMES[label]).join(', ')),
-    ),
-    [],
-    [null, 'Prepared by:', 'Approved by:'],
-  ];
+function createPriceRow(heading: string, getValue: (price: QuotePrice) => Value, style?: Partial<Style>): SummaryRow {
+  return { heading, style, getValue: ({ price }) => (price ? getValue(price) : 'Unavailable') };
+}
 
-  const columnWidths = [...ITEM_COLUMN_WIDTHS, ...rfq.quotes.flatMap(() => QUOTE_COLUMN_WIDTHS)];
-  return writeExcelFile(rows, {
-    sheet: rfq.reference,
-    orientation: 'landscape',
-    columns: columnWidths.map((width) => ({ width })),
-  }).toBuffer();
+function listTermRows(neededBy: IsoDate): SummaryRow[] {
+  return [
+    createPriceRow('Subtotal (₹)', (price) => price.subtotalPaise / 100, RUPEES),
+    createPriceRow('Shipping (₹)', (price) => price.shippingPaise / 100, RUPEES),
+    createPriceRow('GST (₹)', (price) => price.taxPaise / 100, RUPEES),
+    createPriceRow('Total with shipping and GST (₹)', (price) => price.totalPaise / 100, { ...RUPEES, ...HEADING }),
+    { heading: 'Lead time (days)', getValue: (quote) => quote.leadDays },
+    createPriceRow('Arrives by', (price) => new Date(price.eta), DATE),
+    createPriceRow('Against the needed-by date', (price) => describeLateness(neededBy, price.eta)),
+    { heading: 'Valid until', getValue: (quote) => new Date(quote.validUntil), style: DATE },
+    { heading: 'Status', getValue: (quote) => STATUS_NAMES[quote.status] },
+    { heading: 'Remarks', getValue: (quote) => quote.labels.map((label) => LABEL_NAMES[label]).join(', ') },
+  ];
+}
+
+function addSummaryRow(sheet: Worksheet, rfq: BuyerRfq, { heading, getValue, style }: SummaryRow): void {
+  const row = sheet.addRow([heading]);
+  row.getCell(1).style = { ...style };
+  sheet.mergeCells(row.number, 1, row.number, ITEM_COLUMNS.length);
+
+  rfq.quotes.forEach((quote, quoteIndex) => {
+    const cell = row.getCell(getColumnNumber(quoteIndex));
+    cell.value = getValue(quote);
+    cell.style = { ...style, alignment: { horizontal: 'right' } };
+    sheet.mergeCells(row.number, getColumnNumber(quoteIndex), row.number, getColumnNumber(quoteIndex + 1) - 1);
+  });
+}
+
+function addItemRows(sheet: Worksheet, rfq: BuyerRfq): void {
+  rfq.items.forEach(({ desc, spec, qty, unit }, itemIndex) => {
+    const lines = rfq.quotes.flatMap((quote) => quote.lines[itemIndex] ?? []);
+    const prices = lines.flatMap((line) => [
+      line.unitPaise / 100,
+      line.gstRatePct,
+      line.hsn,
+      (line.unitPaise * qty) / 100,
+    ]);
+    const row = sheet.addRow([itemIndex + 1, desc, spec, qty, unit, ...prices]);
+
+    lines.forEach((line, quoteIndex) => {
+      const isLowest = line.unitPaise === rfq.lowestUnitPaise[itemIndex];
+      if (isLowest) row.getCell(getColumnNumber(quoteIndex)).style = { ...RUPEES, ...LOWEST };
+    });
+  });
+}
+
+/** Builds the comparative statement: one row per item and one block of columns per quote. */
+export async function createComparisonWorkbook(rfq: BuyerRfq, now: Date): Promise<Buffer> {
+  // Imported on first use, because an idle process should not pay for its memory and start-up time.
+  const { default: ExcelJS } = await import('exceljs');
+  const workbook = new ExcelJS.Workbook();
+  const sheet = workbook.addWorksheet(rfq.reference, {
+    pageSetup: { orientation: 'landscape', fitToPage: true, fitToHeight: 0 },
+  });
+  const columns = [...ITEM_COLUMNS, ...rfq.quotes.flatMap(() => QUOTE_COLUMNS)];
+  sheet.columns = columns;
+
+  sheet.addRow([`Comparative statement ${rfq.reference}`]).font = { bold: true };
+  for (const [heading, value] of Object.entries({
+    Request: rfq.title,
+    'Delivery pin code': rfq.pincode,
+    'Needed by': new Date(rfq.neededBy),
+    'Prepared on': new Date(toIstDate(now)),
+  })) {
+    sheet.addRow([null, heading, value]).getCell(3).style = { ...DATE, alignment: { horizontal: 'left' } };
+  }
+  sheet.addRow([]);
+
+  for (const row of SELLER_ROWS) addSummaryRow(sheet, rfq, row);
+  sheet.addRow(columns.map((column) => column.heading)).eachCell((cell) => (cell.style = HEADING));
+  addItemRows(sheet, rfq);
+  sheet.addRow([]);
+
+  for (const row of listTermRows(rfq.neededBy)) addSummaryRow(sheet, rfq, row);
+  sheet.addRows([[], [null, 'Prepared by:', 'Approved by:']]);
+  return Buffer.from(await workbook.xlsx.writeBuffer());
 }

@@ -39,12 +39,12 @@ export async function getRfq({ db, clock }: Context, buyer: Buyer, rfqId: string
   const rfq = requireFound(rfqRow, 'RFQ');
   const [content, quoteRows] = await Promise.all([loadRfqContent(db, rfq, now), getQuotesQuery(db).execute({ rfqId })]);
 
-  const quoteViews = quoteRows.map(({ quote, seller }) => ({
-    ...createQuoteView({ rfq, quote, seller, now }),
-    seller: { id: seller.id, legalName: seller.legalName, gstin: seller.gstin },
-  }));
   const [award = null] = quoteRows.flatMap(
     ({ quote, orderId }) => createAward({ quoteId: quote.id, orderDeadline: quote.orderDeadline, orderId }, now) ?? [],
   );
+  const quoteViews = quoteRows.map(({ quote, seller }) => ({
+    ...createQuoteView({ rfq, quote, seller, now }, award?.status === 'orderable'),
+    seller: { id: seller.id, legalName: seller.legalName, gstin: seller.gstin },
+  }));
   return { ...content, ...compareQuotes(quoteViews, rfq.neededBy), award };
 }

@@ -32,10 +32,10 @@ export function priceQuote({
   return { subtotalPaise, shippingPaise, cgstPaise, sgstPaise, igstPaise, taxPaise, totalPaise, eta };
 }
 
-export function createQuoteView({ rfq, quote, seller, now }: PricingInput<QuoteRow>): Quote {
+export function createQuoteView({ rfq, quote, seller, now }: PricingInput<QuoteRow>, isAwardOrderable = false): Quote {
   const status = getCurrentQuoteStatus(quote, rfq.neededBy, toIstDate(now));
-  // The arrival date moves with the clock only while the quote can be accepted.
-  const pricedAt = status === 'sent' ? now : (rfq.acceptedAt ?? quote.sentAt);
+  // The arrival date moves with the clock only while the quote can still lead to an order.
+  const pricedAt = status === 'sent' || isAwardOrderable ? now : (rfq.acceptedAt ?? quote.sentAt);
   return {
     id: quote.id,
     version: quote.version,

@@ -1,4 +1,3 @@
-import { STATE_CODES } from '@dhuri/domain';
 import { useField, useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +6,17 @@ import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePincodeDetails } from '../../../hooks/usePincode';
+import { useStateOptions } from '../../../hooks/useStateOptions';
 import { getNeededByRange, type RfqValues } from './rfqForm';
 
 /** Required while it is mounted. */
 function StateField(): ReactElement {
   const { t } = useTranslation(['rfqs', 'common']);
-  const { getStateName } = useFormatters();
+  const options = useStateOptions();
   const [{ value }, { error, touched }, { setValue }] = useField<string>({
     name: 'stateCode',
     validate: (stateCode) => (stateCode ? undefined : t('common:validation.choice')),
   });
-  const options = STATE_CODES.map((stateCode) => ({ value: stateCode, label: getStateName(stateCode) })).sort(
-    (left, right) => left.label.localeCompare(right.label),
-  );
 
   return (
     <SelectField

@@ -16,12 +16,17 @@ interface PrefillChoiceProps {
 /** Shown when the form is opened with items while an unsent draft exists. The draft changes only by this choice. */
 export function PrefillChoice({ prefill, onAppended, onStartNew }: PrefillChoiceProps): ReactElement {
   const { t } = useTranslation('rfqs');
-  const { values, setFieldValue } = useFormikContext<RfqValues>();
+  const { values, setValues } = useFormikContext<RfqValues>();
   const mergedLines = [...values.lines.filter((line) => !isLineBlank(line)), ...createLineValues(prefill.items)];
   const isWithinLimit = mergedLines.length <= MAX_LINE_COUNT;
 
   function appendItems(): void {
-    void setFieldValue('lines', mergedLines);
+    void setValues({
+      ...values,
+      title: values.title || (prefill.title ?? ''),
+      categoryId: values.categoryId || (prefill.categoryId ?? ''),
+      lines: mergedLines,
+    });
     onAppended();
   }
 

@@ -3,6 +3,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/confirmAction';
 import { FormFieldRow, FormSelectField, FormTextField } from '../../../components/form/FormFields';
@@ -65,7 +66,6 @@ export function RfqLineFields(): ReactElement {
   const { lines } = values;
   const accordion = useLineAccordion(lines.length === 1 ? 0 : null);
   const describeItem = useDescribeItem();
-  const isFull = lines.length >= MAX_LINE_COUNT;
 
   function addLine(): void {
     void setFieldValue('lines', [...lines, BLANK_LINE]);
@@ -109,13 +109,13 @@ export function RfqLineFields(): ReactElement {
           );
         })}
         {accordion.hiddenCount > 0 && <RevealLinesButton lines={accordion} />}
-        <Button
-          variant="plain"
-          icon={isFull ? undefined : 'add-circle-outline'}
-          label={isFull ? t('create.itemLimit', { max: MAX_LINE_COUNT }) : t('create.addItem')}
-          isDisabled={isFull}
-          onPress={addLine}
-        />
+        {lines.length < MAX_LINE_COUNT ? (
+          <Button variant="plain" icon="add-circle-outline" label={t('create.addItem')} onPress={addLine} />
+        ) : (
+          <AppText variant="small" color="textSecondary" align="center" style={styles.limit}>
+            {t('create.itemLimit', { max: MAX_LINE_COUNT })}
+          </AppText>
+        )}
       </Group>
     </>
   );
@@ -123,5 +123,6 @@ export function RfqLineFields(): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  limit: { padding: spacing.md },
   remove: { alignItems: 'flex-end', paddingTop: spacing.xs },
 });

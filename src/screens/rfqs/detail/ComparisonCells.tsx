@@ -49,15 +49,17 @@ export function SellerCell({ quote, width, isSelected, onSelect }: Column): Reac
     <View role="columnheader" style={[{ width }, isSelected && styles.selected]}>
       <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.seller}>
         <RadioMark isSelected={isSelected} />
-        <AppText variant="smallStrong" align="center" numberOfLines={3}>
+        <AppText variant="smallStrong" align="center" numberOfLines={3} style={styles.sellerName}>
           {getTradeName(quote.seller.legalName)}
         </AppText>
-        <QuotePills quote={quote} />
         {quote.version > 1 && (
           <AppText variant="caption" color="textSecondary">
             {t('comparison.revised')}
           </AppText>
         )}
+        <View style={styles.pills}>
+          <QuotePills quote={quote} />
+        </View>
       </Touchable>
     </View>
   );
@@ -101,5 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  sellerName: { paddingHorizontal: spacing.sm },
+  pills: { marginTop: 'auto', maxWidth: '100%', alignItems: 'center', gap: spacing.xs },
   value: { justifyContent: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -11,15 +11,18 @@ import { useRevealedLines } from '../lines/useRevealedLines';
 import { SellerCell, ValueCell, type Column } from './ComparisonCells';
 import { useComparisonRows, type ComparisonRow } from './useComparisonRows';
 
-/** The fraction leaves part of the fourth column in view, which shows that the table scrolls. */
-const MAX_VISIBLE_COLUMN_COUNT = 3.3;
-const MIN_COLUMN_WIDTH = 108;
+/** The share of the next column that stays in view, which shows that the table scrolls. */
+const PEEK_FRACTION = 0.35;
+const MIN_COLUMN_WIDTH = 112;
 const AMOUNT_CHARACTER_WIDTH = 10;
 
 function calculateColumnWidth(quotes: Schema<'ComparedQuote'>[], windowWidth: number, fontScale: number): number {
   const longestTotalLength = Math.max(...quotes.map(({ price }) => formatRupees(price?.totalPaise ?? 0).length));
   const contentWidth = Math.max(MIN_COLUMN_WIDTH, longestTotalLength * AMOUNT_CHARACTER_WIDTH + spacing.sm) * fontScale;
-  return Math.max(contentWidth, windowWidth / Math.min(quotes.length, MAX_VISIBLE_COLUMN_COUNT));
+  if (quotes.length * contentWidth <= windowWidth) return windowWidth / quotes.length;
+
+  const wholeColumnCount = Math.max(1, Math.floor(windowWidth / contentWidth - PEEK_FRACTION));
+  return windowWidth / (wholeColumnCount + PEEK_FRACTION);
 }
 
 interface ComparisonTableProps {
