@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Its mock replaces requestAnimationFrame on import, which must happen before the wrapper below is installed.
+import 'react-native-worklets';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
@@ -16,6 +18,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
 jest.mock('socket.io-client', () => jest.requireActual('./mocks/socketIoClient'));
 jest.mock('expo-font', () => ({
@@ -36,7 +43,16 @@ console.warn = (...args) => String(args[0]).startsWith('InteractionManager has b
 
 configure({ asyncUtilTimeout: 10_000 });
 
-notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? void act(notify) : notify()));
+/** Testing Library turns the act environment off while it waits, and `act` must not be called then. */
+function runInAct(update: () => void) {
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void update());
+  else update();
+}
+
+// React Query, FlashList and the stack navigator update state from their own schedulers, which a test cannot wrap in `act`.
+notifyManager.setNotifyFunction(runInAct);
+const { requestAnimationFrame } = globalThis;
+globalThis.requestAnimationFrame = (callback) => requestAnimationFrame((timeMs) => runInAct(() => callback(timeMs)));
 
 // The cache's garbage collection timers would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -1,7 +1,8 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, ScrollView, TextInput, View } from 'react-native';
 
-// The library's own mock renders a modal's content even while it is closed. This one opens and closes.
+// The library's own mock renders a modal's content even while it is closed. This one opens and closes, in a portal.
 export function BottomSheetModal({ ref, children, footerComponent: Footer, onChange, onDismiss }) {
   const [isOpen, setIsOpen] = useState(false);
   const isOpenRef = useRef(false);
@@ -18,14 +19,16 @@ export function BottomSheetModal({ ref, children, footerComponent: Footer, onCha
 
   if (!isOpen) return null;
   return (
-    <View>
-      {children}
-      {Footer && <Footer />}
-    </View>
+    <Portal>
+      <View>
+        {children}
+        {Footer && <Footer />}
+      </View>
+    </Portal>
   );
 }
 
-export const BottomSheetModalProvider = ({ children }) => children;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetBackdrop = () => null;
 export const BottomSheetFooter = View;
 export const BottomSheetView = View;
