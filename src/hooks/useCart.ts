@@ -23,7 +23,11 @@ export interface CartEditOutcome {
   refusals: CartRefusal[];
 }
 
-function useCartQuery<Data>(select: (cart: Schema<'Cart'>) => Data): UseQueryResult<Data> {
+interface CartQueryOptions {
+  refetchOnMount?: 'always';
+}
+
+function useCartQuery<Data>(select: (cart: Schema<'Cart'>) => Data, options?: CartQueryOptions): UseQueryResult<Data> {
   const api = useApi();
   const queue = useCartQueue();
   return useQuery({
@@ -31,16 +35,20 @@ function useCartQuery<Data>(select: (cart: Schema<'Cart'>) => Data): UseQueryRes
     queryFn: ({ signal }) =>
       requestForSelectedAddress(queue, (query) => unwrapResponse(api.GET('/cart', { params: { query }, signal }))),
     select,
+    ...options,
   });
 }
 
 /** The cart with the queued edits applied. It also sends them: at start, on reconnect and after each refetch. */
-export function useCart(): UseQueryResult<CartView> {
+export function useCart(options?: CartQueryOptions): UseQueryResult<CartView> {
   const queue = useCartQueue();
   const edits = useStore(queue.store, (state) => state.edits);
   const { isOffline } = useNetworkStatus();
   // React Query shares the unchanged parts of a selected value, so an edit leaves the other lines identical.
-  const query = useCartQuery(useCallback((cart) => createCartView(cart, edits, new Date()), [edits]));
+  const query = useCartQuery(
+    useCallback((cart) => createCartView(cart, edits, new Date()), [edits]),
+    options,
+  );
 
   useEffect(() => {
     if (!isOffline) void queue.sync();

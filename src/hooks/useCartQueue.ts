@@ -1,9 +1,12 @@
+import { useStore } from 'zustand';
+
 import { useAppServices } from '../context/AppServicesContext';
+import { useNetworkStatus } from '../context/NetworkContext';
 import { useUserStorage } from '../context/useUserStorage';
 import { isApiError } from '../services/api/ApiError';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import type { AppServices } from '../services/createAppServices';
-import { openCartQueue, type CartQueue } from '../services/offline/cartQueue';
+import { openCartQueue, type CartQueue, type CartQueueState } from '../services/offline/cartQueue';
 import type { UserStorage } from '../services/offline/userStorage';
 
 export const CART_QUERY_KEY = ['cart'] as const;
@@ -49,4 +52,14 @@ export function useCartQueue(): CartQueue {
   const services = useAppServices();
   const storage = useUserStorage();
   return queueByStorage.get(storage) ?? createQueue(services, storage);
+}
+
+export function useCartQueueState<Value>(select: (state: CartQueueState) => Value): Value {
+  return useStore(useCartQueue().store, select);
+}
+
+/** False while edits sync within a moment, when marking them as pending would only flicker. */
+export function useIsCartSyncDelayed(): boolean {
+  const { isOffline, isSlow } = useNetworkStatus();
+  return useCartQueueState((state) => state.hasSyncFailed) || isOffline || isSlow;
 }

@@ -3,13 +3,14 @@ import type { DevContext } from '../dev-context';
 import type { DemoCompanies } from './demo-companies';
 import { seedCompanies } from './seed-companies';
 import { seedOnce } from './seed-once';
+import { seedOrders } from './seed-orders';
 import { seedSupport } from './seed-support';
 import { seedRfqs } from './seed-rfqs';
 
 type HistoryStep = (context: DevContext, demo: DemoCompanies) => Promise<void>;
 
 /** Each step may move the clock back to date its records. */
-const HISTORY_STEPS: HistoryStep[] = [seedSupport, seedRfqs];
+const HISTORY_STEPS: HistoryStep[] = [seedOrders, seedSupport, seedRfqs];
 
 const COMPANY_AGE_MS = 180 * DAY_MS;
 

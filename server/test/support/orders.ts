@@ -1,3 +1,7 @@
+import { getCartExpectation } from '@dhuri/domain';
+import { sql } from 'drizzle-orm';
+import { expect, vi } from 'vitest';
+import { getCart } from '../../src/modules/cart/get-cart';
 import { runInTransaction } from '../../src/db/database';
 import { getCredit } from '../../src/modules/credit/get-credit';
 import { setCreditLimit } from '../../src/modules/credit/set-credit-limit';
@@ -39,4 +43,33 @@ export async function createPaidOrder(context, buyer, lines, options = {}) {
 export async function createCreditOrder(context, buyer, lines, options = {}) {
   if (!(await getCredit(context, buyer.companyId)).account) await approveCredit(context, buyer);
   return createUnpaidOrder(context, buyer, lines, { ...options, paymentMode: 'credit' });
+}
+
+/** The body of POST /orders for the buyer's cart as it is priced now. */
+export async function createCheckoutBody(context, buyer, overrides = {}) {
+  const cart = await getCart(context, buyer);
+  return { addressId: buyer.addressId, paymentMode: 'online', ...getCartExpectation(cart), ...overrides };
+}
+
+/**
+ * Runs `startRequests` while another transaction holds the locks of `lockStatement`, and releases them once
+ * `waiterCount` connections are blocked. This forces the requests to overlap.
+ */
+export async function runWhileLocked(context, lockStatement, waiterCount, startRequests) {
+  let requests;
+  await runInTransaction(context.db, async (tx) => {
+    await tx.execute(lockStatement);
+    requests = Promise.all(startRequests());
+    await vi.waitFor(
+      async () => {
+        await tx.execute(sql`select pg_stat_clear_snapshot()`);
+        const { rowCount } = await tx.execute(
+          sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        );
+        expect(rowCount).toBeGreaterThanOrEqual(waiterCount);
+      },
+      { timeout: 10_000 },
+    );
+  });
+  return requests;
 }

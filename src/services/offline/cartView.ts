@@ -1,4 +1,4 @@
-import { getTierUnitPaise, priceCart, type PricedCart } from '@dhuri/domain';
+import { getTierUnitPaise, listOrderableLines, priceCart, type PricedCart } from '@dhuri/domain';
 
 import type { Schema } from '../api/types';
 import type { CartEdit } from './cartQueue';
@@ -50,4 +50,8 @@ export function createCartView(cart: Schema<'Cart'>, edits: CartEdit[], now: Dat
     addedLines,
     lineCount: addedLines.length + groups.flatMap((group) => group.lines).length,
   };
+}
+
+export function hasOrderableLine(cart: Pick<Schema<'Cart'>, 'groups'>): boolean {
+  return cart.groups.some((group) => listOrderableLines(group).length > 0);
 }
