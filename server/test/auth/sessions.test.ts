@@ -12,7 +12,7 @@ const refreshSession = (refreshToken) => callAs().post('/auth/refresh', { refres
 const signOut = ({ refreshToken }) => callAs().post('/auth/sign-out', { refreshToken });
 
 test('an access token expires after 15 minutes', async () => {
-  const accessToken = await createAccessToken(context, await createUser(context));
+  const accessToken = createAccessToken(context, await createUser(context));
   context.clock.advance(15 * MINUTE_MS);
 
   expect((await callAs().get('/me', { authorization: `Bearer ${accessToken}` })).status).toBe(401);
@@ -67,4 +67,18 @@ test('a session ends after 90 idle days', async () => {
   await server.runDueJobs();
 
   expect((await refreshSession(user.refreshToken)).status).toBe(401);
+});
+
+test('a token signed with another secret is refused', async () => {
+  const otherContext = { ...context, config: { authSecret: 'another-secret-of-at-least-32-characters' } };
+  const accessToken = createAccessToken(otherContext, await createUser(context));
+
+  expect((await callAs().get('/me', { authorization: `Bearer ${accessToken}` })).status).toBe(401);
+});
+
+test('an unsigned token is refused', async () => {
+  const [, payload] = createAccessToken(context, await createUser(context)).split('.');
+  const header = Buffer.from('{"alg":"none"}').toString('base64url');
+
+  expect((await callAs().get('/me', { authorization: `Bearer ${header}.${payload}.` })).status).toBe(401);
 });

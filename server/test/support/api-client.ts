@@ -13,7 +13,7 @@ export function createApiClient(context, url, user) {
       body: isJson ? JSON.stringify(body) : body,
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
-        ...(user && { authorization: `Bearer ${await createAccessToken(context, user)}` }),
+        ...(user && { authorization: `Bearer ${createAccessToken(context, user)}` }),
         ...headers,
       },
     });

@@ -28,7 +28,7 @@ export function createUser(context, phone = createPhone()) {
   return runInTransaction(context.db, async (tx) => {
     const userId = await findOrCreateUser(tx, phone, context.clock.now());
     const { accessToken, refreshToken } = await startSession(context, tx, userId);
-    return { userId, phone, refreshToken, sessionId: await readSessionId(context, accessToken) };
+    return { userId, phone, refreshToken, sessionId: readSessionId(context, accessToken) };
   });
 }
 

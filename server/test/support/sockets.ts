@@ -7,7 +7,7 @@ export async function connectSocket({ context, url }, user) {
   const socket = io(url, {
     transports: ['websocket'],
     reconnection: false,
-    auth: { token: await createAccessToken(context, user) },
+    auth: { token: createAccessToken(context, user) },
   });
   onTestFinished(() => void socket.close());
 

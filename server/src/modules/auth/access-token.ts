@@ -1,6 +1,4 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
-import type { Config } from '../../config';
+import { createSigner, createVerifier } from 'fast-jwt';
 import type { Context } from '../../context';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
@@ -14,28 +12,26 @@ interface AccessTokenClaims {
   companyId: string | null;
 }
 
-function getSigningKey(config: Config): KeyObject {
-  return createSecretKey(config.authSecret, 'utf8');
+export function signAccessToken(
+  { config, clock }: Context,
+  { userId, sessionId, role, companyId }: AccessTokenClaims,
+): string {
+  const signToken = createSigner({
+    key: config.authSecret,
+    algorithm: ALGORITHM,
+    clockTimestamp: clock.now().getTime(),
+    expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS * 1000,
+  });
+  return signToken({ sub: userId, sid: sessionId, role, companyId });
 }
 
-export function signAccessToken({ config, clock }: Context, claims: AccessTokenClaims): Promise<string> {
-  const nowSeconds = Math.floor(clock.now().getTime() / 1000);
-  return new SignJWT({ sid: claims.sessionId, role: claims.role, companyId: claims.companyId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(claims.userId)
-    .setIssuedAt(nowSeconds)
-    .setExpirationTime(nowSeconds + ACCESS_TOKEN_LIFETIME_SECONDS)
-    .sign(getSigningKey(config));
-}
-
-/** Resolves to null when `accessToken` is malformed, expired or not signed by this server. */
-export async function readSessionId({ config, clock }: Context, accessToken: string): Promise<string | null> {
+/** Returns null when `accessToken` is malformed, expired or not signed by this server. */
+export function readSessionId({ config, clock }: Context, accessToken: string): string | null {
+  // Expiry is checked below, against the injected clock.
+  const verifyToken = createVerifier({ key: config.authSecret, algorithms: [ALGORITHM], ignoreExpiration: true });
   try {
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, getSigningKey(config), {
-      algorithms: [ALGORITHM],
-      currentDate: clock.now(),
-    });
-    return payload.sid;
+    const { sid, exp }: { sid: string; exp: number } = verifyToken(accessToken);
+    return clock.now().getTime() < exp * 1000 ? sid : null;
   } catch {
     return null;
   }

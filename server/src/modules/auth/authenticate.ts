@@ -32,7 +32,7 @@ export async function getSessionUser(db: Queryable, sessionId: string): Promise<
 
 /** Reads the role, company, verification and revocation from the database, so that a change applies at once. */
 export async function authenticate(context: Context, accessToken: string): Promise<SignedInUser> {
-  const sessionId = await readSessionId(context, accessToken);
+  const sessionId = readSessionId(context, accessToken);
   if (sessionId === null) throw createUnauthenticatedError('The access token is missing, invalid or expired');
   return getSessionUser(context.db, sessionId);
 }

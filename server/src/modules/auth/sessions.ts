@@ -25,7 +25,7 @@ export async function issueTokens(context: Context, tx: Transaction, sessionId: 
 
   const claims = { userId, sessionId, role: membership?.role ?? null, companyId: membership?.companyId ?? null };
   return {
-    accessToken: await signAccessToken(context, claims),
+    accessToken: signAccessToken(context, claims),
     refreshToken,
     expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
   };
