@@ -8,6 +8,7 @@ import { registerCatalogCommands } from './commands/catalog';
 import { registerClaimCommands } from './commands/claims';
 import { registerCompanyCommands } from './commands/companies';
 import { registerCreditCommands } from './commands/credit';
+import { registerDeletionCommands } from './commands/deletions';
 import { registerOrderCommands } from './commands/orders';
 import { registerRefundCommands } from './commands/refunds';
 import { registerSellerCommands } from './commands/sellers';
@@ -37,6 +38,7 @@ function createProgram(runtime: CliRuntime): Command {
   registerClaimCommands(program, runtime);
   registerRefundCommands(program, runtime);
   registerTicketCommands(program, runtime);
+  registerDeletionCommands(program, runtime);
   registerAuditCommands(program, runtime);
   return program;
 }

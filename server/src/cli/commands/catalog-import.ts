@@ -4,7 +4,8 @@ import { InvalidArgumentError, type Command } from 'commander';
 import type { Context } from '../../context';
 import type { FileStorage } from '../../gateways/file-storage';
 import { checkCatalog, type CheckedCatalog } from '../../modules/catalog/import/check-catalog';
-import { countImportChanges, importCatalog, type ImportCounts } from '../../modules/catalog/import/import-catalog';
+import { compareCatalog, type ImportCounts } from '../../modules/catalog/import/compare-catalog';
+import { importCatalog } from '../../modules/catalog/import/import-catalog';
 import { setHandler, type CliRuntime, type CommandOutput } from '../cli';
 import { findOneCompany, parseCompanyReference } from '../find-company';
 import { showProgress } from '../progress';
@@ -35,10 +36,11 @@ function describeImport(counts: ImportCounts, catalog: CheckedCatalog, input: Im
   const { ignoredColumns, areImagesSkipped } = catalog;
   const created = formatWholeNumber(counts.createdCount);
   const updated = formatWholeNumber(counts.updatedCount);
+  const unchanged = formatWholeNumber(counts.unchangedCount);
   const lines = [
     input.dryRun
-      ? `The file is valid: ${created} to create, ${updated} to update. Nothing was imported.`
-      : `Imported the catalogue: ${created} created, ${updated} updated.`,
+      ? `The file is valid: ${created} to create, ${updated} to update, ${unchanged} unchanged. Nothing was imported.`
+      : `Imported the catalogue: ${created} created, ${updated} updated, ${unchanged} unchanged.`,
     ignoredColumns.length > 0 && `Ignored columns: ${ignoredColumns.join(', ')}.`,
     areImagesSkipped && 'The file names images. Pass --images to import them.',
   ];
@@ -71,8 +73,12 @@ export function registerImportCommand(parent: Command, runtime: CliRuntime): voi
         onProgress,
       }),
     );
-    if (input.dryRun)
-      return describeImport(await countImportChanges(context.db, { sellerId, catalog }), catalog, input);
+    if (input.dryRun) {
+      const { counts } = await showProgress(runtime, 'Matching', (onProgress) =>
+        compareCatalog(context.db, { sellerId, catalog, onProgress }),
+      );
+      return describeImport(counts, catalog, input);
+    }
 
     return commitChange(async (tx) => {
       const counts = await showProgress(runtime, 'Saving  ', (onProgress) =>

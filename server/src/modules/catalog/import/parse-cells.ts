@@ -33,7 +33,8 @@ const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?)$/
 const DAMAGED_CHARACTER = /[^\P{Cc}\s]|[\p{Surrogate}\uFFFD]/u;
 /** Exports write `="0123"` to keep a spreadsheet from reading a code as a number. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
-const SCIENTIFIC_NOTATION = /^\d(\.\d+)?E\+\d+$/i;
+const SCIENTIFIC_NOTATION = /^(\d)(?:\.(\d+))?E\+(\d+)$/i;
+const DIGITS_LOST = new InvalidCell('is in scientific notation, which drops digits; format the column as text');
 
 /** Returns the cell's trimmed text, with every line break as `\n`. */
 export function readCellText(cell: Cell): string | InvalidCell {
@@ -58,11 +59,18 @@ export function createLineParser(maxLength: number): CellParser<string> {
 
 export const parseName = createLineParser(MAX_NAME_LENGTH);
 
+/** A spreadsheet writes a long code as 8.2077E+07. The code is recoverable only when no digit was rounded away. */
+function restoreDigits(text: string): string | InvalidCell {
+  const [, firstDigit, otherDigits = '', exponent] = SCIENTIFIC_NOTATION.exec(text) ?? [];
+  if (!firstDigit) return text;
+  return otherDigits.length === Number(exponent) ? firstDigit + otherDigits : DIGITS_LOST;
+}
+
 /** A SKU or a part number. */
 export function parseCode(text: string): string | InvalidCell {
-  if (SCIENTIFIC_NOTATION.test(text))
-    return new InvalidCell('is in scientific notation, which drops digits; format the column as text');
-  return parseName(normalizeTypedText(text));
+  const code = restoreDigits(normalizeTypedText(text));
+  if (code === '') return new InvalidCell('has only invisible characters');
+  return code instanceof InvalidCell ? code : parseName(code);
 }
 
 export function createWholeNumberParser(min: number, max: number): CellParser<number> {
@@ -92,7 +100,8 @@ export function parseGstRatePct(text: string): number | InvalidCell {
 }
 
 export function parseHsn(text: string): string | InvalidCell {
-  const typedText = normalizeTypedText(text);
+  const typedText = restoreDigits(normalizeTypedText(text));
+  if (typedText instanceof InvalidCell) return typedText;
   if (/^(\d{4}|\d{6})\.00$/.test(typedText))
     return new InvalidCell('can be read with or without its last two zeros; write the digits only');
 
