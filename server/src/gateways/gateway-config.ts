@@ -18,7 +18,7 @@ const GatewayConfigSchema = z
     PAYMENT_GATEWAY_SECRET: SecretSchema,
     PUSH_GATEWAY_URL: GatewayUrlSchema,
     PUSH_GATEWAY_SECRET: SecretSchema,
-    GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().max(60_000).default(DEFAULT_TIMEOUT_MS),
+    GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().max(30_000).default(DEFAULT_TIMEOUT_MS),
   })
   .transform(({ GATEWAY_TIMEOUT_MS: timeoutMs, ...variables }) => ({
     sms: { url: variables.SMS_GATEWAY_URL, secret: variables.SMS_GATEWAY_SECRET, timeoutMs },
