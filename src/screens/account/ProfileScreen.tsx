@@ -7,11 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Field } from '../../components/form/Field';
 import { FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { PendingFormScreen } from '../../components/form/PendingFormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Header } from '../../components/Header';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { ListSkeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -69,12 +67,6 @@ export function ProfileScreen(): ReactElement {
   const query = useMe();
   const header = <Header title={t('profile.title')} />;
 
-  if (query.data) return <ProfileForm user={query.data.user} header={header} />;
-  return (
-    <Screen header={header}>
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} imageSize={0} />}>
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  if (!query.data) return <PendingFormScreen query={query} header={header} />;
+  return <ProfileForm user={query.data.user} header={header} />;
 }

@@ -9,21 +9,27 @@ import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { PendingFormScreen } from '../../components/form/PendingFormScreen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { showToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
-import { useAddresses, useSaveAddress } from '../../hooks/useAddresses';
+import { useAddresses, useSaveAddress, type Address } from '../../hooks/useAddresses';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { RouteProps } from '../../navigation/types';
 import { deliveryAddressSchema, toAddressInput, toAddressValues } from './addressForm';
 import { LocationFields } from './LocationFields';
 
-/** Editing is opened from a list of the addresses, so the address is in the cache. */
-export function AddressFormScreen({ navigation, route }: RouteProps<'AddressForm'>): ReactElement {
-  const addressId = route.params?.addressId;
+interface AddressFormProps {
+  addressId: string | undefined;
+  addresses: Address[];
+  header: ReactElement;
+}
+
+function AddressForm({ addressId, addresses, header }: AddressFormProps): ReactElement {
   const { t } = useTranslation('addresses');
+  const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage('addresses');
-  const addresses = useAddresses().data ?? [];
   const saveAddress = useSaveAddress(addressId);
   const isDefault = addressId !== undefined && addresses[0]?.id === addressId;
 
@@ -46,7 +52,7 @@ export function AddressFormScreen({ navigation, route }: RouteProps<'AddressForm
     <FormScreen
       form={form}
       isGrouped
-      header={<Header title={t(addressId ? 'form.editTitle' : 'form.addTitle')} />}
+      header={header}
       footer={<SubmitButton label={t('form.save')} />}
       offlineMessage={t('form.offline')}
     >
@@ -106,4 +112,14 @@ export function AddressFormScreen({ navigation, route }: RouteProps<'AddressForm
       )}
     </FormScreen>
   );
+}
+
+export function AddressFormScreen({ route }: RouteProps<'AddressForm'>): ReactElement {
+  const addressId = route.params?.addressId;
+  const { t } = useTranslation('addresses');
+  const query = useAddresses();
+  const header = <Header title={t(addressId ? 'form.editTitle' : 'form.addTitle')} />;
+
+  if (addressId && !query.data) return <PendingFormScreen query={query} header={header} />;
+  return <AddressForm addressId={addressId} addresses={query.data ?? []} header={header} />;
 }

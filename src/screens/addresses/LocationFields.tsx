@@ -1,4 +1,4 @@
-import { parsePincode, STATE_CODES } from '@dhuri/domain';
+import { parsePincode } from '@dhuri/domain';
 import { useFormikContext } from 'formik';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { DetectPincodeButton } from '../../components/pincode/DetectPincodeButto
 import { PincodeMap } from '../../components/pincode/PincodeMap';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDetectPincode, usePincodeDetails } from '../../hooks/usePincode';
+import { useStateOptions } from '../../hooks/useStateOptions';
 import type { DeliveryAddressValues } from './addressForm';
 
 /** The map, street, pin code, city and state of the enclosing address form. */
@@ -15,6 +16,7 @@ export function LocationFields(): ReactElement {
   const { t } = useTranslation('addresses');
   const { getStateName } = useFormatters();
   const { values, setFieldValue } = useFormikContext<DeliveryAddressValues>();
+  const stateOptions = useStateOptions();
   const detection = useDetectPincode();
   const location = usePincodeDetails(values.pincode).data;
   const pincode = parsePincode(values.pincode);
@@ -27,10 +29,6 @@ export function LocationFields(): ReactElement {
     void setFieldValue('stateCode', listedStateCode ?? '');
     statePincodeRef.current = listedStateCode ? pincode : null;
   }, [pincode, listedStateCode, setFieldValue]);
-
-  const stateOptions = STATE_CODES.map((value) => ({ value, label: getStateName(value) })).sort((left, right) =>
-    left.label < right.label ? -1 : 1,
-  );
 
   function getStateHint(): string {
     if (location === null) return t('form.unlistedPincode');

@@ -34,7 +34,9 @@ function Thread({ ticket, onRefresh }: { ticket: Ticket; onRefresh: () => Promis
   const lastSender = messages.at(-1)?.from;
   const isWaiting = status === 'open' && lastSender === 'user';
 
-  useEffect(() => listRef.current?.scrollToEnd({ animated: true }), [messages.length]);
+  useEffect(() => {
+    listRef.current?.scrollToEnd({ animated: true });
+  }, [messages.length]);
 
   return (
     <FlashList
