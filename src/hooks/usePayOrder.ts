@@ -5,7 +5,7 @@ import { useErrorMessage } from './useErrorMessage';
 import { useOrderPayment } from './useOrderPayment';
 
 interface PayOrder {
-  /** Runs the payment and announces how it ended. It never rejects. */
+  /** Runs the payment and announces a success or an error. It never rejects. The order's screen shows any other result. */
   payOrder: (orderId: string) => Promise<void>;
   isPaying: boolean;
 }
@@ -19,7 +19,6 @@ export function usePayOrder(): PayOrder {
     try {
       const order = await payment.mutateAsync(orderId);
       if (order.confirmedAt) showToast({ message: t('payment.received', { reference: order.reference }) });
-      else if (order.lastPaymentStatus === 'failed') showToast({ tone: 'danger', message: t('payment.failed') });
     } catch (error) {
       showToast({ tone: 'danger', message: getErrorMessage(error) });
     }

@@ -3,6 +3,7 @@ import { useSession } from '../context/SessionContext';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useMe } from '../hooks/useMe';
 import { AudienceNavigator } from './AudienceNavigator';
+import { CheckoutResumer } from './CheckoutResumer';
 import { useIncomingLinks } from './deepLinks';
 import { NavigationShell } from './NavigationShell';
 import { PendingLinkOpener } from './PendingLinkOpener';
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationShell resetKey={`${audience}:${user?.id}`}>
       <AudienceNavigator audience={audience} />
+      {audience === 'buyer' && <CheckoutResumer />}
       {(audience === 'buyer' || audience === 'seller') && <PendingLinkOpener role={audience} />}
     </NavigationShell>
   );

@@ -34,7 +34,6 @@ function PoNumberForm({ poNumber, onChangePoNumber, onDone }: BillingRowProps & 
         value={text}
         onChangeText={changeText}
         onSubmitEditing={isTooLong(text) ? undefined : onDone}
-        autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { sizes, spacing, type ColorName } from '../../constants/theme';
 import { useCartQueueState, useIsCartSyncDelayed } from '../../hooks/useCartQueue';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { CartLineView } from '../../services/offline/cartView';
 
 /** The next price tier is worth a mention once the quantity reaches this share of its minimum. */
@@ -44,6 +45,7 @@ function Message({
 /** Shows the most important thing to know about a product line, if there is any. */
 export function CartLineMessage({ line, hasExceededStock, onSetQuantity }: CartLineMessageProps): ReactElement | null {
   const { t } = useTranslation('cart');
+  const { getUnitName } = useFormatters();
   const isSyncDelayed = useIsCartSyncDelayed();
   const wasReduced = useCartQueueState(({ refusals }) =>
     refusals.some((refusal) => refusal.productId === line.id && refusal.availableQty === line.qty),
@@ -72,7 +74,11 @@ export function CartLineMessage({ line, hasExceededStock, onSetQuantity }: CartL
 
   const nextTier = line.priceTiers.find((tier) => tier.minQty > qty && tier.unitPaise < line.unitPaise);
   if (!nextTier || qty < nextTier.minQty * TIER_HINT_FRACTION || nextTier.minQty > (stock ?? 0)) return null;
-  const text = t('line.nextTier', { price: formatRupees(nextTier.unitPaise), qty: formatWholeNumber(nextTier.minQty) });
+  const text = t('line.nextTier', {
+    price: formatRupees(nextTier.unitPaise),
+    unit: getUnitName(line.unit),
+    qty: formatWholeNumber(nextTier.minQty),
+  });
   return <Message icon="pricetag-outline" color="success" text={text} />;
 }
 

@@ -24,7 +24,10 @@ export function SyncNotices(): ReactElement | null {
   if (!isStalled && droppedEdits.length === 0) return null;
 
   const reasons = droppedEdits.slice(0, MAX_LISTED_REFUSAL_COUNT).map(({ name, code }) => {
-    const reason = getErrorMessage(new ApiError(409, { code, message: code }));
+    const reason =
+      code === 'insufficient_stock'
+        ? t('line.outOfStock')
+        : getErrorMessage(new ApiError(409, { code, message: code }));
     return name ? `${name}: ${reason}` : reason;
   });
   const unlistedCount = droppedEdits.length - reasons.length;

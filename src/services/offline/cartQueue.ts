@@ -89,11 +89,12 @@ export function openCartQueue({ storage, sendEdits, isActive }: CartQueueDepende
 
   async function sendQueuedEdits(): Promise<void> {
     let batchSize = MAX_LINE_COUNT;
+    if (store.getState().hasSyncFailed) store.setState({ hasSyncFailed: false });
     while (store.getState().edits.length > 0 && isActive()) {
       const batch = store.getState().edits.slice(0, batchSize);
       try {
         await sendEdits(batch.map(({ productId, qty }) => ({ productId, qty })));
-        store.setState(({ edits }) => ({ edits: edits.filter((edit) => !batch.includes(edit)), hasSyncFailed: false }));
+        store.setState(({ edits }) => ({ edits: edits.filter((edit) => !batch.includes(edit)) }));
       } catch (error) {
         const isRefusal =
           isApiError(error) && [400, 404, 409, 422].includes(error.status) && error.code !== 'unexpected_response';
