@@ -13,6 +13,8 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts', operator: 'src/operator.ts' },
     outdir: outputDirectory,
     bundle: true,
+    // Otherwise @dhuri/domain is compiled with the app's configuration, which needs the app's packages.
+    tsconfig: 'tsconfig.json',
     platform: 'node',
     target: 'node20',
     format: 'esm',

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/database';
 import { products } from '../../../db/schema/catalog';
 import { AppError } from '../../../errors';
@@ -14,6 +15,7 @@ import {
 
 /** The part of the progress that the comparison stands for. */
 const COMPARISON_FRACTION = 0.2;
+const FIRST_ANALYZE_COUNT = 5000;
 
 /** Checkout locks products by ascending id. Locking them in the order of the file instead could deadlock with it. */
 async function lockProductsBySku(tx: Transaction, sellerId: string, skus: string[]): Promise<void> {
@@ -24,6 +26,28 @@ async function lockProductsBySku(tx: Transaction, sellerId: string, skus: string
     .orderBy(products.id)
     .for('no key update');
   await tx.$count(lockedProducts.as('locked_products'));
+}
+
+async function saveChanges(tx: Transaction, input: CatalogImport, updatedSkus: Set<string>): Promise<void> {
+  let createdCount = 0;
+  let nextAnalyzeCount = FIRST_ANALYZE_COUNT;
+
+  for await (const batch of readComparedProducts(tx, input)) {
+    const changes = batch.filter(({ stored }) => !stored || updatedSkus.has(stored.sku));
+    if (changes.length > 0)
+      await saveProducts(
+        tx,
+        input.sellerId,
+        changes.map(({ product }) => product),
+      );
+
+    // While the planner believes that the seller has few products, it scans all of them for each batch of SKUs.
+    createdCount += changes.filter(({ stored }) => !stored).length;
+    if (createdCount >= nextAnalyzeCount) {
+      await tx.execute(sql`analyze (skip_locked) ${products} (seller_id)`);
+      nextAnalyzeCount *= 4;
+    }
+  }
 }
 
 /**
@@ -43,12 +67,7 @@ export async function importCatalog(tx: Transaction, { onProgress, ...input }: C
     await lockProductsBySku(tx, seller.id, [...updatedSkus]);
     const reportSaving = (fraction: number): void =>
       onProgress?.(COMPARISON_FRACTION + fraction * (1 - COMPARISON_FRACTION));
-    for await (const batch of readComparedProducts(tx, { ...input, onProgress: reportSaving })) {
-      const changes = batch
-        .filter(({ stored }) => !stored || updatedSkus.has(stored.sku))
-        .map(({ product }) => product);
-      if (changes.length > 0) await saveProducts(tx, seller.id, changes);
-    }
+    await saveChanges(tx, { ...input, onProgress: reportSaving }, updatedSkus);
   }
   onProgress?.(1);
   return counts;
