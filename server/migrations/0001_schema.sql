@@ -507,7 +507,7 @@ CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_product_id_index" ON "cart_lines" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "cart_quotes_quote_id_index" ON "cart_quotes" USING btree ("quote_id");--> statement-breakpoint
-CREATE INDEX "listings_terms_index" ON "listings" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "listings_terms" ON "listings" USING gin ("terms");--> statement-breakpoint
 CREATE INDEX "listings_unit_paise_product_id_index" ON "listings" USING btree ("unit_paise","product_id");--> statement-breakpoint
 CREATE INDEX "listings_category_id_unit_paise_product_id_index" ON "listings" USING btree ("category_id","unit_paise","product_id");--> statement-breakpoint
 CREATE INDEX "listings_product_type_unit_paise_product_id_index" ON "listings" USING btree ("product_type","unit_paise","product_id");--> statement-breakpoint

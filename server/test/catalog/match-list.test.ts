@@ -43,6 +43,8 @@ test.each([
   ['1\tFire extinguisher 9 kg\t4\tNos\t2100\t8400', 4, /Extinguisher 9 kg/],
   ['8\tPliers 180 mm', 8, /Pliers 180 mm/],
   ['Traffic cone 750mm | 20', 20, /Cone 750 mm/],
+  ['Need 6 bench vices 100mm urgent', 6, /Vice 100 mm/],
+  ['a) vernier 8" - 1no', 1, /Caliper 200 mm/],
 ])('is certain of %j', async (text, qty, expectedName) => {
   const [line] = await matchList(text);
 

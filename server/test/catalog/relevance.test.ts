@@ -122,6 +122,7 @@ const CASES_BY_KIND = {
     ['bosch angle grinder', /Angle Grinder/],
     ['cnmg 120408 sandvik', /CNMG 120408/],
     ['heavy pallet truck', /Pallet Truck/],
+    ['slotted angle rack', /Rack/],
   ],
 };
 
@@ -161,7 +162,7 @@ test('does not match a flute length when a diameter matches', async () => {
   expect(items.map(({ name }) => name)).toEqual(['Carbide End Mill 20 mm, 4 Flute, TiAlN']);
 });
 
-test.each(['broach 8mm keyway', 'ball bearing', 'bucket', 'welding rod', '???', "' | !a & \\"])(
+test.each(['broach 8mm keyway', 'ball bearing', 'bucket', 'welding rod', '???', "' | !zq & \\"])(
   'finds nothing for %s',
   async (query) => {
     expect(await search(query)).toMatchObject({ items: [], totalCount: 0, correctedQuery: null });

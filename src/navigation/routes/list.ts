@@ -1,3 +1,5 @@
+import { PasteListReviewScreen } from '../../screens/list/PasteListReviewScreen';
+import { PasteListScreen } from '../../screens/list/PasteListScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -8,5 +10,5 @@ declare module '../types' {
 }
 
 export const listRoutes: AreaRoutes = {
-  buyer: {},
+  buyer: { PasteList: PasteListScreen, PasteListReview: PasteListReviewScreen },
 };

@@ -19,7 +19,7 @@ interface CartActions {
   addOnTopOfCart: (lines: ProductLine[]) => void;
 }
 
-function toCartEdit({ product: { id, name, thumbnailUrl, unit, priceTiers }, qty }: ProductLine): CartEdit {
+export function toCartEdit({ product: { id, name, thumbnailUrl, unit, priceTiers }, qty }: ProductLine): CartEdit {
   return { productId: id, qty, product: { name, thumbnailUrl, unit, priceTiers } };
 }
 

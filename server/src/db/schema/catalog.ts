@@ -85,8 +85,7 @@ export const listings = pgTable(
     terms: tsvector().notNull(),
   },
   (table) => [
-    // Every search would scan the pending list that fastupdate keeps.
-    index().using('gin', table.terms).with({ fastupdate: 'off' }),
+    index('listings_terms').using('gin', table.terms),
     index().on(table.unitPaise, table.productId),
     index().on(table.categoryId, table.unitPaise, table.productId),
     index().on(table.productType, table.unitPaise, table.productId),

@@ -31,14 +31,15 @@ const WORD_END = String.raw`(?![\p{L}\p{M}\d])`;
 const COUNT = String.raw`(?<![\d/]|\d\.)(?<count>\d{1,2}(?:,\d\d)*,\d{3}|\d{1,7})(?:\.0+)?(?!\d|[./]\d)`;
 const UNIT_SPELLINGS = COUNT_UNITS.map(({ spellings }) => spellings).join('|');
 const UNIT = String.raw`(?<unit>${UNIT_SPELLINGS})${WORD_END}\.?`;
-const SIZE_LABEL = String.raw`(?:size|uk|no\.?|number|dia|grit|साइज़?|नंबर)`;
+/** Labels the number after it, as in "size 9", unless it follows a number, as in "60 grit". */
+const SIZE_LABEL = String.raw`(?<!\p{L}|\d ?)(?:size|uk|no\.?|number|dia|grit|साइज़?|नंबर)`;
 
 const createPattern = (source: string, flags = ''): RegExp => new RegExp(source, `iu${flags}`);
 
 const LABELLED = createPattern(String.raw`(?<!\p{L})(?:qty|qnty|quantity|मात्रा)[\s.:=-]*${COUNT}\s*(?:${UNIT})?`);
 /** Leaves out the 9 of "size 9 pair", the 32 of "ER32 set" and the 9 of "9 pc set". */
 const WITH_UNIT = createPattern(
-  String.raw`(?<!(?<!\p{L})${SIZE_LABEL}[ :-]*|[a-wyz](?<!mm))${COUNT}[\s-]*${UNIT}(?!\s*(?:set|kit)${WORD_END})(?: of${WORD_END}(?! \d))?`,
+  String.raw`(?<!${SIZE_LABEL}[ :-]*|[a-wyz](?<!mm))${COUNT}[\s-]*${UNIT}(?!\s*(?:set|kit)${WORD_END})(?: of${WORD_END}(?! \d))?`,
   'g',
 );
 const AFTER_TIMES_SIGN = createPattern(String.raw`(?:(?<=[\s\d)]|mm)x|[×*])\s*${COUNT}$`);
@@ -48,10 +49,10 @@ const AFTER_SEPARATOR = createPattern(
 const AFTER_PART_NUMBER = createPattern(String.raw`(?<=^[a-z]+-[a-z-]*\d{3,})\s(?:[x×*]\s*)?${COUNT}$`);
 const BEFORE_TIMES_SIGN = createPattern(String.raw`^${COUNT}\s*(?:[×*]|x(?!\p{L}))`);
 const LEADING = createPattern(String.raw`^${COUNT}\s`);
-const TRAILING = createPattern(String.raw`(?<!(?<!\p{L})${SIZE_LABEL}|\sof)[\s-]${COUNT}(?:\s*no)?$`);
-const ENDS_IN_SIZE_LABEL = createPattern(String.raw`(?<!\p{L})${SIZE_LABEL}$`);
+const TRAILING = createPattern(String.raw`(?<!${SIZE_LABEL}|\sof)[\s-]${COUNT}(?:\s*no)?$`);
+const ENDS_IN_SIZE_LABEL = createPattern(String.raw`${SIZE_LABEL}$`);
 const ENDS_IN_LENGTH = createPattern(String.raw`\d\s*(?:mm|cm|m|inch|in|")$`);
-const ENDS_IN_OPEN_NUMBER = createPattern(String.raw`(?<!(?<!\p{L})${SIZE_LABEL} ?|\d)\d{1,4}$`);
+const ENDS_IN_OPEN_NUMBER = createPattern(String.raw`(?<!${SIZE_LABEL} ?|\d)\d{1,4}$`);
 const NUMBER_WORD = createPattern(
   String.raw`^\p{L}[\p{L}\p{M}]*(?=\s)|(?<=\s)\p{L}[\p{L}\p{M}]*(?=\s(?:${UNIT_SPELLINGS})${WORD_END})`,
   'g',
@@ -132,7 +133,10 @@ function readLeadingCount(text: string): QuantityReading | null {
 
 function readTrailingCount(text: string): QuantityReading | null {
   const match = TRAILING.exec(text);
-  return match && readMatch(text, match, 'possible');
+  if (!match) return null;
+  const reading = readMatch(text, match, 'possible');
+  // "No" follows a quantity when the line has its size elsewhere, and a size otherwise, as in "shoes 9 no".
+  return /no$/i.test(text) && /\d/.test(reading.description) ? { ...reading, confidence: 'likely' } : reading;
 }
 
 function readCountAfterPartNumber(text: string): QuantityReading | null {

@@ -23,6 +23,8 @@ const LIST_MARKER = /^(?:[^\p{L}\d(.]+|\.(?!\d))?(?:\(?(?:\d{1,3}|[a-z])(?:\.?\)
 const LEADING_NUMBER = /^(\d{1,3})[\s|;:,-]+/;
 const PRICE =
   /(?:@\s*(?:₹|rs\.?)?|₹|(?<!\p{L})(?:rs\.?|rate|inr)[\s:]*)\s*[\d,]+(?:\.\d+)?(?:\/-)?|(?<![\d,])[\d,]+\/-/giu;
+const COURTESY_WORDS =
+  /^(?:(?:please|pls|kindly|send|need|also|and)\s+)+|(?:[\s,]+(?:please|pls|urgent|each|chahiye|bhejo|चाहिए))+$/gi;
 const NUMERIC_CELL = /^[\d,]+(?:\.\d+)?$/;
 const UNIT_HEADING = /^(?:units?|uom)$/i;
 const IGNORED_HEADING =
@@ -33,8 +35,8 @@ function splitCells(line: string): string[] {
 }
 
 function cleanText(text: string): string {
-  const withoutPrices = normalizeTypedText(text).replace(LIST_MARKER, '').replace(PRICE, ' ');
-  return trimPunctuation([...withoutPrices].slice(0, MAX_LINE_TEXT_LENGTH).join(''));
+  const boundedText = [...normalizeTypedText(text).replace(/\s+/g, ' ')].slice(0, MAX_LINE_TEXT_LENGTH).join('');
+  return trimPunctuation(boundedText.replace(LIST_MARKER, '').replace(PRICE, '').trim().replace(COURTESY_WORDS, ''));
 }
 
 function parseText(text: string): LineContent {

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../../db/database';
 import type { Facets, ProductSummary } from '../schemas';
 import { sortBySpecValue } from '../spec-order';
-import { getDecisiveSpecs, parseBrandKey, parseSpecKey } from './facet-keys';
+import { createSpecKey, getDecisiveSpecs, parseBrandKey } from './facet-keys';
 import { countListings, type ListingCounts } from './find-listings';
 import { listSpecNames, type ListingFilter } from './listing-filter';
 
@@ -21,10 +21,9 @@ export function getTotalCount(counts: ListingCounts): number {
 }
 
 function listSpecValues(counts: ListingCounts, name: string): Facets['brands'] {
-  const specs = counts.specs.map(([specKey, count]) => ({ ...parseSpecKey(specKey), count }));
-  return sortBySpecValue(
-    sumByValue(specs.filter((spec) => spec.name === name).map(({ value, count }) => [value, count])),
-  );
+  const keyPrefix = createSpecKey({ name, value: '' });
+  const entries = counts.specs.filter(([specKey]) => specKey.startsWith(keyPrefix));
+  return sortBySpecValue(sumByValue(entries.map(([specKey, count]) => [specKey.slice(keyPrefix.length), count])));
 }
 
 /** The values of a brand or spec filter in use are counted without that filter, so that the buyer can add another. */

@@ -17,6 +17,12 @@ export type ListedProduct = Omit<Product, 'sellerId'>;
 
 type NewListing = Omit<typeof listings.$inferInsert, 'sellerId' | 'terms'> & { terms: string[] };
 
+interface ListingWithWords {
+  listing: NewListing;
+  /** What the product adds to the vocabulary. */
+  words: WordToken[];
+}
+
 function getWords(token: Token): WordToken[] {
   if (isWord(token)) return [token];
   const countNoun = token.unit?.isCountNoun ? token.unit.base : undefined;
@@ -42,8 +48,8 @@ function getRatingTerms(token: Token): string[] {
 }
 
 /** "Flutes: 4" is read as "4 flutes". */
-function tokenizeSpecValue(spec: ProductSpec): Token[] {
-  return /^\d+$/.test(spec.value) ? tokenize(`${spec.value} ${spec.name}`).slice(0, 1) : tokenize(spec.value);
+function tokenizeSpecValue(spec: ProductSpec, tokenizeText: typeof tokenize): Token[] {
+  return /^\d+$/.test(spec.value) ? tokenizeText(`${spec.value} ${spec.name}`).slice(0, 1) : tokenizeText(spec.value);
 }
 
 /** "End mills" is also written "endmills". */
@@ -51,24 +57,23 @@ function joinAdjacentWords(words: WordToken[]): WordToken[] {
   return words.slice(1).map((word, index) => createWordToken(`${words[index]?.text}${word.text}`));
 }
 
-/** The words that say what a product is: "mill" and "endmill" for end mills, also "key" for hex key sets. */
+/** The words that say what a product is: "mill" and "endmill" for end mills, "key" and "hexkey" for hex key sets. */
 function getTypeNouns(typeWords: WordToken[]): WordToken[] {
-  const nounCount = ['set', 'kit'].includes(typeWords.at(-1)?.term ?? '') ? 2 : 1;
-  return [...typeWords.slice(-nounCount), ...joinAdjacentWords(typeWords.slice(-nounCount - 1))];
+  const words = typeWords.filter(({ term }, index) => index === 0 || !['set', 'kit'].includes(term));
+  return [...words.slice(-1), ...joinAdjacentWords(words.slice(-2))];
 }
 
-/** Derives a product's row of the search index, and the words that it adds to the vocabulary. */
-export function createListing(product: ListedProduct): { listing: NewListing; words: WordToken[] } {
-  const nameTokens = tokenize(product.name);
-  const typeWords = tokenize(product.productType).filter(isWord);
-  const [firstSpecTokens = [], ...otherSpecs] = product.specs.map(tokenizeSpecValue);
+function createListing(product: ListedProduct, tokenizeText: typeof tokenize): ListingWithWords {
+  const nameTokens = tokenizeText(product.name);
+  const typeWords = tokenizeText(product.productType).filter(isWord);
+  const [firstSpecTokens = [], ...otherSpecs] = product.specs.map((spec) => tokenizeSpecValue(spec, tokenizeText));
   const otherSpecTokens = otherSpecs.flat();
-  const mainTokens = [...nameTokens, ...typeWords, ...tokenize(product.brand), ...firstSpecTokens];
-  const partNumberTokens = tokenize(product.partNumber ?? '');
+  const mainTokens = [...nameTokens, ...typeWords, ...tokenizeText(product.brand), ...firstSpecTokens];
+  const partNumberTokens = tokenizeText(product.partNumber ?? '');
   const detailTokens = [
     ...partNumberTokens,
     ...otherSpecTokens,
-    ...product.specs.flatMap(({ name }) => tokenize(name)),
+    ...product.specs.flatMap(({ name }) => tokenizeText(name)),
   ];
 
   const mainWords = [
@@ -112,4 +117,15 @@ export function createListing(product: ListedProduct): { listing: NewListing; wo
     },
     words: [...mainWords, ...detailWords],
   };
+}
+
+/** Derives the rows of the search index. Types, brands and specs repeat, so each distinct text is tokenized once. */
+export function createListings(products: ListedProduct[]): ListingWithWords[] {
+  const tokensByText = new Map<string, Token[]>();
+  function tokenizeText(text: string): Token[] {
+    const tokens = tokensByText.get(text) ?? tokenize(text);
+    tokensByText.set(text, tokens);
+    return tokens;
+  }
+  return products.map((product) => createListing(product, tokenizeText));
 }

@@ -27,7 +27,3 @@ export function parseSpec(text: string): ProductSpec {
   const separatorIndex = text.indexOf(':');
   return { name: text.slice(0, separatorIndex), value: text.slice(separatorIndex + 1) };
 }
-
-export function parseSpecKey(facetKey: string): ProductSpec {
-  return parseSpec(facetKey.slice(SPEC_PREFIX.length));
-}

@@ -74,7 +74,7 @@ function selectCounts(filter: ListingFilter): SQL {
 
 function selectPageByRank(after: Position | undefined): SQL {
   return sql`
-    select json_build_array(rank, unit_paise, product_id)
+    select rank, unit_paise, product_id
     from matches
     ${after && sql`where (rank, unit_paise, product_id) > ${after}`}
     order by rank, unit_paise, product_id
@@ -84,7 +84,7 @@ function selectPageByRank(after: Position | undefined): SQL {
 function selectPageByPrice({ filter, sort, after }: ListingSearch): SQL {
   const [comparison, direction] = sort === 'price_desc' ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`];
   return sql`
-    select json_build_array(0, unit_paise, product_id)
+    select 0 as rank, unit_paise, product_id
     from ${listings}
     where ${createListingCondition(filter)} ${after && sql`and (unit_paise, product_id) ${comparison} ${after.slice(1)}`}
     order by unit_paise ${direction}, product_id ${direction}
@@ -101,7 +101,10 @@ export async function findListings(
   const { rows } = await db.execute<{ positions: Position[]; counts: ListingCounts | null }>(sql`
     with matches as (${selectMatches(filter, rank ?? ZERO_RANK)})
     select
-      array_to_json(array(${rank ? selectPageByRank(after) : selectPageByPrice(search)} limit ${PAGE_SIZE + 1})) as positions,
+      array_to_json(array(
+        select json_build_array(rank, unit_paise, product_id)
+        from (${rank ? selectPageByRank(after) : selectPageByPrice(search)} limit ${PAGE_SIZE + 1}) page
+      )) as positions,
       ${after ? sql`null` : selectCounts(filter)} as counts
   `);
   return getOnlyRow(rows);

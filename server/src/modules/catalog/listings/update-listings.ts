@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/database';
 import { facetCounts, listings, searchWords } from '../../../db/schema/catalog';
 import { companies } from '../../../db/schema/companies';
-import { createListing, type ListedProduct } from './create-listing';
+import { createListings, type ListedProduct } from './create-listing';
 
 /**
  * Serialises the writers of listings, which update shared counts in no fixed order.
@@ -40,7 +40,7 @@ export async function updateListings(
     .where(eq(companies.id, sellerId));
   if (seller?.verification !== 'verified') return;
 
-  const newListings = sellerProducts.filter((product) => product.active).map(createListing);
+  const newListings = createListings(sellerProducts.filter((product) => product.active));
   await tx.execute(sql`
     insert into ${listings} (
       product_id, seller_id, category_id, product_type, brand_key, spec_keys, unit_paise, word_count, variant_hash, terms
@@ -52,9 +52,14 @@ export async function updateListings(
       "unitPaise" bigint, "wordCount" smallint, "variantHash" bigint, terms text[]
     )
   `);
+  // Inserts go to the index's pending list, which is fast for a batch, but every search would have to scan that list.
+  await tx.execute(sql`select gin_clean_pending_list('listings_terms')`);
   await adjustFacetCounts(tx, productIds, 1);
 
-  const wordsByTerm = new Map(newListings.flatMap(({ words }) => words.map((word) => [word.term, word.text] as const)));
+  const wordsByTerm = new Map<string, string>();
+  for (const { term, text } of newListings.flatMap(({ words }) => words)) {
+    if (!wordsByTerm.has(term)) wordsByTerm.set(term, text);
+  }
   await tx.execute(sql`
     insert into ${searchWords} (term, word)
     select * from unnest(${sql.param([...wordsByTerm.keys()])}::text[], ${sql.param([...wordsByTerm.values()])}::text[])

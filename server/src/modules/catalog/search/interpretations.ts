@@ -61,16 +61,15 @@ function interpretClauses(
   };
 }
 
-/** The whole query may be a part number or SKU, and so may a run of its words that has letters and digits. */
+/** A part number or SKU may be one word, the whole query if it has a digit, or a run of words with letters and digits. */
 function listPossibleCodes(query: string): string[] {
   const words = query.split(/\s+/).map(normalizeCode);
   const runs = words.flatMap((_word, start) =>
     Array.from({ length: MAX_CODE_WORD_COUNT }, (_value, index) => words.slice(start, start + index + 1).join('')),
   );
-  return [
-    normalizeCode(query),
-    ...runs.filter((run) => run.length >= MIN_CODE_LENGTH && /\d/.test(run) && /\D/.test(run)),
-  ];
+  const codes = runs.filter((run) => run.length >= MIN_CODE_LENGTH && /\d/.test(run) && /\D/.test(run));
+  const wholeCode = normalizeCode(query);
+  return words.length === 1 || /\d/.test(wholeCode) ? [wholeCode, ...codes] : codes;
 }
 
 /** Reads the query as it was typed. Returns null when it has no word or number. */
@@ -79,8 +78,12 @@ export function interpretLiterally(query: string): Interpretation | null {
   if (clauses.length === 0) return null;
 
   const { tsquery, boosts, ...interpretation } = interpretClauses(clauses, 'strict', 'exact');
-  const codeQuery = matchAny(listPossibleCodes(query).map(createCodeTerm).map(matchTerm));
-  return { ...interpretation, tsquery: matchAny([tsquery, codeQuery]), boosts: { ...boosts, code: codeQuery } };
+  const codeQuery = combineQueries(matchAny, listPossibleCodes(query).map(createCodeTerm).map(matchTerm));
+  return {
+    ...interpretation,
+    tsquery: codeQuery ? matchAny([tsquery, codeQuery]) : tsquery,
+    boosts: { ...boosts, code: codeQuery },
+  };
 }
 
 /** A single word that is only a detail, such as the name of a spec, does not describe a product. */
@@ -122,7 +125,7 @@ function listRespellings(tokens: Token[], vocabulary: Vocabulary): Token[][] {
 }
 
 /**
- * Leaves out the unknown words, and then one more clause: a size before a word.
+ * Leaves out the unknown words, then one more clause (a size before a word), then all but the last word.
  * What remains must name a kind of product or a code, so that "ball bearing" does not find ball nose end mills.
  */
 function listRelaxations(tokens: Token[], vocabulary: Vocabulary): Interpretation[] {
@@ -135,7 +138,14 @@ function listRelaxations(tokens: Token[], vocabulary: Vocabulary): Interpretatio
     ...knownClauses.filter(({ kind }) => kind === 'word'),
   ];
 
-  return [knownClauses, ...droppableClauses.map((dropped) => knownClauses.filter((clause) => clause !== dropped))]
+  const lastWordClause = clauses.findLast(({ kind }) => kind === 'word');
+
+  return [
+    knownClauses,
+    ...droppableClauses.map((dropped) => knownClauses.filter((clause) => clause !== dropped)),
+    knownClauses.filter((clause) => clause === lastWordClause || clause.kind === 'number'),
+    knownClauses.filter((clause) => clause === lastWordClause),
+  ]
     .filter((keptClauses) => keptClauses.length < clauses.length)
     .flatMap((keptClauses) => {
       const interpretation = interpretClauses(keptClauses, 'strict', 'relaxed');

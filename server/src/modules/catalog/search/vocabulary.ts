@@ -57,11 +57,8 @@ function calculateCost(typed: WordToken, candidate: Candidate): number {
 
   const maxEditCount = getMaxEditCount(typed, candidate);
   if (lengthDifference > maxEditCount + 1) return Infinity;
-  const editCount = Math.min(
-    measureEdits(typed.text, text).steps,
-    measureEdits(typed.term, term).steps,
-    measureEdits(typed.text, `${term}s`).steps,
-  );
+  const spellings = typed.text.endsWith('s') ? [text, `${term}s`] : [text, term];
+  const editCount = Math.min(...[...new Set(spellings)].map((spelling) => measureEdits(typed.text, spelling).steps));
   return editCount <= maxEditCount ? editCount + (candidate.soundsAlike ? 0 : 0.05) : Infinity;
 }
 
@@ -100,7 +97,11 @@ export async function loadVocabulary(db: Queryable, queries: Token[][]): Promise
     const catalogCandidates = rows
       .filter((row) => row.typed_term === typed.term)
       .map((row) => ({ word: createWordToken(row.word), soundsAlike: row.sounds_alike }));
-    const corrections = [...catalogCandidates, ...BUILT_IN_CANDIDATES].map((candidate) => ({
+    // Comparing with every built-in word is slow, and a typo leaves the first letter or the next two intact.
+    const builtInCandidates = BUILT_IN_CANDIDATES.filter(
+      ({ word }) => word.text[0] === typed.text[0] || word.text.slice(0, 4).includes(typed.text.slice(1, 3)),
+    );
+    const corrections = [...catalogCandidates, ...builtInCandidates].map((candidate) => ({
       text: candidate.word.text,
       cost: calculateCost(typed, candidate),
     }));
