@@ -2,7 +2,9 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmDialogHost } from '../components/ConfirmDialogHost';
+import { useHasOpenSheet } from '../components/openSheets';
 import { DeliveryPincodeProvider } from '../components/pincode/DeliveryPincodeProvider';
 import { PincodeSheet } from '../components/pincode/PincodeSheet';
 import { ToastHost } from '../components/ToastHost';
@@ -27,6 +29,16 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+/** Hides the screens from screen readers while a sheet covers them. */
+function SheetBackground({ children }: { children: ReactNode }): ReactElement {
+  const hasOpenSheet = useHasOpenSheet();
+  return (
+    <View aria-hidden={hasOpenSheet} collapsable={false} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
 interface NavigationShellProps {
   /** A new value discards the navigation history and any open sheet. */
   resetKey?: string;
@@ -41,7 +53,7 @@ export function NavigationShell({ resetKey, children }: NavigationShellProps): R
       <NavigationContainer key={resetKey} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
         <DeliveryPincodeProvider>
           <BottomSheetModalProvider>
-            {children}
+            <SheetBackground>{children}</SheetBackground>
             <PincodeSheet />
           </BottomSheetModalProvider>
         </DeliveryPincodeProvider>

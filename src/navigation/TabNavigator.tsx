@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { colors, typography } from '../constants/theme';
 import { useUnreadNotificationCount } from '../hooks/useNotifications';
@@ -12,6 +13,8 @@ import type { TabName, TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
+/** Five labels fit a 360-point window up to this font scale. */
+const MAX_LABEL_SCALE = 1.15;
 const TAB_ICONS = {
   Home: 'home',
   Catalog: 'grid',
@@ -39,11 +42,16 @@ function TabNavigator({ tabNames, badgeCounts }: TabNavigatorProps): ReactElemen
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarBadge: badgeCounts?.[route.name] || undefined,
         tabBarBadgeStyle: styles.badge,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: ({ focused, children }) => (
+          <AppText
+            variant="badge"
+            color={focused ? 'primary' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
+            {children}
+          </AppText>
+        ),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused }) =>
           focused ? (
@@ -71,7 +79,6 @@ export function SellerTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: typography.badge,
   badge: {
     backgroundColor: colors.primary,
     fontFamily: typography.badge.fontFamily,

@@ -26,6 +26,10 @@ const TARGETS: Record<'buyer' | 'seller', TargetsByResource> = {
   },
 };
 
+export function isRecordLink(url: string): boolean {
+  return resolveLink(url, 'buyer') !== null || resolveLink(url, 'seller') !== null;
+}
+
 /** Returns the route that `url` opens for `role`, or null when the role has no such screen. */
 export function resolveLink(url: string, role: 'buyer' | 'seller'): LinkTarget | null {
   const [, resource, id] = LINK_PATTERN.exec(url) ?? [];
