@@ -10,6 +10,7 @@ import {
   SHIPMENT,
   uploadInvoice,
 } from './support/fulfilment';
+import { getButton } from './support/signInSteps';
 
 /** A paid order of ₹5,310 from a new buyer to the seller that has a test login. */
 async function createSale(server, actions = []) {
@@ -21,7 +22,6 @@ async function createSale(server, actions = []) {
   return { buyer, seller, order, subOrderId };
 }
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 /** Matches a step that has happened, whose label continues with its time. */
 const getReachedStep = (page, name) => page.getByRole('listitem', { name: new RegExp(`^${name}, \\d`) });
 

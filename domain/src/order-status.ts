@@ -37,6 +37,11 @@ export function isSubOrderActive(status: SubOrderStatus): boolean {
   return status !== 'rejected' && status !== 'cancelled';
 }
 
+/** True while the goods are still to be delivered. */
+export function isSubOrderOpen(status: SubOrderStatus): boolean {
+  return isSubOrderActive(status) && status !== 'delivered';
+}
+
 export function hasSubOrderShipped(status: SubOrderStatus): boolean {
   return status === 'shipped' || status === 'in_transit' || status === 'delivered';
 }

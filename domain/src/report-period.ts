@@ -18,3 +18,10 @@ export function getFinancialYearRange(financialYear: string): DateRange {
   const startYear = Number(financialYear.slice(0, 4));
   return { from: `${startYear}-04-01`, to: `${startYear + 1}-03-31` };
 }
+
+/** One month as YYYY-MM, or one financial year such as 2026-27. */
+export type ExportPeriod = { month: string } | { financialYear: string };
+
+export function getExportFileName(period: ExportPeriod): string {
+  return `Dhuri-GST-${'month' in period ? period.month : `FY${period.financialYear}`}.zip`;
+}

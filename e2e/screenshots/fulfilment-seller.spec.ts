@@ -11,8 +11,7 @@ import {
 } from '../support/fulfilment';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/signInSteps';
 
 test('seller inbox', async ({ page, server, openApp }) => {
   const hardFields = { buyerName: LONG_NAME, totalPaise: 2_345_678_950, lineCount: 200, hasOpenClaim: true };

@@ -11,20 +11,25 @@ export const PHOTO_PATH = 'server/dev/demo-catalog/images/end-mill-tialn.webp';
 export const LONG_NAME =
   'Shree Venkateshwara Precision Engineering and Heavy Industrial Machine Tools Manufacturing and Export Company of India';
 
-/** Orders products by SKU and pays online. Resolves to the order's detail. */
-export async function createPaidOrder(server, buyer, qtyBySku, fields = {}) {
+/** Orders products by SKU, for payment online. */
+export async function createUnpaidOrder(buyer, qtyBySku, fields = {}) {
   const lines = [];
   for (const [sku, qty] of Object.entries(qtyBySku)) {
     lines.push({ productId: (await buyer.get(`/products?q=${sku}`)).items[0].id, qty });
   }
   const cart = await buyer.patch('/cart', { lines });
-  const { id } = await buyer.post('/orders', {
+  return buyer.post('/orders', {
     addressId: cart.address.id,
     paymentMode: 'online',
     expectedTotalPaise: cart.totalPaise,
     expectedLines: cart.groups.flatMap((group) => group.lines),
     ...fields,
   });
+}
+
+/** Resolves to the order's detail. */
+export async function createPaidOrder(server, buyer, qtyBySku, fields?) {
+  const { id } = await createUnpaidOrder(buyer, qtyBySku, fields);
   const { paymentId } = await buyer.post(`/orders/${id}/payments`);
   await server.post(`/dev/payments/${paymentId}`, { outcome: 'success' });
   return buyer.get(`/orders/${id}`);

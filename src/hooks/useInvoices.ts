@@ -1,4 +1,4 @@
-import { getInvoiceFileName } from '@dhuri/domain';
+import { getExportFileName, getInvoiceFileName, type ExportPeriod } from '@dhuri/domain';
 import {
   useInfiniteQuery,
   useQuery,
@@ -12,8 +12,6 @@ import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useErrorMessage } from './useErrorMessage';
 import { useShareFile } from './useShareFile';
-
-export type ExportPeriod = { month: string } | { financialYear: string };
 
 interface ShareAction {
   share: () => void;
@@ -58,9 +56,6 @@ export function useShareInvoice(subOrderId: string, invoice: { invoiceNo: string
 }
 
 export function useShareExport(period: ExportPeriod): ShareAction {
-  const [query, name] =
-    'month' in period
-      ? [`month=${period.month}`, period.month]
-      : [`financialYear=${period.financialYear}`, `FY${period.financialYear}`];
-  return useShareAction({ path: `/invoices/export?${query}`, name: `Dhuri-GST-${name}.zip` });
+  const query = 'month' in period ? `month=${period.month}` : `financialYear=${period.financialYear}`;
+  return useShareAction({ path: `/invoices/export?${query}`, name: getExportFileName(period) });
 }

@@ -10,8 +10,8 @@ import { FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { RadioCard } from '../../components/RadioCard';
-import { showToast } from '../../components/toast';
 import { spacing } from '../../constants/theme';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenClaim } from '../../hooks/useClaims';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -37,6 +37,7 @@ const claimSchema = object({ reason: choiceSchema, description: createTextSchema
 export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps): ReactElement {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
+  const { haptics } = useDeviceServices();
   const getErrorMessage = useErrorMessage('orders');
   const { mutateAsync: openClaim } = useOpenClaim(subOrder.id);
   const draftKey = `claim:${subOrder.id}`;
@@ -53,7 +54,7 @@ export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps):
         const claim = await openClaim({ reason: reason as ClaimReason, description, photoIds: photos.fileIds });
         clearDraft();
         navigation.replace('Claim', { claimId: claim.id });
-        showToast({ message: t('report.done') });
+        haptics.playSuccess();
         await photos.clearUploads();
       } catch (error) {
         setStatus(getErrorMessage(error));

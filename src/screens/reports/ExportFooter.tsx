@@ -1,9 +1,10 @@
+import type { ExportPeriod } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useNetworkStatus } from '../../context/NetworkContext';
-import { useShareExport, type ExportPeriod } from '../../hooks/useInvoices';
+import { useShareExport } from '../../hooks/useInvoices';
 
 export function ExportFooter({ period, periodName }: { period: ExportPeriod; periodName: string }): ReactElement {
   const { t } = useTranslation('reports');

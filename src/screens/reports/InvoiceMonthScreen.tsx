@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { ShareIconButton } from '../../components/shipment/ShareIconButton';
+import { ShareIconButton } from '../../components/ShareIconButton';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -38,7 +39,13 @@ function PurchaseRow({ purchase }: { purchase: Schema<'Purchase'> }): ReactEleme
       amountCaption={t('tax', { amount: formatRupeesExact(purchase.taxPaise) })}
       warning={invoiceNo === null ? t('missing') : undefined}
       // The key keeps a recycled row from showing the progress of another invoice's download.
-      action={invoiceNo !== null && <InvoiceButton key={id} subOrderId={id} invoiceNo={invoiceNo} />}
+      action={
+        invoiceNo === null ? (
+          <Icon name="hourglass-outline" color="pending" />
+        ) : (
+          <InvoiceButton key={id} subOrderId={id} invoiceNo={invoiceNo} />
+        )
+      }
       onPress={() => navigation.navigate('Order', { orderId })}
     />
   );

@@ -1,7 +1,7 @@
 import { formatRupeesExact, formatWholeNumber } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ShareIconButton } from '../../components/shipment/ShareIconButton';
+import { ShareIconButton } from '../../components/ShareIconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useShareExport } from '../../hooks/useInvoices';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -31,7 +32,7 @@ export function ReportRow({
       <Touchable onPress={onPress} style={styles.content}>
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={2} style={styles.fill}>
-            {title}
+            {title} <Icon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />
           </AppText>
           <AppText variant="strong" isTabular>
             {amount}

@@ -9,7 +9,7 @@ import { Group } from '../../components/Group';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { ShareIconButton } from '../../components/shipment/ShareIconButton';
+import { ShareIconButton } from '../../components/ShareIconButton';
 import { spacing } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';

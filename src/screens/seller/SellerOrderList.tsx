@@ -18,7 +18,7 @@ interface SellerOrderListProps {
 export function SellerOrderList({ filter, onFilterChange }: SellerOrderListProps): ReactElement {
   const { t } = useTranslation('seller');
   const query = useSellerOrders(filter);
-  const showAllAction = { label: t('inbox.showAll'), variant: 'tinted', onPress: () => onFilterChange('all') } as const;
+  const showAllAction = { label: t('inbox.showAll'), onPress: () => onFilterChange('all') };
 
   return (
     <>

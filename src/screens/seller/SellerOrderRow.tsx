@@ -1,4 +1,4 @@
-import { formatRupees, formatWholeNumber, getTradeName, INVOICEABLE_STATUSES, isSubOrderActive } from '@dhuri/domain';
+import { formatRupees, formatWholeNumber, getTradeName, INVOICEABLE_STATUSES, isSubOrderOpen } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,6 @@ export function SellerOrderRow({ order }: { order: Schema<'SellerOrderSummary'> 
 
   const firstItem = `${formatWholeNumber(firstLine.qty)} × ${firstLine.name}`;
   const destination = `${order.city} ${order.pincode}`;
-  const isUndelivered = isSubOrderActive(status) && status !== 'delivered';
   const isInvoiceDue = INVOICEABLE_STATUSES.includes(status) && !order.hasInvoice;
 
   return (
@@ -38,23 +37,30 @@ export function SellerOrderRow({ order }: { order: Schema<'SellerOrderSummary'> 
       </View>
       <View style={styles.row}>
         <ProductImage url={firstLine.thumbnailUrl} />
-        <View style={styles.fill}>
+        <View style={styles.texts}>
           <View style={styles.row}>
             <AppText variant="bodyMedium" numberOfLines={1} style={styles.fill}>
               {getTradeName(order.buyerName)}
             </AppText>
             <AppText variant="strong">{formatRupees(order.totalPaise)}</AppText>
           </View>
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {lineCount > 1 ? t('inbox.itemAndMore', { item: firstItem, count: lineCount - 1 }) : firstItem}
-          </AppText>
+          <View style={styles.row}>
+            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.fill}>
+              {firstItem}
+            </AppText>
+            {lineCount > 1 && (
+              <AppText variant="small" color="textSecondary">
+                {t('inbox.moreItems', { count: lineCount - 1 })}
+              </AppText>
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.footer}>
         <View style={styles.destination}>
           <Icon name="location-outline" color="textSecondary" size={sizes.iconSmall} />
           <AppText variant="caption" color="textSecondary" style={styles.shrink}>
-            {isUndelivered ? t('inbox.deliverBy', { destination, date: formatDate(order.eta) }) : destination}
+            {isSubOrderOpen(status) ? t('inbox.deliverBy', { destination, date: formatDate(order.eta) }) : destination}
           </AppText>
         </View>
         {isInvoiceDue && <StatusPill tone="neutral" label={t('filters.invoice_due')} />}
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs / 2 },
   shrink: { flexShrink: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   destination: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

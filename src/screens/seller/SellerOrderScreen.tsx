@@ -3,7 +3,7 @@ import {
   formatRupees,
   formatRupeesExact,
   getTradeName,
-  isSubOrderActive,
+  isSubOrderOpen,
   needsEWayBill,
 } from '@dhuri/domain';
 import { useState, type ReactElement } from 'react';
@@ -33,10 +33,6 @@ import { SellerOrderActions } from './SellerOrderActions';
 import { SellerOrderSheets, type SellerOrderSheet } from './SellerOrderSheets';
 import { SellerStatusPill } from './SellerStatusPill';
 
-function isOpen({ status }: SellerOrder): boolean {
-  return isSubOrderActive(status) && status !== 'delivered';
-}
-
 function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
   const { t } = useTranslation('seller');
   const { formatWeekdayDate } = useFormatters();
@@ -44,7 +40,7 @@ function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
   const facts = [
     getTradeName(order.buyer.legalName),
     t(`order.paymentMode.${order.paymentMode}`),
-    isOpen(order) && t('order.deliverBy', { date: formatWeekdayDate(order.eta) }),
+    isSubOrderOpen(order.status) && t('order.deliverBy', { date: formatWeekdayDate(order.eta) }),
   ];
 
   return (
@@ -104,9 +100,9 @@ export function SellerOrderScreen({ route }: RouteProps<'SellerOrder'>): ReactEl
           subtitle={order && t('orders:placedOn', { date: formatFullDate(order.orderedAt) })}
         />
       }
-      footer={order && isOpen(order) && <SellerOrderActions order={order} onOpenSheet={setOpenSheet} />}
+      footer={order && isSubOrderOpen(order.status) && <SellerOrderActions order={order} onOpenSheet={setOpenSheet} />}
       dataUpdatedAt={query.dataUpdatedAt}
-      offlineMessage={order && isOpen(order) ? t('order.offline') : undefined}
+      offlineMessage={order && isSubOrderOpen(order.status) ? t('order.offline') : undefined}
     >
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {(loadedOrder) => (

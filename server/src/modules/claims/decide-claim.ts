@@ -1,4 +1,4 @@
-import { formatClaimReference, isSubOrderActive } from '@dhuri/domain';
+import { formatClaimReference, isSubOrderOpen } from '@dhuri/domain';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
@@ -73,7 +73,7 @@ export async function resolveClaim(
   const { order, subOrder } = locked;
   const at = context.clock.now();
 
-  const isUndelivered = isSubOrderActive(subOrder.status) && subOrder.status !== 'delivered';
+  const isUndelivered = isSubOrderOpen(subOrder.status);
   const remainingPaise = subOrder.totalPaise - (await getReturnedPaise(tx, subOrder.id));
   const refundPaise = input.refundPaise ?? (isUndelivered ? remainingPaise : 0);
   if (isUndelivered && refundPaise < remainingPaise) {

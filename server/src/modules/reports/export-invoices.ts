@@ -1,6 +1,12 @@
 import { once } from 'node:events';
 import { addAbortSignal, PassThrough, type Readable } from 'node:stream';
-import { getFinancialYearRange, getInvoiceFileName, getMonthRange, type DateRange } from '@dhuri/domain';
+import {
+  getExportFileName,
+  getFinancialYearRange,
+  getInvoiceFileName,
+  getMonthRange,
+  type ExportPeriod,
+} from '@dhuri/domain';
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
 import { createValidationError } from '../../errors';
@@ -21,9 +27,9 @@ interface Archive {
 /** PDF and XLSX content is compressed already. */
 const STORED = { compress: false };
 
-function resolvePeriod({ month, financialYear }: ExportQuery): DateRange & { name: string } {
-  if (month && !financialYear) return { name: month, ...getMonthRange(month) };
-  if (financialYear && !month) return { name: `FY${financialYear}`, ...getFinancialYearRange(financialYear) };
+function parsePeriod({ month, financialYear }: ExportQuery): ExportPeriod {
+  if (month && !financialYear) return { month };
+  if (financialYear && !month) return { financialYear };
   throw createValidationError([{ path: 'month', message: 'exactly one of month and financialYear is required' }]);
 }
 
@@ -63,7 +69,8 @@ async function fillArchive(
 
 /** Streams a ZIP with the purchase register and every invoice PDF of a month or financial year. */
 export function exportInvoices(context: Context, buyer: Buyer, query: ExportQuery): Response {
-  const period = resolvePeriod(query);
+  const period = parsePeriod(query);
+  const range = 'month' in period ? getMonthRange(period.month) : getFinancialYearRange(period.financialYear);
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   const controller = new AbortController();
@@ -77,6 +84,6 @@ export function exportInvoices(context: Context, buyer: Buyer, query: ExportQuer
   }
 
   zip.on('error', fail);
-  fillArchive(context, { zip, signal: controller.signal, fail }, readInvoices(context.db, buyer, period)).catch(fail);
-  return createDownloadResponse(output, { fileName: `Dhuri-GST-${period.name}.zip`, contentType: 'application/zip' });
+  fillArchive(context, { zip, signal: controller.signal, fail }, readInvoices(context.db, buyer, range)).catch(fail);
+  return createDownloadResponse(output, { fileName: getExportFileName(period), contentType: 'application/zip' });
 }

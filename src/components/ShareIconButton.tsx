@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, sizes } from '../../constants/theme';
-import { IconButton } from '../IconButton';
+import { colors, sizes } from '../constants/theme';
+import { IconButton } from './IconButton';
 
 interface ShareIconButtonProps {
   label: string;
