@@ -78,3 +78,13 @@ test('tickets that load, fail and are empty', async ({ page, server, openApp }) 
   await waitForText(page, 'We are here to help');
   await captureState(page, 'tickets-list-empty');
 });
+
+test('bulk help for a product', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  const product = await findProduct(buyer, 'end mill');
+  await openApp(buyer, { link: `dhuri://products/${product.id}` });
+  await page.getByRole('textbox', { name: /^Quantity/ }).fill('5000');
+  await pressButton(page, /^Buying in bulk/);
+  await waitForText(page, 'Delivery 1');
+  await captureContent(page, 'tickets-create-bulk');
+});

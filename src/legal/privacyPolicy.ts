@@ -24,7 +24,7 @@ export const PRIVACY_POLICY: LegalDocument = {
           heading: 'Who sees it',
           paragraphs: [
             "Your colleagues see your name and number, and the company's orders, quotes, addresses and credit. They do not see your cart or support messages.",
-            "Verified sellers in a category see its quote requests and their attachments, without your number. Once you order, the seller gets your company's details, the delivery address and the delivery contact. Dhuri staff see what they need for verification, support, claims and credit.",
+            "Verified sellers in a category see its quote requests and their attachments, without your number. Once you order, the seller gets your company's details, the delivery address and the delivery contact, or your name and number if the address has no contact. Dhuri staff see what they need for verification, support, claims and credit.",
           ],
         },
         {
@@ -75,7 +75,7 @@ export const PRIVACY_POLICY: LegalDocument = {
           heading: 'इसे कौन देखता है',
           paragraphs: [
             'आपके साथी आपका नाम और नंबर, और कंपनी के ऑर्डर, कोटेशन, पते और क्रेडिट देखते हैं। आपका कार्ट और सपोर्ट मैसेज उन्हें नहीं दिखते।',
-            'किसी कैटेगरी के वेरिफ़ाइड विक्रेता उसकी कोटेशन रिक्वेस्ट और अटैचमेंट देखते हैं, पर आपका नंबर नहीं। ऑर्डर के बाद विक्रेता को कंपनी की जानकारी, डिलीवरी का पता और संपर्क मिलता है। धुरी का स्टाफ़ वही देखता है जो वेरिफ़िकेशन, सपोर्ट, क्लेम और क्रेडिट के लिए ज़रूरी है।',
+            'किसी कैटेगरी के वेरिफ़ाइड विक्रेता उसकी कोटेशन रिक्वेस्ट और अटैचमेंट देखते हैं, पर आपका नंबर नहीं। ऑर्डर के बाद विक्रेता को कंपनी की जानकारी, डिलीवरी का पता और संपर्क मिलता है। पते में संपर्क न हो तो आपका नाम और नंबर जाता है। धुरी का स्टाफ़ वही देखता है जो वेरिफ़िकेशन, सपोर्ट, क्लेम और क्रेडिट के लिए ज़रूरी है।',
           ],
         },
         {

@@ -65,7 +65,7 @@ function CompanyDetails({ company }: { company: Schema<'Company'> }): ReactEleme
           <Group>
             <ListRow
               icon="grid-outline"
-              title={company.categories.map(getCategoryName).join(', ') || t('company.noCategories')}
+              title={company.categories.map(getCategoryName).join('\n') || t('company.noCategories')}
               subtitle={t('company.categoriesHint')}
             />
           </Group>

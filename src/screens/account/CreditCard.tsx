@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BrandGradient } from '../../components/BrandGradient';
 import { ProgressBar } from '../../components/ProgressBar';
+import { StatusPill } from '../../components/StatusPill';
 import { radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
@@ -56,9 +57,7 @@ export function CreditCard({ account, dues }: CreditCardProps): ReactElement {
           {usage}
         </AppText>
         {overduePaise > 0 ? (
-          <AppText variant="captionStrong" color="textInverse">
-            {t('credit.overdueAmount', { amount: formatRupees(overduePaise) })}
-          </AppText>
+          <StatusPill tone="danger" label={t('credit.overdueAmount', { amount: formatRupees(overduePaise) })} />
         ) : (
           nextDue && (
             <AppText variant="caption" color="textInverse">
@@ -85,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   amount: { marginTop: -spacing.xs },
 });

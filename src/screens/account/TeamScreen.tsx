@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FieldMessage } from '../../components/form/FieldMessage';
 import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
 import { QueryContent } from '../../components/QueryContent';
@@ -29,15 +30,17 @@ export function TeamScreen(): ReactElement {
     <Screen
       header={<Header title={t('team.title')} />}
       dataUpdatedAt={query.dataUpdatedAt}
-      offlineMessage={canManage ? t('team.offline') : undefined}
       footer={
         canManage && (
-          <Button
-            icon="person-add-outline"
-            label={t('team.invite')}
-            isDisabled={isOffline}
-            onPress={() => setIsInviting(true)}
-          />
+          <>
+            {isOffline && <FieldMessage hint={t('team.offline')} />}
+            <Button
+              icon="person-add-outline"
+              label={t('team.invite')}
+              isDisabled={isOffline}
+              onPress={() => setIsInviting(true)}
+            />
+          </>
         )
       }
     >

@@ -11,7 +11,7 @@ import { useDetectPincode, usePincodeDetails } from '../../hooks/usePincode';
 import { useStateOptions } from '../../hooks/useStateOptions';
 import type { DeliveryAddressValues } from './addressForm';
 
-/** The map, street, pin code, city and state of the enclosing address form. */
+/** The street, pin code, city and state of the enclosing form. The map is last, so that its arrival moves no field. */
 export function LocationFields(): ReactElement {
   const { t } = useTranslation('addresses');
   const { getStateName } = useFormatters();
@@ -38,10 +38,10 @@ export function LocationFields(): ReactElement {
 
   return (
     <>
-      <PincodeMap location={location} />
       <DetectPincodeButton detection={detection} onDetect={(detected) => setFieldValue('pincode', detected)} />
       <AddressFields line1Label={t('form.line1')} />
       <FormSelectField name="stateCode" label={t('form.state')} hint={getStateHint()} options={stateOptions} />
+      <PincodeMap location={location} />
     </>
   );
 }

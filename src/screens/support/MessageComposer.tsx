@@ -56,7 +56,10 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
           ))}
         </ScrollView>
       )}
-      <FieldMessage error={isTooLong ? t('common:validation.tooLong', { max: MAX_MESSAGE_LENGTH }) : sendError} />
+      <FieldMessage
+        error={isTooLong ? t('common:validation.tooLong', { max: MAX_MESSAGE_LENGTH }) : sendError}
+        hint={isOffline ? t('offline') : undefined}
+      />
       <View style={styles.row}>
         <IconButton
           icon="attach"

@@ -77,7 +77,7 @@ export function TicketScreen({ route }: RouteProps<'Ticket'>): ReactElement {
   return (
     <Screen
       header={<Header title={t('list.title')} subtitle={query.data?.reference} />}
-      offlineMessage={query.data && t('offline')}
+      dataUpdatedAt={query.dataUpdatedAt}
       footer={query.data && <MessageComposer key={ticketId} ticketId={ticketId} />}
     >
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
