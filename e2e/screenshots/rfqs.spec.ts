@@ -25,18 +25,19 @@ const scrollToText = (page, text) =>
 function addCompetingQuotes(rfq) {
   const [realQuote] = rfq.quotes;
   const quotes = Array.from({ length: 12 }, (_, index) => {
+    const leadDays = [20, 9, 2][index] ?? index + 4;
     const lines = realQuote.lines.map((line) => ({ ...line, unitPaise: line.unitPaise + index * 725 }));
     const totals = calculateTotals({ taxSplit: 'inter', shippingPaise: 0, lines: joinQuoteLines(rfq.items, lines) });
     return {
       ...realQuote,
       id: String(index),
       lines,
-      leadDays: 15 - index,
+      leadDays,
       version: index === 2 ? 2 : 1,
       status: index === 11 ? 'expired' : 'sent',
       seller: { ...realQuote.seller, legalName: index === 1 ? LONG_NAME : `Sample Tools ${index + 1}` },
-      price: { ...realQuote.price, ...totals, eta: addDays(realQuote.price.eta, 8 - index) },
-      labels: { 0: ['lowest_total'], 2: ['lowest_on_time'], 10: ['fastest'] }[index] ?? [],
+      price: { ...realQuote.price, ...totals, eta: addDays(realQuote.price.eta, leadDays - realQuote.leadDays) },
+      labels: [['lowest_total'], ['lowest_on_time'], ['fastest']][index] ?? [],
     };
   });
   return { ...rfq, quotes, lowestUnitPaise: realQuote.lines.map((line) => line.unitPaise) };

@@ -37,6 +37,15 @@ test('sorts quotes by total and labels them', async () => {
   ]);
 });
 
+test('a labelled quote comes before a cheaper one that has no label', async () => {
+  const rfq = await createRfqWithThreeQuotes();
+  await createQuote(context, await createSeller(context), rfq, { pricesPaise: [59_000, 40_000], leadDays: 30 });
+
+  const { quotes } = await getRfq(rfq);
+
+  expect(quotes.map(({ labels }) => labels)).toEqual([['lowest_total'], ['lowest_on_time'], ['fastest'], []]);
+});
+
 test('finds the lowest unit price of each item', async () => {
   expect((await getRfq(await createRfqWithThreeQuotes())).lowestUnitPaise).toEqual([58_500, 38_500]);
 });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createApiStub } from '../../../test/apiStub';
 import { renderScreen } from '../../../test/render';
-import { createRfq } from '../../../test/rfqFixtures';
+import { createRfq } from '../../../test/fixtures/rfqs';
 import { RfqListScreen } from './RfqListScreen';
 
 function renderList() {

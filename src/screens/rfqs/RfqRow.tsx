@@ -9,8 +9,6 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
 
-const ACTION_WIDTH = '33%';
-
 interface RfqRowProps {
   rfq: Pick<Schema<'RfqSummary'>, 'title' | 'firstItem' | 'itemCount'>;
   /** A status pill. */
@@ -30,9 +28,23 @@ export function RfqRow({ rfq, status, caption, captionIcon, amount, action, onPr
   const { desc, qty, unit } = rfq.firstItem;
   const item = `${unit === 'piece' ? formatWholeNumber(qty) : formatQuantity(qty, unit)} × ${desc}`;
 
+  const captionLine = (
+    <View style={styles.captionLine}>
+      <Icon name={captionIcon} color="textSecondary" size={sizes.iconSmall} />
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {caption}
+      </AppText>
+      {amount ? (
+        <AppText variant="strong" isTabular>
+          {amount}
+        </AppText>
+      ) : null}
+    </View>
+  );
+
   return (
     <View style={styles.container}>
-      <Touchable feedback="highlight" onPress={() => onPress()} style={styles.row}>
+      <Touchable feedback="highlight" onPress={() => onPress()} style={[styles.body, !action && styles.wholeRow]}>
         <View style={styles.titleLine}>
           <AppText variant="strong" numberOfLines={2} style={styles.text}>
             {rfq.title}
@@ -42,31 +54,29 @@ export function RfqRow({ rfq, status, caption, captionIcon, amount, action, onPr
         <AppText variant="small" color="textSecondary" numberOfLines={2}>
           {rfq.itemCount > 1 ? t('itemAndMore', { item, otherCount: rfq.itemCount - 1 }) : item}
         </AppText>
-        <View style={[styles.captionLine, action ? styles.besideAction : null]}>
-          <Icon name={captionIcon} color="textSecondary" size={sizes.iconSmall} />
-          <AppText variant="caption" color="textSecondary" style={styles.text}>
-            {caption}
-          </AppText>
-          {amount ? (
-            <AppText variant="strong" isTabular>
-              {amount}
-            </AppText>
-          ) : null}
-        </View>
+        {!action && captionLine}
       </Touchable>
-      {/* Outside the row's own button, because a screen reader cannot reach a nested one. */}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {/* The action is outside the row's own button, because a screen reader cannot reach a nested one. */}
+      {action ? (
+        <View style={styles.actionLine}>
+          <Touchable onPress={() => onPress()} style={styles.captionTarget}>
+            {captionLine}
+          </Touchable>
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { backgroundColor: colors.surface },
-  row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  body: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  wholeRow: { paddingBottom: spacing.md },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: spacing.xl },
   text: { flex: 1 },
   status: { maxWidth: '45%' },
   captionLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: spacing.xl },
-  besideAction: { minHeight: sizes.touchTarget - spacing.sm, marginRight: ACTION_WIDTH },
-  action: { position: 'absolute', right: spacing.lg, bottom: spacing.sm, maxWidth: ACTION_WIDTH },
+  actionLine: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  captionTarget: { flex: 1, justifyContent: 'center' },
 });

@@ -15,6 +15,11 @@ function findLowestUnitPrices([firstQuote, ...otherQuotes]: CompetingQuote[]): n
   );
 }
 
+/** Labelled and accepted quotes come first, because a phone shows only three columns. */
+function getColumnRank({ labels, status }: ComparedQuote): number {
+  return labels.length > 0 || status === 'accepted' ? 0 : 1;
+}
+
 /** Sorts and labels the quotes that compete. Expired and unpriced quotes follow them, without labels. */
 export function compareQuotes(
   quotes: UnlabelledQuote[],
@@ -28,6 +33,7 @@ export function compareQuotes(
     const competitors = competingQuotes.filter((other) => other !== quote).map((other) => other.price);
     return { ...quote, labels: getQuoteLabels(quote.price, competitors, neededBy) };
   });
+  labelledQuotes.sort((left, right) => getColumnRank(left) - getColumnRank(right));
   const otherQuotes = quotes.filter((quote) => !isCompeting(quote)).map((quote) => ({ ...quote, labels: [] }));
   return { quotes: [...labelledQuotes, ...otherQuotes], lowestUnitPaise: findLowestUnitPrices(competingQuotes) };
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createItems, getDateAfterDays, REAMERS } from '../../../../test/rfqFixtures';
+import { createItems, getDateAfterDays, REAMERS } from '../../../../test/fixtures/rfqs';
 import { RfqCreateScreen } from './RfqCreateScreen';
 
 const PREFILL = { title: 'Reamers', categoryId: 'cutting-tools', items: [REAMERS] };

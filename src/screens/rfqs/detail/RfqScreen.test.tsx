@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createQuote, createRfq, REAMERS } from '../../../../test/rfqFixtures';
+import { createQuote, createRfq, REAMERS } from '../../../../test/fixtures/rfqs';
 import { RfqScreen } from './RfqScreen';
 
 const LATE_QUOTE = createQuote('Sahyagiri Industrial', {

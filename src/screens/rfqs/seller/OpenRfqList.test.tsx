@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createApiStub } from '../../../../test/apiStub';
 import { renderComponent } from '../../../../test/render';
-import { createRfq, getDateAfterDays } from '../../../../test/rfqFixtures';
+import { createRfq, getDateAfterDays } from '../../../../test/fixtures/rfqs';
 import { SELLER } from '../../../../test/session';
 import { OpenRfqList } from './OpenRfqList';
 

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createItems, createQuote, createRfq } from '../../../../test/rfqFixtures';
+import { createItems, createQuote, createRfq } from '../../../../test/fixtures/rfqs';
 import { SELLER } from '../../../../test/session';
 import { QuoteFormScreen } from './QuoteFormScreen';
 

@@ -149,6 +149,6 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', gap: spacing.md },
   title: { flex: 1 },
   fields: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  priceField: { flex: 1.35 },
-  hsnField: { flex: 1.2 },
+  priceField: { flex: 1.25 },
+  hsnField: { flex: 1.35 },
 });

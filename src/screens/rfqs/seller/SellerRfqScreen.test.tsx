@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createApiStub } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createQuote, createRfq } from '../../../../test/rfqFixtures';
+import { createQuote, createRfq } from '../../../../test/fixtures/rfqs';
 import { SELLER } from '../../../../test/session';
 import { SellerRfqScreen } from './SellerRfqScreen';
 
