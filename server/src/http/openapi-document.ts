@@ -15,6 +15,10 @@ function listSharedErrors(operation: Operation): [status: string, codes: string[
   if (operation.parameters?.some((parameter) => 'name' in parameter && parameter.name === 'idempotency-key')) {
     errors.push(['422', ['idempotency_key_reused']]);
   }
+  // A route that describes its own 404 codes keeps them. Any other can name a missing record in its path or body.
+  const canNameRecord =
+    operation.requestBody || operation.parameters?.some((parameter) => 'in' in parameter && parameter.in === 'path');
+  if (operation.security && canNameRecord && !operation.responses?.['404']) errors.push(['404', ['not_found']]);
   return errors;
 }
 

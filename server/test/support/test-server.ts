@@ -40,7 +40,7 @@ export async function startTestServer(environment = {}) {
   beforeEach(({ onTestFailed }) => {
     context.clock.set(TEST_START_TIME);
     logLines.length = 0;
-    onTestFailed(() => console.error(logLines.filter((line) => line.includes('"level":50')).join('')));
+    onTestFailed(() => logLines.filter((line) => line.includes('"level":50')).forEach((line) => console.error(line)));
   });
 
   afterAll(async () => {
