@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
 import { afterAll } from 'vitest';
-import writeExcelFile from 'write-excel-file/node';
 import { checkCatalog } from '../../src/modules/catalog/import/check-catalog';
 import { readProductRows } from '../../src/modules/catalog/import/read-product-rows';
 
@@ -77,9 +77,10 @@ export function toSheetRows(row) {
 }
 
 export async function writeWorkbook(rowsBySheet) {
-  const sheets = Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data, dateFormat: 'dd/mm/yyyy' }));
+  const workbook = new ExcelJS.Workbook();
+  for (const [name, rows] of Object.entries(rowsBySheet)) workbook.addWorksheet(name).addRows(rows);
   const path = join(directory, `${randomUUID()}.xlsx`);
-  await writeExcelFile(sheets).toFile(path);
+  await workbook.xlsx.writeFile(path);
   return path;
 }
 

@@ -44,7 +44,7 @@ async function saveChanges(tx: Transaction, input: CatalogImport, updatedSkus: S
     // While the planner believes that the seller has few products, it scans all of them for each batch of SKUs.
     createdCount += changes.filter(({ stored }) => !stored).length;
     if (createdCount >= nextAnalyzeCount) {
-      await tx.execute(sql`analyze (skip_locked) ${products} (seller_id)`);
+      await tx.execute(sql`analyze (skip_locked) ${products} (seller_id, sku)`);
       nextAnalyzeCount *= 4;
     }
   }
