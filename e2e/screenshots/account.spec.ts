@@ -1,14 +1,11 @@
 import { addColleague, openAccountRow } from '../support/account';
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
+import { goBack, pressButton, waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
 
 const LONG_NAME =
   'Shree Venkateshwara Precision Carbide Tools, Dies, Moulds and Industrial Engineering Supplies (India) Private Limited';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-const goBack = (page) => pressButton(page, /^Back$/);
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
 
 test("a buyer's account, credit and company", async ({ page, server, openApp }) => {
   await openApp(await server.signIn(TEST_LOGINS.buyer));

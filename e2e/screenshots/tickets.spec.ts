@@ -1,11 +1,9 @@
 import { openAccountRow } from '../support/account';
 import { test, TEST_LOGINS } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
+import { goBack, pressButton, waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
 import { findProduct } from '../support/search';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
 
 test('tickets, a thread and a new ticket', async ({ page, server, openApp }) => {
   const buyer = await server.signIn(TEST_LOGINS.buyer);
@@ -21,12 +19,12 @@ test('tickets, a thread and a new ticket', async ({ page, server, openApp }) => 
   await pressButton(page, /^Bulk scheduling/);
   await waitForText(page, 'Requested deliveries');
   await captureContent(page, 'tickets-thread');
-  await pressButton(page, /^Back$/);
+  await goBack(page);
 
   await pressButton(page, /^Technical help/);
   await waitForText(page, /This request is closed/);
   await captureState(page, 'tickets-thread-closed');
-  await pressButton(page, /^Back$/);
+  await goBack(page);
 
   await pressButton(page, 'Ask for help');
   await captureContent(page, 'tickets-create');

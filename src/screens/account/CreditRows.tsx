@@ -1,4 +1,4 @@
-import { formatRupees } from '@dhuri/domain';
+import { formatRupeesExact, getTradeName } from '@dhuri/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,11 +26,11 @@ export function DueRow({ due }: { due: Schema<'CreditDue'> }): ReactElement {
   return (
     <ListRow
       title={t('credit.entries.reservation', { reference: due.reference })}
-      subtitle={due.sellerName}
+      subtitle={getTradeName(due.sellerName)}
       trailing={
         <View style={styles.amounts}>
           <AppText variant="strong" isTabular>
-            {formatRupees(due.outstandingPaise)}
+            {formatRupeesExact(due.outstandingPaise)}
           </AppText>
           <AppText variant={isOverdue ? 'smallStrong' : 'small'} color={isOverdue ? 'danger' : 'textSecondary'}>
             {dueDate
@@ -56,14 +56,16 @@ export function EntryRow({ entry }: { entry: CreditEntry }): ReactElement {
       <ListRow
         leading={<IconCircle {...ENTRY_ICONS[kind]} />}
         title={t(`credit.entries.${kind}`, { reference })}
-        subtitle={[formatDate(entry.at), entry.sellerName ?? entry.note].filter(Boolean).join(' · ')}
+        subtitle={[formatDate(entry.at), entry.sellerName ? getTradeName(entry.sellerName) : entry.note]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={
           <View style={styles.amounts}>
             <AppText variant="strong" color={isDebit ? 'text' : 'success'} isTabular>
-              {formatRupees(isDebit ? entry.amountPaise : -entry.amountPaise)}
+              {formatRupeesExact(isDebit ? entry.amountPaise : -entry.amountPaise)}
             </AppText>
             <AppText variant="caption" color="textSecondary" isTabular>
-              {t('credit.balance', { amount: formatRupees(entry.balancePaise) })}
+              {t('credit.balance', { amount: formatRupeesExact(entry.balancePaise) })}
             </AppText>
           </View>
         }

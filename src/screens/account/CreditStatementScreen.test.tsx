@@ -26,7 +26,7 @@ function renderStatement(credit) {
 test('a repayment appears as a negative amount with its bank reference', async () => {
   await renderStatement(CREDIT);
 
-  expect(await screen.findByText('−₹2,500')).toBeOnTheScreen();
+  expect(await screen.findByText('−₹2,500.00')).toBeOnTheScreen();
   expect(screen.getByText(/NEFT 4471/)).toBeOnTheScreen();
 });
 

@@ -25,6 +25,7 @@ const COLLAPSED_DUE_COUNT = 4;
 
 function StatementHeader({ account, dues }: CreditCardProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownDues = isExpanded ? dues : dues.slice(0, COLLAPSED_DUE_COUNT);
   const expandAction = { label: t('common:actions.seeAll'), onPress: () => setIsExpanded(true) };
@@ -42,6 +43,13 @@ function StatementHeader({ account, dues }: CreditCardProps): ReactElement {
             {shownDues.map((due) => (
               <DueRow key={due.subOrderId} due={due} />
             ))}
+            <ListRow
+              icon="headset-outline"
+              title={t('credit.repay')}
+              onPress={() =>
+                navigation.navigate('TicketCreate', { topic: 'order_issue', message: t('credit.repayMessage') })
+              }
+            />
           </Group>
         </>
       )}
