@@ -25,9 +25,7 @@ export function OfferSummary({ product, qty }: { product: ListProduct; qty: numb
     <View style={styles.row}>
       <ProductImage url={product.thumbnailUrl} size={OFFER_IMAGE_SIZE} />
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={3}>
-          {getProductTitle(product)}
-        </AppText>
+        <AppText variant="strong">{getProductTitle(product)}</AppText>
         <AppText variant="small" color="textSecondary">
           {arrival && !blocker ? `${price} · ${arrival}` : price}
         </AppText>

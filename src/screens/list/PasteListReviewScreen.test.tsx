@@ -124,6 +124,15 @@ test('offers only a quote request for a product that is not deliverable', async 
   expect(screen.getByRole('button', { name: 'Request quotes for 1 item' })).toBeEnabled();
 });
 
+test('asks before discarding the choices', async () => {
+  await renderReview([GLOVES]);
+  await pressButton('Confirm gloves x 20');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 test('retries after a failure', async () => {
   const api = createApiStub();
   api.post('/list-matches', () => createErrorResponse(400, 'invalid_input'));

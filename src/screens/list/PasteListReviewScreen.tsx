@@ -40,7 +40,7 @@ export function PasteListReviewScreen({ route }: RouteProps<'PasteListReview'>):
   return (
     <Screen
       header={<Header title={t('review.title')} bottom={lines && <ReviewSummary lines={lines} />} />}
-      footer={lines && <ReviewFooter lines={lines} />}
+      footer={lines && <ReviewFooter lines={lines} hasEdits={Object.keys(edits).length > 0} />}
       dataUpdatedAt={query.dataUpdatedAt}
     >
       <QueryContent query={{ ...query, data: lines }} skeleton={<ListSkeleton imageSize={OFFER_IMAGE_SIZE} />}>

@@ -1,10 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test/render';
 import { PasteListScreen } from './PasteListScreen';
 
 const renderPasteList = (options = {}) => renderScreen(PasteListScreen, { routes: ['PasteListReview'], ...options });
-const typeList = async (text) => fireEvent.changeText(await screen.findByLabelText('Your list'), text);
+async function typeList(text) {
+  const input = await screen.findByLabelText('Your list');
+  await act(async () => fireEvent.changeText(input, text));
+}
+
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('counts the items and opens the review with the text', async () => {

@@ -8,17 +8,19 @@ import { FooterSummary } from '../../components/FooterSummary';
 import { showToast } from '../../components/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAddCartLines } from '../../hooks/useCart';
+import { useUnsavedTextGuard } from '../../hooks/useUnsavedTextGuard';
 import { toCartEdit } from '../catalog/useCartActions';
 import { calculateLinePaise, isForQuote, type ReviewLine } from './reviewLines';
 import { useListDraft } from './useListDraft';
 
 /** Adds the ready lines to the cart, and opens a quote request for the rest. */
-export function ReviewFooter({ lines }: { lines: ReviewLine[] }): ReactElement {
+export function ReviewFooter({ lines, hasEdits }: { lines: ReviewLine[]; hasEdits: boolean }): ReactElement {
   const { t } = useTranslation('list');
   const navigation = useAppNavigation();
   const addCartLines = useAddCartLines();
   const { saveDraft } = useListDraft();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  useUnsavedTextGuard(hasEdits && !isSubmitting);
 
   const additions = lines.flatMap(({ status, product, qty }) =>
     status === 'ready' && product ? { product, qty } : [],

@@ -38,15 +38,11 @@ export function createReviewLine(source: ListLine, index: number, edit: LineEdit
   const chosenProduct = source.options.find(({ id }) => id === productId);
   const product = chosenProduct ?? source.options[0];
   const line = { index, source, qty };
-  if (!product || decision === 'quote' || decision === 'skipped') {
-    const status = decision === 'skipped' ? 'skipped' : 'quote';
-    return {
-      ...line,
-      product: undefined,
-      doubts: status === 'quote' ? source.doubts.filter((doubt) => doubt === 'quantity' && edit.qty === undefined) : [],
-      blocker: undefined,
-      status,
-    };
+  const withoutProduct = { ...line, product: undefined, blocker: undefined };
+  if (decision === 'skipped') return { ...withoutProduct, doubts: [], status: 'skipped' };
+  if (!product || decision === 'quote') {
+    const hasQuantityDoubt = source.doubts.includes('quantity') && edit.qty === undefined;
+    return { ...withoutProduct, doubts: hasQuantityDoubt ? ['quantity'] : [], status: 'quote' };
   }
 
   // Choosing a product settles only that doubt. A quantity needs Confirm, because each keystroke is an edit.

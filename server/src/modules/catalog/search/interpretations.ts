@@ -26,8 +26,13 @@ export interface Interpretation {
 const MIN_CODE_LENGTH = 5;
 const MIN_CODE_PREFIX_LENGTH = 6;
 const MAX_CODE_WORD_COUNT = 3;
-/** A longer query is neither corrected nor relaxed, which bounds the number of interpretations. */
 const MAX_REWRITTEN_TOKEN_COUNT = 16;
+const MAX_UNKNOWN_WORD_COUNT = 4;
+
+/** A longer query is neither corrected nor relaxed, which bounds the work that one request can cause. */
+export function canRewrite(tokens: Token[]): boolean {
+  return tokens.length <= MAX_REWRITTEN_TOKEN_COUNT;
+}
 
 function combineQueries(match: typeof matchAny, tsqueries: (string | undefined)[]): string | null {
   const definedQueries = tsqueries.filter((tsquery) => tsquery !== undefined);
@@ -176,9 +181,10 @@ export function listInterpretations(query: string, vocabulary: Vocabulary): Inte
     ...interpretLoosely(createClauses(tokens)),
     ...interpretAsUnfinished(query, tokens),
   ];
-  if (tokens.length > MAX_REWRITTEN_TOKEN_COUNT) return typedInterpretations;
+  if (!canRewrite(tokens)) return typedInterpretations;
 
-  const respellings = listRespellings(tokens, vocabulary);
+  const unknownWordCount = tokens.filter((token) => isWord(token) && !vocabulary.isKnown(token)).length;
+  const respellings = unknownWordCount <= MAX_UNKNOWN_WORD_COUNT ? listRespellings(tokens, vocabulary) : [];
   const corrections = respellings
     .filter((spelling) => formatTokens(spelling) !== formatTokens(tokens))
     .flatMap((spelling) =>

@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { listings } from '../../../db/schema/catalog';
-import { listInterpretations, type Interpretation } from './interpretations';
+import { canRewrite, listInterpretations, type Interpretation } from './interpretations';
 import { tokenizeQuery } from './query-tokens';
 import { loadVocabulary } from './vocabulary';
 
 /** Returns for each query its first interpretation that matches a product, or null. It runs two SQL statements. */
 export async function resolveQueries(db: Queryable, queries: string[]): Promise<(Interpretation | null)[]> {
-  const vocabulary = await loadVocabulary(db, queries.map(tokenizeQuery));
+  const vocabulary = await loadVocabulary(db, queries.map(tokenizeQuery).filter(canRewrite));
   const interpretations = queries.map((query) => listInterpretations(query, vocabulary));
   const tsqueries = interpretations.map((candidates) => candidates.map(({ tsquery }) => tsquery));
 

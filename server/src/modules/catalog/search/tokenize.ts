@@ -35,7 +35,8 @@ const NUMBER_PATTERN = new RegExp(
 );
 /** Letters that a digit follows are the series of the next number, as in "2525 M12". */
 const UNIT_PATTERN = new RegExp(String.raw`[ -]?(?<spelling>["°]|${LETTERS}+(?![\p{L}\p{M}\d]))`, 'uy');
-const WORD_PATTERN = new RegExp(`${LETTERS}{1,40}`, 'uy');
+/** The length bound keeps two joined words within the 255 bytes that PostgreSQL's `metaphone` accepts. */
+const WORD_PATTERN = new RegExp(`${LETTERS}{1,30}`, 'uy');
 /** Count nouns that are also written before their number, as in "Grit 60". */
 const LEADING_NOUNS = new Set(['grit', 'flute', 'ग्रिट']);
 

@@ -92,11 +92,16 @@ export async function loadVocabulary(db: Queryable, queries: Token[][]): Promise
   const knownTerms = new Set(rows.map((row) => createWordToken(row.word).term));
   const isKnown = ({ term }: WordToken): boolean => knownTerms.has(term) || SYNONYM_WORDS.has(term);
 
+  const candidatesByTypedTerm = new Map<string | null, Candidate[]>();
+  for (const row of rows) {
+    const candidates = candidatesByTypedTerm.get(row.typed_term) ?? [];
+    candidates.push({ word: createWordToken(row.word), soundsAlike: row.sounds_alike });
+    candidatesByTypedTerm.set(row.typed_term, candidates);
+  }
+
   function findSpellings(typed: WordToken): string[] {
     if (typed.text.length < MIN_CORRECTED_LENGTH) return [];
-    const catalogCandidates = rows
-      .filter((row) => row.typed_term === typed.term)
-      .map((row) => ({ word: createWordToken(row.word), soundsAlike: row.sounds_alike }));
+    const catalogCandidates = candidatesByTypedTerm.get(typed.term) ?? [];
     // Comparing with every built-in word is slow, and a typo leaves the first letter or the next two intact.
     const builtInCandidates = BUILT_IN_CANDIDATES.filter(
       ({ word }) => word.text[0] === typed.text[0] || word.text.slice(0, 4).includes(typed.text.slice(1, 3)),
