@@ -5,6 +5,6 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** Replaces the text of the field with `label`. */
-export async function fillField(label: string, text: string) {
+export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

@@ -79,7 +79,7 @@ export function createFakeDevice() {
     location: { getCurrentPosition: jest.fn().mockResolvedValue({ status: 'denied' }) },
     camera: { requestPermission: jest.fn().mockResolvedValue('granted'), Preview: FakeCameraPreview },
     pickers: { pickPhotos: jest.fn().mockResolvedValue([]), pickFiles: jest.fn().mockResolvedValue([]) },
-    images: { convertToJpeg: jest.fn(async (image) => ({ ...image, contentType: 'image/jpeg', sizeBytes: 1 })) },
+    images: { compressImage: jest.fn(async (image) => ({ ...image, contentType: 'image/jpeg', sizeBytes: 1 })) },
     files: createFakeFiles(bytesByUri),
     paymentSheet: { open: jest.fn().mockResolvedValue(undefined) },
     push: {

@@ -2,7 +2,7 @@ import { Platform, TextInput } from 'react-native';
 
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
-import { encodeScaledJpeg, toJpegName } from '../../src/services/device/images';
+import { createImageService } from '../../src/services/device/images';
 import { readSetting } from '../settings';
 import { BrowserCameraPreview } from './BrowserCameraPreview';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -42,12 +42,7 @@ function createBrowserStandIns(real: DeviceServices): Partial<DeviceServices> {
       requestPermission: async () => readRefusal('cameraPermission') ?? 'granted',
       Preview: BrowserCameraPreview,
     },
-    images: {
-      async convertToJpeg(image) {
-        const uri = await encodeScaledJpeg(image.uri);
-        return { uri, name: toJpegName(image.name), contentType: 'image/jpeg', sizeBytes: (await readBlob(uri)).size };
-      },
-    },
+    images: createImageService(async (uri) => (await readBlob(uri)).size),
     files: browserFiles,
     push: { ...real.push, subscribeToTaps: () => () => undefined },
     openSettings: async () => undefined,

@@ -1,12 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { createErrorResponse } from '../../../test/apiStub';
 import { renderComponent } from '../../../test/render';
 import { useUploads } from '../../hooks/useUploads';
 import { Button } from '../Button';
 import { AttachmentField } from './AttachmentField';
-
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 function Form({ accepts }) {
   const group = useUploads('form');
@@ -35,7 +34,7 @@ test('uploads a drawing unchanged, although Android types it as an image', async
   await chooseFiles(drawing);
 
   expect(await screen.findByText('Uploaded · 1 KB')).toBeOnTheScreen();
-  expect(device.images.convertToJpeg).not.toHaveBeenCalled();
+  expect(device.images.compressImage).not.toHaveBeenCalled();
 });
 
 test('converts a photo from the file picker to JPEG', async () => {
@@ -49,7 +48,7 @@ test('converts a photo from the file picker to JPEG', async () => {
 
 test('the form is incomplete while a photo is being converted', async () => {
   const { device, chooseFiles } = await openSourceSheet();
-  device.images.convertToJpeg.mockReturnValue(new Promise(() => undefined));
+  device.images.compressImage.mockReturnValue(new Promise(() => undefined));
 
   await chooseFiles(device.createFile('part.jpg', 'image/jpeg'));
 

@@ -126,5 +126,6 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }): 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fullImage: { flex: 1 },
+  // A drawing can have black lines on a transparent background.
+  fullImage: { flex: 1, backgroundColor: colors.imageFill },
 });

@@ -22,9 +22,10 @@ interface FileThumbnailProps {
 export function FileThumbnail({ kind, uri, size = sizes.thumbnail }: FileThumbnailProps): ReactElement {
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
-      <Icon name={KIND_ICONS[kind]} color="primary" />
-      {kind === 'image' && uri !== undefined && (
+      {kind === 'image' && uri !== undefined ? (
         <Image source={uri} cachePolicy="memory" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={KIND_ICONS[kind]} color="primary" />
       )}
     </View>
   );

@@ -31,7 +31,14 @@ function UploadStatus({ upload, failureMessage }: Omit<UploadCardProps, 'group'>
     );
   }
   if (upload.status === 'uploading') {
-    return <ProgressBar fraction={upload.progress} label={t('status.uploading', { name: upload.name })} />;
+    return (
+      <>
+        <AppText variant="small" color="textSecondary">
+          {t('status.progress', { percent: Math.floor(upload.progress * 100) })}
+        </AppText>
+        <ProgressBar fraction={upload.progress} label={t('status.uploading', { name: upload.name })} />
+      </>
+    );
   }
   if (upload.status === 'uploaded') {
     return (

@@ -23,7 +23,7 @@ export function useAddAttachments(group: UploadGroup, accepts: AcceptedFiles): (
     const kind = 'contentType' in picked ? guessFileKind(picked) : 'image';
     if (kind === null || !ACCEPTED_FILES[accepts].kinds.includes(kind)) return 'wrongType';
 
-    const file = 'contentType' in picked && kind !== 'image' ? picked : await images.convertToJpeg(picked);
+    const file = 'contentType' in picked && kind !== 'image' ? picked : await images.compressImage(picked);
     if (file.sizeBytes === 0) return 'unreadable';
     if (file.sizeBytes > MAX_UPLOAD_BYTES) return 'tooLarge';
     await group.addUpload(file);

@@ -129,8 +129,8 @@ export interface DeviceServices {
     pickFiles(options: { contentTypes: string[]; allowsMultiple: boolean }): Promise<LocalFile[]>;
   };
   images: {
-    /** Scales the image down for upload and encodes it as JPEG, which drops its metadata. */
-    convertToJpeg(image: LocalImage): Promise<LocalFile>;
+    /** Scales the image down for upload and drops its metadata. A PNG stays a PNG; any other format becomes JPEG. */
+    compressImage(image: LocalImage): Promise<LocalFile>;
   };
   files: FileService;
   paymentSheet: {

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import NetInfo from '@react-native-community/netinfo';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
@@ -13,7 +14,7 @@ import { DatePicker } from './DatePicker';
 import type { DeviceServices } from './DeviceServices';
 import { files } from './files';
 import { haptics } from './haptics';
-import { convertToJpeg } from './images';
+import { createImageService } from './images';
 import { getCurrentPosition } from './location';
 import { paymentSheet } from './paymentSheet';
 import { pickers } from './pickers';
@@ -44,7 +45,7 @@ export function createDeviceServices(config: DeviceConfig): DeviceServices {
     location: { getCurrentPosition },
     camera,
     pickers,
-    images: { convertToJpeg },
+    images: createImageService(async (uri) => new File(uri).size),
     files,
     paymentSheet,
     push: createPushService({ isConfigured: config.isPushConfigured }),

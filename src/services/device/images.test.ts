@@ -1,12 +1,13 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { convertToJpeg } from './images';
+import { createImageService } from './images';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 2000 })) }));
+
+const { compressImage } = createImageService(async () => 2000);
 
 function mockImage(width: number, height: number) {
   const image = {
@@ -27,7 +28,7 @@ test.each([
 ])('a %i × %i photo is resized with %j', async (width, height, expectedCalls) => {
   const context = mockImage(width, height);
 
-  await convertToJpeg({ uri: 'file:///photo', name: 'photo.jpg' });
+  await compressImage({ uri: 'file:///photo', name: 'photo.jpg' });
 
   expect(context.resize.mock.calls).toEqual(expectedCalls);
 });
@@ -35,10 +36,20 @@ test.each([
 test('a HEIC photo becomes a JPEG file with a matching name', async () => {
   mockImage(800, 600);
 
-  expect(await convertToJpeg({ uri: 'file:///photo', name: 'M10 x 1.5.HEIC' })).toEqual({
+  expect(await compressImage({ uri: 'file:///photo', name: 'M10 x 1.5.HEIC' })).toEqual({
     uri: 'file:///cache/out.jpeg',
     name: 'M10 x 1.5.jpg',
     contentType: 'image/jpeg',
     sizeBytes: 2000,
+  });
+});
+
+test('a PNG stays a PNG, so a transparent drawing does not turn black', async () => {
+  mockImage(800, 600);
+
+  expect(await compressImage({ uri: 'file:///drawing', name: 'shaft.PNG' })).toMatchObject({
+    uri: 'file:///cache/out.png',
+    name: 'shaft.png',
+    contentType: 'image/png',
   });
 });

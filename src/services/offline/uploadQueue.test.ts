@@ -54,6 +54,19 @@ test('an upload interrupted midway is repeated with the same idempotency key', a
   expect(api.getRequests('POST', '/files').map(({ headers }) => headers.get('Idempotency-Key'))).toEqual([id, id]);
 });
 
+test('losing the network returns a stalled upload to the queue', async () => {
+  const { device, addDrawing, waitForStatus } = await startQueue();
+  const sendUpload = jest
+    .spyOn(device.files, 'sendUpload')
+    .mockImplementation(({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)));
+  await addDrawing();
+  await waitFor(() => expect(sendUpload).toHaveBeenCalled());
+
+  device.setConnected(false);
+
+  await waitForStatus('queued');
+});
+
 test('a restart sends the stored copy, even when the picked file is gone', async () => {
   const first = await startQueue({ isOffline: true });
   await first.addDrawing();

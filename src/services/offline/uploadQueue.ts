@@ -83,7 +83,8 @@ export async function openUploadQueue(
 
     updateUpload(id, { fileId, progress: 1, status: followUp ? 'uploading' : 'uploaded' });
     await saveUploads();
-    if (!followUp || signal.aborted) return;
+    if (!followUp) return;
+    if (signal.aborted) throw new Error(`Upload ${id} was aborted before its follow-up request.`);
     await sendFollowUp(followUp, fileId);
     await removeUpload(id);
   }
@@ -113,7 +114,8 @@ export async function openUploadQueue(
       await sendUpload(upload, controller.signal);
       retryCount = 0;
     } catch (error) {
-      if (!controller.signal.aborted) delayMs = await handleFailure(upload.id, error);
+      if (controller.signal.aborted) updateUpload(upload.id, { status: 'queued', progress: 0 });
+      else delayMs = await handleFailure(upload.id, error);
     } finally {
       active = undefined;
       if (isRunning) retryTimer = setTimeout(processNextUpload, delayMs);
@@ -171,6 +173,8 @@ export async function openUploadQueue(
     start() {
       isRunning = true;
       unsubscribe = connectivity.store.subscribe((state, previous) => {
+        // The native client would otherwise wait a minute on the lost connection, and block the queue.
+        if (state.isOffline) active?.controller.abort();
         if (previous.isOffline && !state.isOffline) resumeUploads();
       });
       resumeUploads();
