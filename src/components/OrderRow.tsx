@@ -73,7 +73,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactElement {
             {name}
           </AppText>
           {order.lineCount > 1 && (
-            <AppText variant="smallMedium" color="textSecondary">
+            <AppText variant="smallMedium" color="textSecondary" style={styles.moreLines}>
               {t('orderRow.moreLines', { count: order.lineCount - 1 })}
             </AppText>
           )}
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   name: { flexShrink: 1 },
+  moreLines: { flexShrink: 0 },
   action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

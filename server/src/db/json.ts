@@ -1,13 +1,11 @@
 import { is, sql, type Column, type GetColumnData, type SQL } from 'drizzle-orm';
 import { PgTimestamp } from 'drizzle-orm/pg-core';
 
+export type SqlValue<Expression> = Expression extends SQL<infer Value> ? Value : never;
+
 type JsonField = Column | SQL;
 type DateAsString<Value> = Value extends Date ? string : Value;
-type JsonValue<Field> = Field extends Column
-  ? DateAsString<GetColumnData<Field>>
-  : Field extends SQL<infer Value>
-    ? Value
-    : never;
+type JsonValue<Field> = Field extends Column ? DateAsString<GetColumnData<Field>> : SqlValue<Field>;
 
 /** A timestamp column takes the format of `Date.toISOString`. */
 function toJsonValue(field: JsonField): JsonField {

@@ -1,8 +1,30 @@
 import { formatOrderReference } from '@dhuri/domain';
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Transaction } from '../../db/database';
+import { createParameter } from '../../db/parameter';
 import { orders, subOrders, trackingEvents, type OrderRow } from '../../db/schema/orders';
 import { notify, type Announcement } from '../notifications/notify';
+
+const getConfirmQuery = definePreparedQuery((db) => {
+  const orderId = createParameter('orderId');
+  const now = createParameter('now');
+  const placedOrder = db.$with('placed_order').as(
+    db
+      .update(orders)
+      .set({ status: 'placed', confirmedAt: now, paymentRef: createParameter('paymentRef') })
+      .where(eq(orders.id, orderId)),
+  );
+  const placedEvents = db.$with('placed_events', {}).as(sql`
+    insert into ${trackingEvents} (sub_order_id, status, at)
+    select ${subOrders.id}, 'placed', ${now}::timestamptz from ${subOrders} where ${subOrders.orderId} = ${orderId}`);
+  return db
+    .with(placedOrder, placedEvents)
+    .update(subOrders)
+    .set({ confirmedAt: now })
+    .where(eq(subOrders.orderId, orderId))
+    .returning({ id: subOrders.id, sellerId: subOrders.sellerId, totalPaise: subOrders.totalPaise })
+    .prepare('confirm_order');
+});
 
 /** Places an order that was just paid or has its credit reserved, and shows it to its sellers. */
 export async function confirmOrder(
@@ -10,15 +32,7 @@ export async function confirmOrder(
   order: OrderRow,
   { now, paymentRef }: { now: Date; paymentRef: string | null },
 ): Promise<void> {
-  await tx.update(orders).set({ status: 'placed', confirmedAt: now, paymentRef }).where(eq(orders.id, order.id));
-  const confirmedSubOrders = await tx
-    .update(subOrders)
-    .set({ confirmedAt: now })
-    .where(eq(subOrders.orderId, order.id))
-    .returning({ id: subOrders.id, sellerId: subOrders.sellerId, totalPaise: subOrders.totalPaise });
-  await tx
-    .insert(trackingEvents)
-    .values(confirmedSubOrders.map(({ id }) => ({ subOrderId: id, status: 'placed' as const, at: now })));
+  const confirmedSubOrders = await getConfirmQuery(tx).execute({ orderId: order.id, now, paymentRef });
 
   const announcements = confirmedSubOrders.flatMap(({ id, sellerId, totalPaise }, index): Announcement[] => {
     const event = { name: 'suborder.status', data: { orderId: order.id, subOrderId: id, status: 'placed' } } as const;

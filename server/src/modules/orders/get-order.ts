@@ -10,13 +10,13 @@ import { requireFound } from '../../errors';
 import type { Buyer } from '../auth/actors';
 import { REFUND_COLUMNS } from '../payments/schemas';
 import { formatSubOrder, selectSubOrders } from './list-sub-orders';
-import { COMMON_ORDER_COLUMNS, formatCommonOrderFields } from './order-fields';
+import { commonOrderJson, formatCommonOrderFields } from './order-fields';
 import type { Order } from './order-schemas';
 
 const getOrderQuery = definePreparedQuery((db) =>
   db
     .select({
-      common: COMMON_ORDER_COLUMNS,
+      common: commonOrderJson,
       buyerCompanyId: orders.buyerCompanyId,
       buyer: orders.buyer,
       deliveryAddress: orders.deliveryAddress,

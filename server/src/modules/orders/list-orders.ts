@@ -3,14 +3,13 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/database';
-import { selectJsonArray } from '../../db/json';
+import { buildJsonObject, selectJsonArray, type SqlValue } from '../../db/json';
 import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../db/paging';
-import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders } from '../../db/schema/orders';
 import { refunds } from '../../db/schema/payments';
 import type { Buyer } from '../auth/actors';
 import { getThumbnailUrl } from '../catalog/image-urls';
-import { COMMON_ORDER_COLUMNS, formatCommonOrderFields } from './order-fields';
+import { commonOrderJson, formatCommonOrderFields } from './order-fields';
 import type { OrderListQuery, OrderSummary } from './order-schemas';
 
 /** The statuses are SQL literals, so that the prepared plan can use the partial index `orders_active`. */
@@ -20,15 +19,14 @@ const FILTER_CONDITIONS = {
   completed: sql`${orders.status} = 'completed'`,
 };
 
-const SUMMARY_FIELDS = {
-  common: COMMON_ORDER_COLUMNS,
+const summaryJson = buildJsonObject({
+  common: commonOrderJson,
   preview: orders.preview,
   subOrders: selectJsonArray(
     {
       status: subOrders.status,
       eta: subOrders.eta,
-      hasInvoice: sql<boolean>`exists (select from ${invoices}
-        where ${invoices.subOrderId} = ${subOrders.id} and ${invoices.isCurrent})`,
+      hasInvoice: subOrders.hasInvoice,
     },
     sql`from ${subOrders} where ${subOrders.orderId} = ${orders.id}`,
   ),
@@ -36,23 +34,19 @@ const SUMMARY_FIELDS = {
     { amountPaise: refunds.amountPaise, paidAt: refunds.paidAt },
     sql`from ${refunds} where ${refunds.orderId} = ${orders.id} order by ${refunds.paidAt} nulls last`,
   ),
-};
+});
 
+/** The limit is a literal too: with a parameter there, PostgreSQL would plan the query again on every call. */
 function defineListQuery(filter: OrderListQuery['filter']) {
+  const condition = and(
+    eq(orders.buyerCompanyId, sql.placeholder('companyId')),
+    lt(orders.number, sql.placeholder('beforeNumber')),
+    FILTER_CONDITIONS[filter],
+  );
+  const source = sql`(select * from ${orders} where ${condition}
+    order by ${orders.number} desc limit ${sql.raw(String(PAGE_SIZE + 1))}) as ${orders}`;
   return definePreparedQuery((db) =>
-    db
-      .select(SUMMARY_FIELDS)
-      .from(orders)
-      .where(
-        and(
-          eq(orders.buyerCompanyId, sql.placeholder('companyId')),
-          lt(orders.number, sql.placeholder('beforeNumber')),
-          FILTER_CONDITIONS[filter],
-        ),
-      )
-      .orderBy(desc(orders.number))
-      .limit(PAGE_SIZE + 1)
-      .prepare(`list_${filter}_orders`),
+    db.select({ summary: summaryJson }).from(source).orderBy(desc(orders.number)).prepare(`list_${filter}_orders`),
   );
 }
 
@@ -62,9 +56,7 @@ const LIST_QUERIES = {
   completed: defineListQuery('completed'),
 };
 
-type SummaryRow = Awaited<ReturnType<ReturnType<typeof LIST_QUERIES.all>['execute']>>[number];
-
-function formatOrderSummary({ common, preview, ...row }: SummaryRow): OrderSummary {
+function formatOrderSummary({ common, preview, ...row }: SqlValue<typeof summaryJson>): OrderSummary {
   const awaitedSubOrders = row.subOrders.filter(({ status }) => isSubOrderActive(status) && status !== 'delivered');
   const lastRefund = row.refunds.at(-1);
   return {
@@ -82,6 +74,6 @@ function formatOrderSummary({ common, preview, ...row }: SummaryRow): OrderSumma
 export async function listOrders({ db }: Context, buyer: Buyer, query: OrderListQuery): Promise<Page<OrderSummary>> {
   const beforeNumber = query.cursor === undefined ? Number.MAX_SAFE_INTEGER : decodeCursor(query.cursor, z.int());
   const rows = await LIST_QUERIES[query.filter](db).execute({ companyId: buyer.companyId, beforeNumber });
-  const { items, nextCursor } = createPage(rows, (row) => row.common.number);
-  return { items: items.map(formatOrderSummary), nextCursor };
+  const { items, nextCursor } = createPage(rows, (row) => row.summary.common.number);
+  return { items: items.map((row) => formatOrderSummary(row.summary)), nextCursor };
 }

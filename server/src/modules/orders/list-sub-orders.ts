@@ -1,7 +1,7 @@
 import { formatClaimReference, sumTaxAmounts, sumValues } from '@dhuri/domain';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { selectJsonArray } from '../../db/json';
+import { selectJsonArray, type SqlValue } from '../../db/json';
 import { claims } from '../../db/schema/claims';
 import { creditEntries } from '../../db/schema/credit';
 import { invoices } from '../../db/schema/invoices';
@@ -58,7 +58,7 @@ const SUB_ORDER_FIELDS = {
   ),
 };
 
-export type SubOrderData = ReturnType<typeof selectJsonArray<typeof SUB_ORDER_FIELDS>>['_']['type'][number];
+type SubOrderData = SqlValue<ReturnType<typeof selectJsonArray<typeof SUB_ORDER_FIELDS>>>[number];
 
 /** A subquery for the sub-orders that match `condition`. Pass each result to `formatSubOrder`. */
 export function selectSubOrders(condition: SQL): SQL<SubOrderData[]> {

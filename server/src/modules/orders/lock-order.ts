@@ -1,5 +1,5 @@
-import { and, eq } from 'drizzle-orm';
-import { getOnlyRow, type Transaction } from '../../db/database';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, getOnlyRow, type Transaction } from '../../db/database';
 import { orders, subOrders, type OrderRow, type SubOrderRow } from '../../db/schema/orders';
 import { AppError, createNotFoundError, requireFound } from '../../errors';
 
@@ -8,13 +8,18 @@ export interface LockedSubOrder {
   subOrder: SubOrderRow;
 }
 
-/** The order's lock also guards its sub-orders, payments and refunds. */
-export async function lockOrder(tx: Transaction, orderId: string, buyerCompanyId?: string): Promise<OrderRow> {
-  const [order] = await tx
+const getLockOrderQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(orders)
-    .where(and(eq(orders.id, orderId), buyerCompanyId ? eq(orders.buyerCompanyId, buyerCompanyId) : undefined))
-    .for('no key update');
+    .where(eq(orders.id, sql.placeholder('orderId')))
+    .for('no key update')
+    .prepare('lock_order'),
+);
+
+/** The order's lock also guards its sub-orders, payments and refunds. */
+export async function lockOrder(tx: Transaction, orderId: string): Promise<OrderRow> {
+  const [order] = await getLockOrderQuery(tx).execute({ orderId });
   return requireFound(order, 'Order');
 }
 

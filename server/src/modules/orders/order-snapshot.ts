@@ -3,7 +3,7 @@ import type { OrderLine, OrderPreview, subOrders } from '../../db/schema/orders'
 import type { PricedCartData } from '../cart/price-cart-data';
 
 type CartGroup = PricedCartData['groups'][number];
-type SubOrderSnapshot = Omit<typeof subOrders.$inferInsert, 'orderId'>;
+export type SubOrderSnapshot = Omit<typeof subOrders.$inferInsert, 'orderId' | 'status'>;
 
 const PREVIEW_LINE_COUNT = 3;
 
@@ -34,7 +34,6 @@ export function createSubOrderSnapshots(cart: PricedCartData): SubOrderSnapshot[
       taxPaise,
       totalPaise,
       eta,
-      status: 'placed',
     };
   });
 }

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { runInTransaction } from '../../db/database';
+import { definePreparedQuery, runInTransaction } from '../../db/database';
 import { orders, type OrderRow } from '../../db/schema/orders';
 import { payments, type RefundReason } from '../../db/schema/payments';
 import { requireFound } from '../../errors';
@@ -14,6 +14,16 @@ import { confirmOrder } from './confirm-order';
  * webhook was lost, so that capture counts for as long as the order has not been cancelled.
  */
 type ResultSource = 'webhook' | 'query';
+
+const getLockPaymentOrderQuery = definePreparedQuery((db) =>
+  db
+    .select({ order: orders })
+    .from(orders)
+    .innerJoin(payments, eq(payments.orderId, orders.id))
+    .where(eq(payments.id, sql.placeholder('paymentId')))
+    .for('no key update', { of: orders })
+    .prepare('lock_payment_order'),
+);
 
 export function isPastPaymentDeadline({ paymentDeadline }: Pick<OrderRow, 'paymentDeadline'>, now: Date): boolean {
   return paymentDeadline !== null && now >= paymentDeadline;
@@ -35,12 +45,7 @@ export async function recordPaymentResult(
   if (result.status === 'pending') return;
 
   await runInTransaction(context.db, async (tx) => {
-    const [row] = await tx
-      .select({ order: orders })
-      .from(orders)
-      .innerJoin(payments, eq(payments.orderId, orders.id))
-      .where(eq(payments.id, result.paymentId))
-      .for('no key update', { of: orders });
+    const [row] = await getLockPaymentOrderQuery(tx).execute({ paymentId: result.paymentId });
     const { order } = requireFound(row, 'Payment');
     if (result.status !== 'captured') {
       await savePaymentResult(tx, result, false);
