@@ -14,7 +14,7 @@ import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 
 export type PincodeLocation = Schema<'PincodeLocation'>;
-export type DetectionFailure = 'denied' | 'blocked' | 'unavailable' | 'notFound';
+type DetectionFailure = 'denied' | 'blocked' | 'unavailable' | 'notFound';
 type Detection = { pincode: string; failure?: never } | { pincode?: never; failure: DetectionFailure };
 
 function getPincodeQueryKey(pincode: string | null) {

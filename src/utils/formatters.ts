@@ -10,7 +10,7 @@ import type { TFunction } from 'i18next';
 import type { en } from '../locales/en';
 
 /** A YYYY-MM-DD date, an ISO 8601 instant, or epoch milliseconds. */
-export type DateInput = string | number;
+type DateInput = string | number;
 
 export interface Formatters {
   /** 12 Jan, with the year when it is not the current one. */

@@ -48,6 +48,10 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
     },
   });
 
+  // Validation messages are translated when they are created, and the language can change on this screen.
+  const { validateForm } = form;
+  useEffect(() => void validateForm(), [t, validateForm]);
+
   useEffect(() => {
     if (savedChallenge && Date.now() < savedChallenge.resendAtMs + RESUME_WINDOW_MS)
       navigation.navigate('Code', savedChallenge);

@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createApiStub, createErrorResponse, failWithNetworkError } from '../../../test/apiStub';
 import { createMe } from '../../../test/me';
 import { renderApp } from '../../../test/render';
 import { createTokens } from '../../../test/session';
+import { changeLanguage } from '../../i18n';
 
 function stubAuth({ resendAfterSeconds = 30 } = {}) {
   const api = createApiStub();
@@ -133,4 +134,13 @@ test('switches to Hindi', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'हिन्दी' }));
 
   expect(await screen.findByRole('button', { name: 'कोड भेजें' })).toBeOnTheScreen();
+});
+
+test('translates a shown error when the language changes', async () => {
+  await renderApp({ api: stubAuth(), user: null });
+  await submitPhone('12345');
+
+  await act(() => changeLanguage('hi'));
+
+  expect(await screen.findByText('10 अंकों का भारतीय मोबाइल नंबर डालें।')).toBeOnTheScreen();
 });
