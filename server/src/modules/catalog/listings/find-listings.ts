@@ -8,7 +8,7 @@ import type { ProductQuery } from '../schemas';
 import type { Boosts } from '../search/interpretations';
 import { selectRank } from '../search/rank';
 import { BRAND_PREFIX } from './facet-keys';
-import { createListingCondition, hasStoredCounts, type ListingFilter } from './listing-filter';
+import { createListingCondition, hasStoredCounts, hasTermCondition, type ListingFilter } from './listing-filter';
 
 /** Counting and ranking by relevance read at most this many rows, and one more to show that there are more. */
 export const MAX_COUNTED_ROWS = 5000;
@@ -81,12 +81,20 @@ function selectPageByRank(after: Position | undefined): SQL {
   `;
 }
 
+/**
+ * Prices cluster by product type, so walking a price index to find a word or a brand can read most of the table.
+ * MATERIALIZED makes such a search collect its matches first. One type or seller is small enough to walk.
+ */
 function selectPageByPrice({ filter, sort, after }: ListingSearch): SQL {
   const [comparison, direction] = sort === 'price_desc' ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`];
+  const collectsMatches = hasTermCondition(filter) && !filter.productType && !filter.sellerId;
   return sql`
+    with priced_matches as ${collectsMatches ? sql`materialized` : sql`not materialized`} (
+      select unit_paise, product_id from ${listings} where ${createListingCondition(filter)}
+    )
     select 0 as rank, unit_paise, product_id
-    from ${listings}
-    where ${createListingCondition(filter)} ${after && sql`and (unit_paise, product_id) ${comparison} ${after.slice(1)}`}
+    from priced_matches
+    ${after && sql`where (unit_paise, product_id) ${comparison} ${after.slice(1)}`}
     order by unit_paise ${direction}, product_id ${direction}
   `;
 }

@@ -19,10 +19,14 @@ export function listSpecNames(specs: ProductSpec[]): string[] {
   return [...new Set(specs.map(({ name }) => name))];
 }
 
+export function hasTermCondition({ tsquery, brands, specs }: ListingFilter): boolean {
+  return tsquery !== undefined || brands.length > 0 || specs.length > 0;
+}
+
 /** Whether `facet_counts` has the counts for `filter`. */
 export function hasStoredCounts(filter: ListingFilter): boolean {
-  const { tsquery, sellerId, minPricePaise, maxPricePaise, brands, specs } = filter;
-  return [tsquery, sellerId, minPricePaise, maxPricePaise, brands[0], specs[0]].every((value) => value === undefined);
+  const { sellerId, minPricePaise, maxPricePaise } = filter;
+  return !hasTermCondition(filter) && [sellerId, minPricePaise, maxPricePaise].every((value) => value === undefined);
 }
 
 export function createListingCondition(filter: ListingFilter): SQL {
