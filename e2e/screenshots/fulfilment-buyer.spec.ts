@@ -111,11 +111,17 @@ test('order detail while loading, after an error and with hard data', async ({ p
 test('order detail before payment', async ({ page, server, openApp }) => {
   const buyer = await server.signIn(TEST_LOGINS.buyer);
   const order = await createUnpaidOrder(buyer, { 'YAM-EM-002': 10, 'SAH-SH-001': 12 });
+  await page.clock.install();
   await openApp(buyer, { link: `dhuri://orders/${order.id}` });
   await expect(getButton(page, 'Cancel order')).toBeVisible();
   await captureContent(page, 'order-detail-payment-pending');
 
-  await server.advanceClock(PAYMENT_TIMEOUT_MS + 1);
+  // Both clocks move while the app is offline, so that they agree on when the access token expires.
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Cancel order')).toBeDisabled();
+  await server.advanceClock(PAYMENT_TIMEOUT_MS);
+  await page.clock.fastForward(PAYMENT_TIMEOUT_MS);
+  await page.context().setOffline(false);
   await expect(getButton(page, 'Add to cart again')).toBeVisible();
   await captureState(page, 'order-detail-expired');
 });

@@ -8,6 +8,7 @@ import {
 } from '@dhuri/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { DetailHeader } from '../../components/DetailHeader';
 import { Divider } from '../../components/Divider';
 import { Group } from '../../components/Group';
@@ -37,18 +38,27 @@ function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
   const { t } = useTranslation('seller');
   const { formatWeekdayDate } = useFormatters();
   const isUnshipped = order.status === 'placed' || order.status === 'accepted';
-  const facts = [
-    getTradeName(order.buyer.legalName),
-    t(`order.paymentMode.${order.paymentMode}`),
-    isSubOrderOpen(order.status) && t('order.deliverBy', { date: formatWeekdayDate(order.eta) }),
-  ];
+  const tracking = (
+    <>
+      <SectionLabel title={t('order.tracking')} />
+      <Group isPadded>
+        <TrackingTimeline events={order.events} />
+        <TrackingNumber courier={order.courier} awb={order.awb} />
+      </Group>
+    </>
+  );
 
   return (
     <>
       <DetailHeader
         status={<SellerStatusPill status={order.status} hasDot />}
         amount={formatRupeesExact(order.totalPaise)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={`${getTradeName(order.buyer.legalName)} · ${t(`order.paymentMode.${order.paymentMode}`)}`}
+        action={
+          isSubOrderOpen(order.status) && (
+            <AppText variant="smallStrong">{t('order.deliverBy', { date: formatWeekdayDate(order.eta) })}</AppText>
+          )
+        }
       >
         {isUnshipped && needsEWayBill(order.totalPaise) && (
           <Notice
@@ -69,6 +79,7 @@ function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
         </>
       )}
       <InvoiceSection order={order} />
+      {!isUnshipped && tracking}
       <SectionLabel title={t('order.items', { count: order.lines.length })} />
       <Group isPadded>
         <LineList lines={order.lines} renderLine={(line) => <InvoiceLine line={line} order={order} />} />
@@ -76,11 +87,7 @@ function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
         <TotalsBreakdown totals={order} lines={order.lines} deliveryStateCode={order.deliveryAddress.stateCode} />
       </Group>
       <PartyDetails order={order} />
-      <SectionLabel title={t('order.tracking')} />
-      <Group isPadded>
-        <TrackingTimeline events={order.events} />
-        <TrackingNumber courier={order.courier} awb={order.awb} />
-      </Group>
+      {isUnshipped && tracking}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { DateRange, IsoDate } from '@dhuri/domain';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders, type OrderLine, type PartySnapshot } from '../../db/schema/orders';
 import type { Buyer } from '../auth/actors';
-import { isActiveSubOrder } from './list-purchases';
+import { isInvoiceInRange } from './purchase-conditions';
 
 export const BATCH_SIZE = 100;
 
@@ -40,10 +40,7 @@ function readBatch(db: Queryable, buyer: Buyer, range: DateRange, after?: Export
     .innerJoin(orders, eq(orders.id, subOrders.orderId))
     .where(
       and(
-        eq(invoices.buyerCompanyId, buyer.companyId),
-        eq(invoices.isCurrent, true),
-        between(invoices.invoiceDate, range.from, range.to),
-        isActiveSubOrder,
+        isInvoiceInRange(buyer, range),
         after && sql`(${invoices.invoiceDate}, ${invoices.subOrderId}) > (${after.invoiceDate}, ${after.subOrderId})`,
       ),
     )

@@ -5,7 +5,8 @@ import type { Api } from '../../http/api';
 import { describeDownload, describeJson } from '../../http/describe';
 import { createPageSchema } from '../../http/fields';
 import { exportInvoices } from './export-invoices';
-import { listInvoiceMonths, listPurchases } from './list-purchases';
+import { listInvoiceMonths } from './list-invoice-months';
+import { listPurchases } from './list-purchases';
 import { ExportQuerySchema, InvoiceListQuerySchema, InvoiceMonthSchema, PurchaseSchema } from './schemas';
 
 export function registerReportRoutes(api: Api, context: Context): void {

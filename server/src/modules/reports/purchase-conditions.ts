@@ -1,0 +1,24 @@
+import type { DateRange } from '@dhuri/domain';
+import { and, between, eq, isNotNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { invoices } from '../../db/schema/invoices';
+import { orders, subOrders } from '../../db/schema/orders';
+import type { Buyer } from '../auth/actors';
+
+const isActiveSubOrder = notInArray(subOrders.status, ['rejected', 'cancelled']);
+
+export const orderDate = sql<string>`(${orders.createdAt} at time zone 'Asia/Kolkata')::date`;
+
+/** A purchase is a paid or credit sub-order that was neither rejected nor cancelled. */
+export function isPurchaseOf(buyer: Buyer): SQL | undefined {
+  return and(eq(orders.buyerCompanyId, buyer.companyId), isNotNull(orders.confirmedAt), isActiveSubOrder);
+}
+
+/** Matches the current invoices of the buyer's purchases that are dated in `range`. */
+export function isInvoiceInRange(buyer: Buyer, range: DateRange): SQL | undefined {
+  return and(
+    eq(invoices.buyerCompanyId, buyer.companyId),
+    eq(invoices.isCurrent, true),
+    between(invoices.invoiceDate, range.from, range.to),
+    isActiveSubOrder,
+  );
+}
