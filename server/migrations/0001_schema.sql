@@ -502,9 +502,11 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk
 CREATE INDEX "addresses_company_id_number_index" ON "addresses" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "addresses_contact_phone_index" ON "addresses" USING btree ("contact_phone");--> statement-breakpoint
 CREATE INDEX "audit_records_subject_id_number_index" ON "audit_records" USING btree ("subject_id","number");--> statement-breakpoint
+CREATE INDEX "otp_challenges_expires_at_index" ON "otp_challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_created_at_index" ON "refresh_tokens" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "cart_lines_product_id_index" ON "cart_lines" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "cart_quotes_quote_id_index" ON "cart_quotes" USING btree ("quote_id");--> statement-breakpoint
 CREATE INDEX "listings_terms" ON "listings" USING gin ("terms");--> statement-breakpoint

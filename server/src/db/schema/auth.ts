@@ -3,16 +3,20 @@ import { instant, primaryId } from '../columns';
 import { users } from './companies';
 
 /** One row per phone number, which is stored only as an HMAC. */
-export const otpChallenges = pgTable('otp_challenges', {
-  phoneHash: text().primaryKey(),
-  /** Null once the code is used or the number is locked. */
-  codeHash: text(),
-  expiresAt: instant().notNull(),
-  wrongTryCount: integer().notNull().default(0),
-  lockedUntil: instant(),
-  recentSendTimes: instant().array().notNull().default([]),
-  recentFailureTimes: instant().array().notNull().default([]),
-});
+export const otpChallenges = pgTable(
+  'otp_challenges',
+  {
+    phoneHash: text().primaryKey(),
+    /** Null once the code is used or the number is locked. */
+    codeHash: text(),
+    expiresAt: instant().notNull(),
+    wrongTryCount: integer().notNull().default(0),
+    lockedUntil: instant(),
+    recentSendTimes: instant().array().notNull().default([]),
+    recentFailureTimes: instant().array().notNull().default([]),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
 
 /** One signed-in device. Revoking a session deletes its row. */
 export const sessions = pgTable(
@@ -27,7 +31,7 @@ export const sessions = pgTable(
     pushToken: text().unique(),
     refreshedAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.refreshedAt)],
 );
 
 export const refreshTokens = pgTable(

@@ -32,7 +32,8 @@ function assertStockSufficient(cart: Cart, expectedLines: CheckoutInput['expecte
 
 /** Rejects a checkout unless the buyer has seen exactly this cart. A lower price needs confirmation too. */
 export function assertCartAsExpected(cart: Cart, input: CheckoutInput): void {
-  if (cart.groups.length === 0) throw new AppError(409, 'cart_empty', 'The cart has no lines');
+  if (cart.groups.length === 0 || input.expectedLines.length === 0)
+    throw new AppError(409, 'cart_empty', 'The cart has no lines to order');
   assertStockSufficient(cart, input.expectedLines);
 
   const lines = listChangedLines(cart, input.expectedLines);
