@@ -83,3 +83,9 @@ test('yields a quantity within the limits, or none, for any text', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test('reads only the start of an overlong quantity cell', () => {
+  const [line] = parseText(`item\tqty\ndrill\t4${' -'.repeat(20_000)} z`);
+
+  expect(line.quantity).toMatchObject({ qty: 4, description: 'drill', confidence: 'stated' });
+});

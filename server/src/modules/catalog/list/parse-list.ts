@@ -30,13 +30,19 @@ const UNIT_HEADING = /^(?:units?|uom)$/i;
 const IGNORED_HEADING =
   /^(?:#|no\.?|s[rl]?\.? ?(?:no|n)?\.?|serial.*|.*(?:rate|price|amount|total|value|hsn|gst|date|remarks?|notes?).*)$/i;
 
+/** The quantity patterns take quadratic time on some text, so everything that reaches them is cut to a line's length. */
+function truncateText(text: string): string {
+  return [...normalizeTypedText(text).replace(/\s+/g, ' ')].slice(0, MAX_LINE_TEXT_LENGTH).join('');
+}
+
 function splitCells(line: string): string[] {
-  return line.split(LIST_CELL_SEPARATOR).map((cell) => normalizeTypedText(cell).replace(/^"(.*)"$/, '$1'));
+  return line.split(LIST_CELL_SEPARATOR).map((cell) => truncateText(cell).replace(/^"(.*)"$/, '$1'));
 }
 
 function cleanText(text: string): string {
-  const boundedText = [...normalizeTypedText(text).replace(/\s+/g, ' ')].slice(0, MAX_LINE_TEXT_LENGTH).join('');
-  return trimPunctuation(boundedText.replace(LIST_MARKER, '').replace(PRICE, '').trim().replace(COURTESY_WORDS, ''));
+  return trimPunctuation(
+    truncateText(text).replace(LIST_MARKER, '').replace(PRICE, '').trim().replace(COURTESY_WORDS, ''),
+  );
 }
 
 function parseText(text: string): LineContent {
