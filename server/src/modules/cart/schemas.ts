@@ -1,14 +1,8 @@
-import {
-  CART_LINE_ISSUES,
-  MAX_LINE_COUNT,
-  MAX_QUANTITY,
-  PLACE_OF_SUPPLY_WARNINGS,
-  SHIPPING_ZONES,
-  TAX_SPLITS,
-} from '@dhuri/domain';
+import { CART_LINE_ISSUES, MAX_LINE_COUNT, MAX_QUANTITY, PLACE_OF_SUPPLY_WARNINGS, TAX_SPLITS } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
 import { DateSchema, IdSchema, InstantSchema, UnitSchema } from '../../http/fields';
 import { PostalAddressSchema } from '../addresses/schemas';
+import { ShippingRuleSchema } from '../shipping/schemas';
 
 export const TaxSplitSchema = z.enum(TAX_SPLITS);
 
@@ -48,16 +42,9 @@ const CartLineSchema = z
 const CartGroupSchema = z
   .object({
     seller: z.object({ id: z.uuid(), legalName: z.string(), stateCode: z.string(), isVerified: z.boolean() }),
-    shippingRule: z
-      .object({
-        zone: z.enum(SHIPPING_ZONES),
-        originPincode: z.string(),
-        baseDays: z.int(),
-        feePaise: z.int(),
-        freeAbovePaise: z.int().nullable(),
-      })
-      .nullable()
-      .openapi({ description: 'Null when the seller does not deliver to the address. The group is then not ordered.' }),
+    shippingRule: ShippingRuleSchema.nullable().openapi({
+      description: 'Null when the seller does not deliver to the address. The group is then not ordered.',
+    }),
     taxSplit: TaxSplitSchema,
     eta: DateSchema.nullable(),
     freeShippingGapPaise: z.int().nullable(),
