@@ -8,7 +8,7 @@ interface JsonResponse<Schema> extends JsonContent<Schema> {
   description: string;
 }
 
-export const ErrorBodySchema = z
+const ErrorBodySchema = z
   .object({
     error: z.object({
       code: z.string(),

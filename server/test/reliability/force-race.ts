@@ -27,6 +27,7 @@ export async function forceRace(context, { lockQuery, contenders, blockedCount =
         .poll(countBlockedConnections, { interval: 10, timeout: 20_000 })
         .toBe(Math.min(results.length, blockedCount));
     }
+    await holder.query('commit');
   } finally {
     await holder.end();
   }

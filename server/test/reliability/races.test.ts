@@ -90,6 +90,21 @@ test('carts with the last units in opposite order give one order and one refusal
   expect(listStatuses(responses)).toEqual([201, 409]);
 });
 
+test.each([
+  ['a new price', `price_tiers = '[{"minQty": 1, "unitPaise": 52000}]'`],
+  ['a withdrawal', 'active = false'],
+])('a checkout that waits behind %s asks the buyer to confirm', async (_change, assignment) => {
+  const product = await createProduct(context, seller);
+  const contenders = [await prepareCheckout(await createBuyer(context), [product])];
+
+  const [{ body }] = await forceRace(context, {
+    lockQuery: { text: `update products set ${assignment} where id = $1`, values: [product.id] },
+    contenders,
+  });
+
+  expect(body.error.code).toBe('price_changed');
+});
+
 test("two colleagues' credit checkouts cannot share the same headroom", async () => {
   const buyer = await createBuyer(context);
   await approveCredit(context, buyer, 100_000);

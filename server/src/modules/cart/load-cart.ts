@@ -59,7 +59,9 @@ const quoteRows = selectJsonArray(
     orderDeadline: quotes.orderDeadline,
     isOrdered: sql<boolean>`exists (select from ${orderedQuotes} where ${orderedQuotes.quoteId} = ${quotes.id})`,
   },
-  sql`${cartQuoteSource} join ${rfqs} on ${rfqs.id} = ${quotes.rfqId} order by ${quotes.number}`,
+  sql`${cartQuoteSource}
+    join ${rfqs} on ${rfqs.id} = ${quotes.rfqId} and ${rfqs.buyerCompanyId} = ${sql.placeholder('companyId')}
+    order by ${quotes.number}`,
 );
 
 const sellerRows = selectJsonArray(

@@ -4,18 +4,19 @@ import type { Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { orderedQuotes } from '../../db/schema/orders';
 import { AppError } from '../../errors';
+import { IdSchema } from '../../http/fields';
 import type { Buyer } from '../auth/actors';
 import { loadCart } from '../cart/load-cart';
 import { lockCart } from '../cart/lock-cart';
 import { formatCart, priceCartData } from '../cart/price-cart-data';
 import { removeFromCart } from '../cart/remove-from-cart';
+import { lockProducts, takeStock } from '../catalog/stock';
 import { reserveCredit } from '../credit/ledger';
 import type { CheckoutInput, PlacedOrder } from './checkout-schemas';
 import { assertCartAsExpected } from './compare-cart';
 import { confirmOrder } from './confirm-order';
 import { insertOrder } from './insert-order';
 import { createSubOrderSnapshots } from './order-snapshot';
-import { takeOrderStock } from './take-order-stock';
 
 /** A colleague's concurrent checkout of the same quote blocks on this insert, and then fails. */
 async function markQuotesOrdered(tx: Transaction, orderId: string, quoteIds: string[]): Promise<void> {
@@ -28,6 +29,11 @@ async function markQuotesOrdered(tx: Transaction, orderId: string, quoteIds: str
   if (rowCount !== quoteIds.length) throw new AppError(409, 'quote_ordered', 'A quote in the cart is already ordered');
 }
 
+/** A catalogue line's id is its product's id. A quoted line's id is not a UUID. */
+function listExpectedProductIds({ expectedLines }: CheckoutInput): string[] {
+  return expectedLines.map((line) => line.id).filter((id) => IdSchema.safeParse(id).success);
+}
+
 /** Orders the cart's orderable lines. The others stay in the cart. */
 export function placeOrder(
   context: Context,
@@ -37,6 +43,8 @@ export function placeOrder(
 ): Promise<PlacedOrder> {
   return runIdempotently(context, request, async (tx) => {
     await lockCart(tx, buyer.userId);
+    // The price, stock and availability that are read below then hold until the commit.
+    await lockProducts(tx, listExpectedProductIds(input));
     const now = context.clock.now();
     const cartData = await loadCart(tx, buyer, { addressId: input.addressId });
     const pricedCart = priceCartData(cartData, now);
@@ -49,8 +57,7 @@ export function placeOrder(
     const quoteIds = [...new Set(lines.flatMap((line) => line.quoteId ?? []))];
     await markQuotesOrdered(tx, order.id, quoteIds);
     await removeFromCart(tx, buyer.userId, { quoteIds, productIds: lines.flatMap((line) => line.productId ?? []) });
-    // Stock comes late, so that other buyers wait on the products' locks as briefly as possible.
-    await takeOrderStock(tx, lines);
+    await takeStock(tx, lines);
 
     const isOnCredit = input.paymentMode === 'credit';
     if (isOnCredit) {
