@@ -1,4 +1,4 @@
-const LEGAL_SUFFIX = /[\s,]+((pvt\.?|private)\s+)?(ltd\.?|limited|llp)$/i;
+const LEGAL_SUFFIX = /[\s,]+((pvt\.?|private|\(p\))\s*)?(ltd\.?|limited|llp)$/i;
 
 /** Returns `legalName` without its legal form, for rows where width is short. */
 export function getTradeName(legalName: string): string {

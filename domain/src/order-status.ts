@@ -42,6 +42,8 @@ export function isSubOrderOpen(status: SubOrderStatus): boolean {
   return isSubOrderActive(status) && status !== 'delivered';
 }
 
+export const OPEN_SUB_ORDER_STATUSES = SUB_ORDER_STATUSES.filter(isSubOrderOpen);
+
 export function hasSubOrderShipped(status: SubOrderStatus): boolean {
   return status === 'shipped' || status === 'in_transit' || status === 'delivered';
 }

@@ -16,6 +16,7 @@ import { registerCreditRoutes } from './modules/credit/routes';
 import { registerFileRoutes } from './modules/files/routes';
 import { registerFulfilmentRoutes } from './modules/fulfilment/routes';
 import { registerNotificationRoutes } from './modules/notifications/routes';
+import { registerOnboardingRoutes } from './modules/onboarding/routes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPincodeRoutes } from './modules/pincodes/routes';
 import { registerPrivacyRoutes } from './modules/privacy/routes';
@@ -38,6 +39,7 @@ export function createApp(context: Context): Api {
 
   registerHealthRoute(api, context);
   registerAuthRoutes(api, context);
+  registerOnboardingRoutes(api, context);
   registerCompanyRoutes(api, context);
   registerAddressRoutes(api, context);
   registerPincodeRoutes(api, context);

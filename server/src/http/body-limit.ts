@@ -2,13 +2,10 @@ import { MAX_JSON_BYTES, MAX_UPLOAD_BYTES } from '@dhuri/domain';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { AppError } from '../errors';
+import { createFileTooLargeError } from '../modules/files/file-errors';
 
 export const UPLOAD_PATH = '/files';
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-
-export function createFileTooLargeError(): AppError {
-  return new AppError(413, 'file_too_large', 'file exceeds the upload limit of 10 MB', { maxBytes: MAX_UPLOAD_BYTES });
-}
 
 const limitUpload = bodyLimit({
   maxSize: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,

@@ -16,8 +16,22 @@ const readStoredContent = async (fileId) => Buffer.from(await (await downloadFil
 const attachAs = ({ userId }, fileId) =>
   runInTransaction(context.db, (tx) => attachFiles(tx, { userId, fileIds: [fileId], allowedKinds: ['pdf'] }));
 
+async function countStoredFiles() {
+  const entries = await readdir(context.config.storageDirectory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).length;
+}
+
 test('stores a PDF unchanged', async () => {
   expect(await readStoredContent(await uploadPdf(client))).toEqual(PDF_CONTENT);
+});
+
+test.each([
+  ['line breaks', '\r\n\n'],
+  ['a byte order mark', '\uFEFF'],
+])('accepts a PDF that starts with %s', async (_name, prefix) => {
+  const content = Buffer.concat([Buffer.from(prefix), PDF_CONTENT]);
+
+  expect((await client.upload('invoice.pdf', content)).body.kind).toBe('pdf');
 });
 
 test('removes the location from a photo', async () => {
@@ -75,14 +89,19 @@ test('names the file without its directories, and by its content', async () => {
 });
 
 test('a replayed upload stores one file', async () => {
-  const countStoredFiles = async () =>
-    (await readdir(context.config.storageDirectory, { recursive: true, withFileTypes: true })).filter((entry) =>
-      entry.isFile(),
-    ).length;
   await client.upload('a.pdf', PDF_CONTENT, { 'idempotency-key': 'upload-1' });
   const fileCount = await countStoredFiles();
 
   await client.upload('a.pdf', PDF_CONTENT, { 'idempotency-key': 'upload-1' });
+
+  expect(await countStoredFiles()).toBe(fileCount);
+});
+
+test('an upload that reuses a key for other content stores no file', async () => {
+  await client.upload('a.pdf', PDF_CONTENT, { 'idempotency-key': 'upload-2' });
+  const fileCount = await countStoredFiles();
+
+  await client.upload('b.pdf', Buffer.concat([PDF_CONTENT, PDF_CONTENT]), { 'idempotency-key': 'upload-2' });
 
   expect(await countStoredFiles()).toBe(fileCount);
 });

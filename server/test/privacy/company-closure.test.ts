@@ -1,24 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { payOrder } from '../../dev/checkout-steps';
 import { runInTransaction } from '../../src/db/database';
 import { claims } from '../../src/db/schema/claims';
+import { lockListings } from '../../src/modules/catalog/listings/update-listings';
 import { rejectClaim } from '../../src/modules/claims/decide-claim';
 import { getCredit } from '../../src/modules/credit/get-credit';
-import { acceptSubOrder, deliverSubOrder, shipSubOrder } from '../../src/modules/fulfilment/advance-sub-order';
+import { acceptSubOrder } from '../../src/modules/fulfilment/advance-sub-order';
 import { getOrder } from '../../src/modules/orders/get-order';
 import { createBuyer, createSeller, createUser } from '../support/companies';
 import { deleteUser, getDeletionStatus } from '../support/deletion';
 import { uploadPdf, uploadPhoto } from '../support/files';
-import {
-  approveCredit,
-  createCreditOrder,
-  createPaidOrder,
-  createUnpaidOrder,
-  fillCart,
-  getCreditUsedPaise,
-} from '../support/orders';
+import { createSale } from '../support/fulfilment';
+import { approveCredit, createCreditOrder, createUnpaidOrder, fillCart, getCreditUsedPaise } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
+import { createAcceptedQuote, createOpenRfq, createQuote } from '../support/rfqs';
 import { findTablesContaining } from '../support/search-database';
 import { startTestServer } from '../support/test-server';
 
@@ -36,18 +33,6 @@ beforeEach(async () => {
 
 const getStatus = async ({ id }) => (await getOrder(context, buyer, id)).status;
 
-async function shipOrder({ subOrders: [{ id }] }) {
-  await acceptSubOrder(context, seller, id);
-  await shipSubOrder(context, seller, { subOrderId: id, courier: 'Delhivery', awb: '1234' });
-  return id;
-}
-
-async function createRfq(attachmentIds = []) {
-  const items = [{ desc: 'HSS reamer', spec: '12 mm H7', qty: 50, unit: 'piece' }];
-  const input = { title: 'Reamers', categoryId: 'cutting-tools', items, neededBy: '2027-01-25', pincode: '110001' };
-  return (await callAs(buyer).post('/rfqs', { ...input, attachmentIds })).body;
-}
-
 test('a company without orders leaves no GSTIN or address', async () => {
   const address = { line1: '7, Kumbharwada Gali', city: 'Pune', pincode: '411026', stateCode: '27' };
   const proprietor = await createBuyer(context, { address });
@@ -57,6 +42,37 @@ test('a company without orders leaves no GSTIN or address', async () => {
 
   expect(await findTablesContaining(context, proprietor.gstin)).toEqual([]);
   expect(await findTablesContaining(context, address.line1)).toEqual([]);
+});
+
+test.each([
+  ['buyer', createBuyer],
+  ['seller', createSeller],
+])('a %s with a quote but no order leaves no legal name', async (role, createMember) => {
+  const legalName = `Proprietor ${randomUUID()}`;
+  const parties = { buyer, seller, [role]: await createMember(context, { legalName }) };
+  await createAcceptedQuote(context, parties.buyer, parties.seller);
+
+  await deleteUser(server, parties[role]);
+
+  expect(await findTablesContaining(context, legalName)).toEqual([]);
+});
+
+test('notifications about another seller with the same legal name remain', async () => {
+  await createQuote(context, seller, await createOpenRfq(context, buyer));
+  await createQuote(context, await createSeller(context), await createOpenRfq(context, buyer));
+
+  await deleteUser(server, seller);
+
+  expect((await callAs(buyer).get('/notifications')).body.items).toMatchObject([{ type: 'quote.sent' }]);
+});
+
+test("a seller's request does not wait for a catalogue import", async () => {
+  const { status } = await runInTransaction(context.db, async (tx) => {
+    await lockListings(tx);
+    return callAs(seller).post('/me/deletion-request');
+  });
+
+  expect(status).toBe(204);
 });
 
 test("a closed company's invitation cannot be accepted", async () => {
@@ -70,7 +86,7 @@ test("a closed company's invitation cannot be accepted", async () => {
 
 test("a buyer's RFQs and their attachments are deleted", async () => {
   const fileId = await uploadPdf(callAs(buyer));
-  const rfq = await createRfq([fileId]);
+  const rfq = await createOpenRfq(context, buyer, { attachmentIds: [fileId] });
   expect((await callAs(seller).get(`/seller/rfqs/${rfq.id}`)).status).toBe(200);
 
   await deleteUser(server, buyer);
@@ -100,8 +116,7 @@ test("a buyer's debt remains, and its limit ends", async () => {
 });
 
 test("a buyer's claim keeps its evidence until it is decided", async () => {
-  const subOrderId = await shipOrder(await createPaidOrder(context, buyer, [product]));
-  await deliverSubOrder(context, seller, subOrderId);
+  const { subOrderId } = await createSale(context, 'delivered', { buyer, seller });
   const photoId = await uploadPhoto(callAs(buyer));
   await callAs(buyer).post(`/sub-orders/${subOrderId}/claims`, {
     reason: 'damaged',
@@ -133,9 +148,8 @@ test("a seller's listings are erased", async () => {
 });
 
 test("a seller's open quote ends", async () => {
-  const rfq = await createRfq();
-  const lines = [{ itemIndex: 0, unitPaise: 60_000, gstRatePct: 18, hsn: '8207' }];
-  await callAs(seller).post(`/seller/rfqs/${rfq.id}/quote`, { lines, leadDays: 5, validDays: 10 });
+  const rfq = await createOpenRfq(context, buyer);
+  await createQuote(context, seller, rfq);
 
   await deleteUser(server, seller);
 
@@ -153,8 +167,7 @@ test("a seller's unshipped order is cancelled and its credit released", async ()
 });
 
 test("a seller's shipped order is left as it is", async () => {
-  const order = await createPaidOrder(context, buyer, [product]);
-  await shipOrder(order);
+  const { order } = await createSale(context, 'shipped', { buyer, seller });
 
   await deleteUser(server, seller);
 

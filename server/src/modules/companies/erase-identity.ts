@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { companies, users } from '../../db/schema/companies';
-import { notify } from '../notifications/notify';
+import { announceAccountChange } from './announce-account-change';
 import type { CompanyRow } from './lock-company';
 import { updateCompany } from './update-company';
 import { leaveCompany } from './users';
@@ -29,11 +29,12 @@ export async function handOverOrCloseCompany(context: Context, tx: Transaction, 
 
   if (successor) {
     await tx.update(users).set({ isTeamManager: true }).where(eq(users.id, successor.id));
-    await notify(tx, now, [{ to: { companyId }, event: { name: 'account.updated', data: {} } }]);
+    await announceAccountChange(tx, now, companyId);
     return false;
   }
 
   // Ending the verification hides the products, blocks checkout and frees the GSTIN for a new seller.
+  // The erasure job removes the listings, because their lock can be held for a whole catalogue import.
   const verification = company.kind === 'seller' ? 'rejected' : undefined;
   await updateCompany(context, tx, { companyId, changes: { closedAt: now, verification, rejectionReason: null } });
   return true;

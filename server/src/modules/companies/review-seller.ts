@@ -2,6 +2,7 @@ import type { CategoryId } from '@dhuri/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { AppError } from '../../errors';
+import { refreshSellerListings } from '../catalog/seller-listings';
 import { lockCompany, type CompanyRow } from './lock-company';
 import { updateCompany } from './update-company';
 
@@ -9,6 +10,21 @@ async function lockSeller(tx: Transaction, companyId: string): Promise<CompanyRo
   const company = await lockCompany(tx, companyId);
   if (company.kind !== 'seller') throw new AppError(409, 'not_a_seller', `Company ${companyId} is a buyer`);
   return company;
+}
+
+async function changeVerification(
+  context: Context,
+  tx: Transaction,
+  companyId: string,
+  changes: { verification: 'verified' | 'rejected'; rejectionReason: string | null },
+): Promise<CompanyRow> {
+  const seller = await updateCompany(context, tx, {
+    companyId,
+    changes,
+    notificationType: `company.${changes.verification}`,
+  });
+  await refreshSellerListings(tx, companyId);
+  return seller;
 }
 
 export async function verifySeller(
@@ -20,11 +36,7 @@ export async function verifySeller(
   if (seller.verification === 'verified') {
     throw new AppError(409, 'already_verified', `Seller ${companyId} is already verified`);
   }
-  return updateCompany(context, tx, {
-    companyId,
-    changes: { verification: 'verified', rejectionReason: null },
-    notificationType: 'company.verified',
-  });
+  return changeVerification(context, tx, companyId, { verification: 'verified', rejectionReason: null });
 }
 
 /** Rejects a pending seller, or revokes the verification of a verified one. The seller sees `reason`. */
@@ -34,11 +46,7 @@ export async function rejectSeller(
   { companyId, reason }: { companyId: string; reason: string },
 ): Promise<CompanyRow> {
   await lockSeller(tx, companyId);
-  return updateCompany(context, tx, {
-    companyId,
-    changes: { verification: 'rejected', rejectionReason: reason },
-    notificationType: 'company.rejected',
-  });
+  return changeVerification(context, tx, companyId, { verification: 'rejected', rejectionReason: reason });
 }
 
 export async function setSellerCategories(

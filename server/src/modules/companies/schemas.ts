@@ -3,8 +3,8 @@ import { companyKind, language, verificationStatus } from '../../db/schema/compa
 import { CategoryIdSchema, GstinSchema, LineTextSchema, NameSchema } from '../../http/fields';
 import { PostalAddressInputSchema, PostalAddressSchema } from '../addresses/schemas';
 
-export const CompanyKindSchema = z.enum(companyKind.enumValues).openapi('CompanyKind');
-export const LanguageSchema = z.enum(language.enumValues).openapi('Language');
+const CompanyKindSchema = z.enum(companyKind.enumValues).openapi('CompanyKind');
+const LanguageSchema = z.enum(language.enumValues).openapi('Language');
 
 export const CompanyDetailsSchema = z
   .object({ legalName: LineTextSchema, gstin: GstinSchema, billingAddress: PostalAddressInputSchema })

@@ -3,9 +3,8 @@ import type { Context } from '../../context';
 import { getOnlyRow, isUniqueViolation, type Transaction } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { AppError } from '../../errors';
-import { refreshSellerListings } from '../catalog/seller-listings';
 import type { NotificationType } from '../notifications/notification-content';
-import { notify } from '../notifications/notify';
+import { announceAccountChange } from './announce-account-change';
 import type { CompanyRow } from './lock-company';
 
 const UNIQUE_GSTIN_CONSTRAINTS = ['companies_verified_seller_gstin', 'credit_accounts_gstin'];
@@ -16,7 +15,7 @@ interface CompanyUpdate {
   notificationType?: NotificationType;
 }
 
-/** Changes a locked company, keeps its listings consistent with its verification, and tells its members. */
+/** Changes a locked company and notifies its members. */
 export async function updateCompany(
   context: Context,
   tx: Transaction,
@@ -24,14 +23,11 @@ export async function updateCompany(
 ): Promise<CompanyRow> {
   try {
     const company = getOnlyRow(await tx.update(companies).set(changes).where(eq(companies.id, companyId)).returning());
-    if (changes.verification) await refreshSellerListings(tx, companyId);
-    await notify(tx, context.clock.now(), [
-      {
-        to: { companyId },
-        event: { name: 'account.updated', data: {} },
-        notification: notificationType && { type: notificationType, target: { kind: 'account', id: companyId } },
-      },
-    ]);
+    const notification = notificationType && {
+      type: notificationType,
+      target: { kind: 'account' as const, id: companyId },
+    };
+    await announceAccountChange(tx, context.clock.now(), companyId, notification);
     return company;
   } catch (error) {
     if (!UNIQUE_GSTIN_CONSTRAINTS.some((name) => isUniqueViolation(error, name))) throw error;

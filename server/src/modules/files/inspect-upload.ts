@@ -18,14 +18,20 @@ const KINDS_BY_EXTENSION: Record<string, FileKind> = {
   dwg: 'drawing',
 };
 
-/** Drawing formats that file-type does not detect. A DXF file may open with 999 comments. */
-const DRAWING_SIGNATURES = [
-  { extension: 'step', pattern: /^\s*ISO-10303-21;/ },
-  { extension: 'dxf', pattern: /^(AutoCAD Binary DXF|(\s*999\r?\n.*\r?\n)*\s*0\r?\nSECTION)/ },
-];
+const DRAWING_FORMAT = { kind: 'drawing', contentType: 'application/octet-stream' } as const;
+
+/** What file-type does not detect. Billing programs can write line breaks before a PDF, and a DXF can open with 999 comments. */
+const TEXT_SIGNATURES = [
+  { pattern: /^\s*%PDF-/, format: { kind: 'pdf', contentType: 'application/pdf', extension: 'pdf' } },
+  { pattern: /^\s*ISO-10303-21;/, format: { ...DRAWING_FORMAT, extension: 'step' } },
+  {
+    pattern: /^(AutoCAD Binary DXF|(\s*999\r?\n.*\r?\n)*\s*0\r?\nSECTION)/,
+    format: { ...DRAWING_FORMAT, extension: 'dxf' },
+  },
+] as const;
 const SIGNATURE_BYTES = 1024;
 
-/** Re-encodes a photo upright and without metadata, which can hold the place where it was taken. */
+/** Re-encodes a photo upright and without metadata, which can hold GPS coordinates. */
 async function removeImageMetadata(content: Buffer): Promise<Buffer> {
   // Imported on first use, because libvips adds about 30 MB to an idle process.
   const { default: sharp } = await import('sharp');
@@ -50,9 +56,8 @@ export async function inspectUpload(content: Buffer): Promise<InspectedUpload> {
   }
 
   const header = new TextDecoder().decode(content.subarray(0, SIGNATURE_BYTES));
-  const drawing = DRAWING_SIGNATURES.find(({ pattern }) => pattern.test(header));
-  if (drawing)
-    return { kind: 'drawing', contentType: 'application/octet-stream', extension: drawing.extension, content };
+  const signature = TEXT_SIGNATURES.find(({ pattern }) => pattern.test(header));
+  if (signature) return { ...signature.format, content };
 
   throw new AppError(415, 'unsupported_file_type', 'The content of file is not JPEG, PNG, WebP, PDF, DXF, DWG or STEP');
 }

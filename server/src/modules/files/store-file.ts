@@ -5,7 +5,8 @@ import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { files } from '../../db/schema/files';
-import { createFileTooLargeError } from '../../http/body-limit';
+import { AppError } from '../../errors';
+import { createFileTooLargeError } from './file-errors';
 import { inspectUpload } from './inspect-upload';
 import type { StoredFile } from './schemas';
 import { getStorageKey, STORED_FILE_COLUMNS } from './stored-files';
@@ -41,7 +42,11 @@ export async function storeFile(context: Context, upload: Upload, request?: Idem
   };
   const file = await runIdempotently(context, request, async (tx) =>
     getOnlyRow(await tx.insert(files).values(values).returning(STORED_FILE_COLUMNS)),
-  );
+  ).catch(async (error: unknown) => {
+    // Only an AppError is certain to have rolled back. After a lost connection, the row can exist.
+    if (error instanceof AppError) await context.storage.remove(getStorageKey(id));
+    throw error;
+  });
 
   const isReplay = file.id !== id;
   if (isReplay) await context.storage.remove(getStorageKey(id));

@@ -1,12 +1,10 @@
-import type { SubOrderStatus } from '@dhuri/domain';
+import { OPEN_SUB_ORDER_STATUSES } from '@dhuri/domain';
 import { and, eq, inArray, notExists, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { orders, subOrders } from '../../db/schema/orders';
 import { pendingContactErasures } from '../../db/schema/privacy';
 import type { Person } from '../addresses/erase-addresses';
 import { eraseDeliveryContacts } from '../orders/erase-delivery-contacts';
-
-const OPEN_STATUSES: SubOrderStatus[] = ['placed', 'accepted', 'shipped', 'in_transit'];
 
 /**
  * Records the orders that the person placed or is the contact of, and every order of a closed company.
@@ -36,7 +34,9 @@ export async function eraseEndedOrderContacts(tx: Transaction, userId: string): 
   const openSubOrders = tx
     .select({ id: subOrders.id })
     .from(subOrders)
-    .where(and(eq(subOrders.orderId, pendingContactErasures.orderId), inArray(subOrders.status, OPEN_STATUSES)));
+    .where(
+      and(eq(subOrders.orderId, pendingContactErasures.orderId), inArray(subOrders.status, OPEN_SUB_ORDER_STATUSES)),
+    );
   const endedOrders = await tx
     .delete(pendingContactErasures)
     .where(and(isForUser, notExists(openSubOrders)))

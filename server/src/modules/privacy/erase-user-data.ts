@@ -4,6 +4,7 @@ import { deleteUserIdempotencyKeys } from '../../db/idempotency';
 import { files } from '../../db/schema/files';
 import { deletionRequests } from '../../db/schema/privacy';
 import type { Job } from '../../jobs/job';
+import { clearCart } from '../cart/clear-cart';
 import { deleteFiles } from '../files/delete-files';
 import { deleteUserNotifications } from '../notifications/inbox';
 import { deleteUserTickets } from '../support/delete-user-tickets';
@@ -19,6 +20,8 @@ export const eraseUserDataJob: Job<{ userId: string }> = {
     if (request.closedCompanyId) await eraseClosedCompany(context, request.closedCompanyId);
 
     await runInTransaction(context.db, async (tx) => {
+      // A request that was in progress during the deletion can have added to the cart since.
+      await clearCart(tx, userId);
       await deleteUserTickets(tx, userId);
       await deleteUserNotifications(tx, userId);
       await deleteUserIdempotencyKeys(tx, userId);

@@ -1,4 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
+import { isAnyOf } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { files } from '../../db/schema/files';
 import { ticketMessages, tickets } from '../../db/schema/support';
@@ -10,12 +11,7 @@ export async function deleteUserTickets(tx: Transaction, userId: string): Promis
     .delete(ticketMessages)
     .where(inArray(ticketMessages.ticketId, ticketIds))
     .returning({ attachmentIds: ticketMessages.attachmentIds });
-  await deleteFiles(
-    tx,
-    inArray(
-      files.id,
-      messages.flatMap((message) => message.attachmentIds),
-    ),
-  );
+  const fileIds = messages.flatMap((message) => message.attachmentIds);
+  await deleteFiles(tx, isAnyOf(files.id, fileIds));
   await tx.delete(tickets).where(eq(tickets.userId, userId));
 }

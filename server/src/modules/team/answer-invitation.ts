@@ -7,9 +7,9 @@ import { createNotFoundError, requireFound } from '../../errors';
 import type { SignedInUser } from '../auth/actors';
 import type { Tokens } from '../auth/schemas';
 import { issueTokens } from '../auth/sessions';
+import { announceAccountChange } from '../companies/announce-account-change';
 import { lockCompany } from '../companies/lock-company';
 import { joinCompany } from '../companies/users';
-import { notify } from '../notifications/notify';
 
 /** Deletes an unexpired invitation of the user's number, and returns the id of the inviting company, now locked. */
 async function consumeInvitation(tx: Transaction, userId: string, invitationId: string, now: Date): Promise<string> {
@@ -26,7 +26,7 @@ async function consumeInvitation(tx: Transaction, userId: string, invitationId: 
   const { rowCount } = await tx.delete(invitations).where(isAnswerable);
   if (rowCount === 0) throw createNotFoundError('Invitation');
 
-  await notify(tx, now, [{ to: { companyId }, event: { name: 'account.updated', data: {} } }]);
+  await announceAccountChange(tx, now, companyId);
   return companyId;
 }
 

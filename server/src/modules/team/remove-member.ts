@@ -8,9 +8,9 @@ import type { CompanyActor } from '../auth/actors';
 import { revokeUserSessions } from '../auth/revoke-sessions';
 import { clearCart } from '../cart/clear-cart';
 import { lockCart } from '../cart/lock-cart';
+import { announceAccountChange } from '../companies/announce-account-change';
 import { leaveCompany } from '../companies/users';
 import { deleteUserNotifications } from '../notifications/inbox';
-import { notify } from '../notifications/notify';
 import { lockManagedTeam } from './lock-managed-team';
 
 /** The member keeps its user and tickets. Its cart, notifications and stored responses hold the company's data. */
@@ -29,6 +29,6 @@ export async function removeMember(context: Context, manager: CompanyActor, user
     await clearCart(tx, userId);
     await deleteUserNotifications(tx, userId);
     await deleteUserIdempotencyKeys(tx, userId);
-    await notify(tx, context.clock.now(), [{ to: { companyId }, event: { name: 'account.updated', data: {} } }]);
+    await announceAccountChange(tx, context.clock.now(), companyId);
   });
 }
