@@ -133,6 +133,7 @@ describe('acceptance 8', () => {
   test('the buyer submits an RFQ', async () => {
     const buyer = await server.signUp();
     await openApp(buyer);
+    await screen.findByRole('button', { name: /^Deliver to.*110001/ });
 
     await pressButton('Request quotes');
     await fillFields({ Title: 'Reamers for gear housing', Description: 'HSS reamer 12 mm H7', Quantity: '50' });

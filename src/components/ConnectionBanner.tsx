@@ -1,10 +1,10 @@
-import { toIstDate } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
 import { useNetworkStatus } from '../context/NetworkContext';
 import { useFormatters } from '../hooks/useFormatters';
+import { isToday } from '../utils/formatters';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -13,10 +13,6 @@ export interface ConnectionBannerProps {
   dataUpdatedAt?: number;
   /** Follows "You are offline." in place of the cache age, to say why an action is disabled. */
   offlineMessage?: string;
-}
-
-function isToday(epochMs: number): boolean {
-  return toIstDate(new Date(epochMs)) === toIstDate(new Date());
 }
 
 export function ConnectionBanner({ dataUpdatedAt, offlineMessage }: ConnectionBannerProps): ReactElement | null {

@@ -45,6 +45,10 @@ function shiftToIst(date: DateInput): Date {
   return new Date(new Date(date).getTime() + IST_OFFSET_MS);
 }
 
+export function isToday(instant: DateInput): boolean {
+  return toIstDate(new Date(instant)) === toIstDate(new Date());
+}
+
 /** Dates are formatted in IST whatever the phone's time zone, and without Intl, whose output differs by engine. */
 export function createFormatters(t: TFunction, getNowMs: () => number = Date.now): Formatters {
   const getYear = (date: DateInput) => shiftToIst(date).getUTCFullYear();

@@ -1,4 +1,3 @@
-import { toIstDate } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +8,12 @@ import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
+import { isToday } from '../../utils/formatters';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
 interface NotificationRowProps {
   notification: Schema<'Notification'>;
   onPress: () => void;
-}
-
-function isToday(instant: string): boolean {
-  return toIstDate(new Date(instant)) === toIstDate(new Date());
 }
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
