@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Transaction } from '../db/database';
+import { definePreparedQuery, type Transaction } from '../db/database';
 import type { Realtime } from '../realtime/events';
 
 export interface JobContext extends Context {
@@ -30,9 +30,20 @@ export interface ModuleJobs {
   periodic: PeriodicJob[];
 }
 
+const getAddJobQuery = definePreparedQuery((db) =>
+  db
+    .select({ isAdded: sql`true` })
+    .from(
+      sql`graphile_worker.add_job(${sql.placeholder('name')}, ${sql.placeholder('payloadJson')}::json, max_attempts => ${sql.placeholder('maxAttempts')})`,
+    )
+    .prepare('add_job'),
+);
+
 /** `payload` must be JSON data, and holds ids instead of personal data. */
 export async function enqueueJob<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload): Promise<void> {
-  await tx.execute(
-    sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts})`,
-  );
+  await getAddJobQuery(tx).execute({
+    name: job.name,
+    maxAttempts: job.maxAttempts,
+    payloadJson: JSON.stringify(payload),
+  });
 }

@@ -1,5 +1,5 @@
-import { eq, inArray, or, sql } from 'drizzle-orm';
-import { runInTransaction } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, runInTransaction } from '../../db/database';
 import { sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/companies';
 import { notifications } from '../../db/schema/notifications';
@@ -15,15 +15,38 @@ export interface SocketAnnouncement {
   event: RealtimeEvent;
 }
 
+// Both queries join `sessions`, because a user who is not signed in has neither a socket nor a push token.
+const getRecipientsQuery = definePreparedQuery((db) =>
+  db
+    .selectDistinct({ id: users.id, companyId: users.companyId })
+    .from(users)
+    .innerJoin(sessions, eq(sessions.userId, users.id))
+    .where(
+      sql`${users.companyId} = any(${sql.placeholder('companyIds')}) or ${users.id} = any(${sql.placeholder('userIds')})`,
+    )
+    .prepare('list_event_recipients'),
+);
+
+const getNotificationRecipientsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: notifications.id,
+      userId: notifications.userId,
+      hasPushToken: sql<boolean>`count(${sessions.pushToken}) > 0`,
+    })
+    .from(notifications)
+    .innerJoin(sessions, eq(sessions.userId, notifications.userId))
+    .where(sql`${notifications.id} = any(${sql.placeholder('notificationIds')})`)
+    .groupBy(notifications.id)
+    .prepare('list_notification_recipients'),
+);
+
 async function emitEvents({ db, realtime }: JobContext, events: SocketAnnouncement[]): Promise<void> {
   if (events.length === 0) return;
 
   const companyIds = events.flatMap(({ to }) => to.companyId ?? []);
   const userIds = events.flatMap(({ to }) => to.userId ?? []);
-  const recipients = await db
-    .select({ id: users.id, companyId: users.companyId })
-    .from(users)
-    .where(or(inArray(users.companyId, companyIds), inArray(users.id, userIds)));
+  const recipients = await getRecipientsQuery(db).execute({ companyIds, userIds });
 
   for (const { to, event } of events) {
     const eventRecipients = recipients.filter((user) => user.id === to.userId || user.companyId === to.companyId);
@@ -37,16 +60,7 @@ async function emitEvents({ db, realtime }: JobContext, events: SocketAnnounceme
 async function announceNotifications({ db, realtime }: JobContext, notificationIds: string[]): Promise<void> {
   if (notificationIds.length === 0) return;
 
-  const rows = await db
-    .select({
-      id: notifications.id,
-      userId: notifications.userId,
-      hasPushToken: sql<boolean>`count(${sessions.pushToken}) > 0`,
-    })
-    .from(notifications)
-    .innerJoin(sessions, eq(sessions.userId, notifications.userId))
-    .where(inArray(notifications.id, notificationIds))
-    .groupBy(notifications.id);
+  const rows = await getNotificationRecipientsQuery(db).execute({ notificationIds });
   realtime.emit(
     rows.map((row) => row.userId),
     { name: 'notification.created', data: {} },

@@ -1,5 +1,5 @@
-import { eq, or, sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/database';
+import { sql } from 'drizzle-orm';
+import { definePreparedQuery, type Transaction } from '../../db/database';
 import { users } from '../../db/schema/companies';
 import { notifications } from '../../db/schema/notifications';
 import { enqueueJob } from '../../jobs/job';
@@ -13,19 +13,27 @@ export interface Announcement {
   event?: SocketAnnouncement['event'];
 }
 
+const getStoreQuery = definePreparedQuery((db) => {
+  const stored = db.$with('stored', { id: notifications.id }).as(sql`
+    insert into ${notifications} (user_id, content, created_at)
+    select recipient.id, message.content, ${sql.placeholder('now')}::timestamptz
+    from json_to_recordset(${sql.placeholder('messagesJson')}::json) as message("companyId" uuid, "userId" uuid, content jsonb),
+      lateral (
+        select ${users.id} from ${users} where ${users.companyId} = message."companyId" and ${users.deletedAt} is null
+        union all
+        select ${users.id} from ${users} where ${users.id} = message."userId" and ${users.deletedAt} is null
+      ) recipient
+    returning id`);
+  return db.with(stored).select().from(stored).prepare('store_notifications');
+});
+
 async function storeNotifications(tx: Transaction, announcements: Announcement[], now: Date): Promise<string[]> {
   const messages = announcements.flatMap(({ to, notification }) =>
     notification ? [{ ...to, content: notification }] : [],
   );
   if (messages.length === 0) return [];
 
-  const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into ${notifications} (user_id, content, created_at)
-    select ${users.id}, message.content, ${now}
-    from json_to_recordset(${JSON.stringify(messages)}) as message("companyId" uuid, "userId" uuid, content jsonb)
-    join ${users} on ${or(eq(users.companyId, sql`message."companyId"`), eq(users.id, sql`message."userId"`))}
-    where ${users.deletedAt} is null
-    returning id`);
+  const rows = await getStoreQuery(tx).execute({ now, messagesJson: JSON.stringify(messages) });
   return rows.map((row) => row.id);
 }
 

@@ -15,7 +15,7 @@ function arrangeSellerAction(status, body?) {
 
 async function createInvoicedSubOrder(parties) {
   const { id } = await createSubOrder(parties, 'accepted');
-  await addInvoice(parties.context, { seller: parties.seller, subOrderId: id }, 'INV/PRIVATE/1');
+  await addInvoice(parties.context, { seller: parties.seller, subOrderId: id }, `PRIVATE/${id.slice(0, 8)}`);
   return { id };
 }
 
@@ -64,6 +64,6 @@ export const FULFILMENT_OPERATIONS = {
   downloadClaimPhoto: [OWNER, arrangeClaimRequest],
 
   listInvoiceMonths: [ANY_BUYER, arrangeInvoiceReport({}, '2027-01')],
-  listPurchases: [ANY_BUYER, arrangeInvoiceReport({ month: '2027-01' }, 'INV/PRIVATE/1')],
+  listPurchases: [ANY_BUYER, arrangeInvoiceReport({ month: '2027-01' }, 'PRIVATE')],
   exportInvoices: [ANY_BUYER, arrangeInvoiceReport({ month: '2027-01' }, 'PRIVATE')],
 };
