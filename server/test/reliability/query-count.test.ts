@@ -12,7 +12,8 @@ const { context, callAs } = server;
 async function countQueries(operation, request) {
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   await sendRequest(server, operation, request, request.owner);
-  const queryCount = querySpy.mock.calls.length;
+  // The socket adapter sends heartbeats on its own connections.
+  const queryCount = querySpy.mock.calls.filter(([query]) => !/pg_notify|socket_io/.test(query.text ?? query)).length;
   querySpy.mockRestore();
   return queryCount;
 }
