@@ -8,7 +8,6 @@ export { TEST_LOGINS } from './serverClient';
 
 export const test = baseTest.extend({
   serverHost: [
-     
     async ({}, provide) => {
       const host = await startServerHost();
       await provide({ ...host, previewUrl: await host.servePreview(PREVIEW_DIRECTORY) });

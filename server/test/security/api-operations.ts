@@ -32,10 +32,8 @@ export function sendRequest(server, operation, { params, query, headers, body, i
   if (isWebhook) return server.context.payments.sendWebhook(server.url, body);
 
   const path = operation.path.replace(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(params[name]));
-  return server
-    .callAs(caller)
-    .sendRequest(operation.method, `${path}?${new URLSearchParams(query)}`, body, {
-      'idempotency-key': randomUUID(),
-      ...headers,
-    });
+  return server.callAs(caller).sendRequest(operation.method, `${path}?${new URLSearchParams(query)}`, body, {
+    'idempotency-key': randomUUID(),
+    ...headers,
+  });
 }

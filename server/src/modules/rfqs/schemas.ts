@@ -150,11 +150,9 @@ export const BuyerRfqSummarySchema = RfqSummarySchema.extend({
 }).openapi('RfqSummary');
 
 export const BuyerRfqSchema = RfqContentSchema.extend({
-  quotes: z
-    .array(ComparedQuoteSchema)
-    .openapi({
-      description: 'Labelled quotes, then the other competing ones, each by ascending total; then the rest.',
-    }),
+  quotes: z.array(ComparedQuoteSchema).openapi({
+    description: 'Labelled quotes, then the other competing ones, each by ascending total; then the rest.',
+  }),
   lowestUnitPaise: z
     .array(z.int())
     .openapi({ description: 'The lowest price of each item. Empty with fewer than two competing quotes.' }),
