@@ -19,13 +19,17 @@ export function calculateGstinCheckCharacter(body: string): string {
   return ((RADIX - (sum % RADIX)) % RADIX).toString(RADIX).toUpperCase();
 }
 
+export function getGstinStateCode(gstin: string): string {
+  return gstin.slice(0, 2);
+}
+
 /** Normalises a typed or pasted GSTIN and validates its format, state code and check character. */
 export function parseGstin(input: string): GstinResult {
   const gstin = removeSeparators(input).toUpperCase().replace(LABEL_PREFIX, '');
   if (gstin.length !== GSTIN_LENGTH) return { ok: false, reason: 'length' };
   if (!GSTIN_FORMAT.test(gstin)) return { ok: false, reason: 'format' };
 
-  const stateCode = gstin.slice(0, 2);
+  const stateCode = getGstinStateCode(gstin);
   if (!isStateCode(stateCode)) return { ok: false, reason: 'state_code' };
   if (!gstin.endsWith(calculateGstinCheckCharacter(gstin.slice(0, -1))))
     return { ok: false, reason: 'check_character' };

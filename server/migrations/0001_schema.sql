@@ -522,7 +522,7 @@ CREATE UNIQUE INDEX "claims_open" ON "claims" USING btree ("sub_order_id") WHERE
 CREATE UNIQUE INDEX "companies_verified_seller_gstin" ON "companies" USING btree ("gstin") WHERE "companies"."kind" = 'seller' and "companies"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_team_manager" ON "users" USING btree ("company_id") WHERE "users"."is_team_manager";--> statement-breakpoint
-CREATE UNIQUE INDEX "credit_accounts_gstin" ON "credit_accounts" USING btree ("gstin") WHERE "credit_accounts"."limit_paise" > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_accounts_gstin" ON "credit_accounts" USING btree ("gstin") WHERE "credit_accounts"."limit_paise" > 0 or "credit_accounts"."used_paise" > 0;--> statement-breakpoint
 CREATE INDEX "credit_dues_open" ON "credit_dues" USING btree ("company_id") WHERE "credit_dues"."outstanding_paise" > 0;--> statement-breakpoint
 CREATE INDEX "credit_entries_company_id_number_index" ON "credit_entries" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "credit_entries_sub_order_id_index" ON "credit_entries" USING btree ("sub_order_id");--> statement-breakpoint
@@ -538,6 +538,8 @@ CREATE INDEX "notifications_user_id_number_index" ON "notifications" USING btree
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "ordered_quotes_order_id_index" ON "ordered_quotes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_company_id_number_index" ON "orders" USING btree ("buyer_company_id","number");--> statement-breakpoint
+CREATE INDEX "orders_placed_by_index" ON "orders" USING btree ("placed_by");--> statement-breakpoint
+CREATE INDEX "orders_contact_phone_index" ON "orders" USING btree ("contact_phone");--> statement-breakpoint
 CREATE INDEX "orders_active" ON "orders" USING btree ("buyer_company_id","number") WHERE "orders"."status" in ('payment_pending', 'placed', 'partially_shipped');--> statement-breakpoint
 CREATE INDEX "orders_awaiting_payment" ON "orders" USING btree ("payment_deadline") WHERE "orders"."status" = 'payment_pending';--> statement-breakpoint
 CREATE INDEX "sub_orders_order_id_index" ON "sub_orders" USING btree ("order_id");--> statement-breakpoint

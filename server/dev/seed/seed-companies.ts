@@ -6,7 +6,7 @@ import type { CompanyActor, Seller } from '../../src/modules/auth/actors';
 import { checkCatalog } from '../../src/modules/catalog/import/check-catalog';
 import { importCatalog } from '../../src/modules/catalog/import/import-catalog';
 import { createCompany } from '../../src/modules/companies/create-company';
-import { setSellerCategories, verifySeller } from '../../src/modules/companies/review-seller';
+import { setSellerCategories, verifySeller } from '../../src/modules/sellers/review-seller';
 import { CompanyInputSchema, type CompanyInput } from '../../src/modules/companies/schemas';
 import { findOrCreateUser } from '../../src/modules/companies/users';
 import { setShippingRules } from '../../src/modules/shipping/shipping-rules';

@@ -1,4 +1,4 @@
-import { isSubOrderOpen, SUB_ORDER_STATUSES, type SubOrderStatus } from '@dhuri/domain';
+import { OPEN_SUB_ORDER_STATUSES, type SubOrderStatus } from '@dhuri/domain';
 import { and, eq, inArray, isNotNull, max } from 'drizzle-orm';
 import type { Context } from '../../src/context';
 import { subOrders, trackingEvents } from '../../src/db/schema/orders';
@@ -14,7 +14,6 @@ import { issueSampleInvoice } from './sample-invoice';
 /** Long enough to read each status, and to cancel an order before it is accepted. */
 export const STEP_INTERVAL_MS = 30_000;
 
-const OPEN_STATUSES = SUB_ORDER_STATUSES.filter(isSubOrderOpen);
 const FIRST_AWB = 741_022_890_000;
 
 interface OpenSubOrder {
@@ -32,7 +31,11 @@ function listOpenSubOrders({ db }: Context, seller: Seller): Promise<OpenSubOrde
     .from(subOrders)
     .innerJoin(trackingEvents, eq(trackingEvents.subOrderId, id))
     .where(
-      and(eq(subOrders.sellerId, seller.companyId), isNotNull(subOrders.confirmedAt), inArray(status, OPEN_STATUSES)),
+      and(
+        eq(subOrders.sellerId, seller.companyId),
+        isNotNull(subOrders.confirmedAt),
+        inArray(status, OPEN_SUB_ORDER_STATUSES),
+      ),
     )
     .groupBy(id);
 }

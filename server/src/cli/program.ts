@@ -12,6 +12,7 @@ import { registerDeletionCommands } from './commands/deletions';
 import { registerOrderCommands } from './commands/orders';
 import { registerRefundCommands } from './commands/refunds';
 import { registerSellerCommands } from './commands/sellers';
+import { registerSubOrderCommands } from './commands/sub-orders';
 import { registerTicketCommands } from './commands/tickets';
 import { escapeControlCharacters } from './format';
 
@@ -35,6 +36,7 @@ function createProgram(runtime: CliRuntime): Command {
   registerCompanyCommands(program, runtime);
   registerCreditCommands(program, runtime);
   registerOrderCommands(program, runtime);
+  registerSubOrderCommands(program, runtime);
   registerClaimCommands(program, runtime);
   registerRefundCommands(program, runtime);
   registerTicketCommands(program, runtime);

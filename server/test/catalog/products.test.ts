@@ -4,7 +4,7 @@ import { runInTransaction } from '../../src/db/database';
 import { updateProduct } from '../../src/modules/catalog/save-products';
 import { eraseSellerListings } from '../../src/modules/catalog/seller-listings';
 import { lockProducts, takeStock } from '../../src/modules/catalog/stock';
-import { rejectSeller, verifySeller } from '../../src/modules/companies/review-seller';
+import { rejectSeller, verifySeller } from '../../src/modules/sellers/review-seller';
 import { createBuyer, createSeller, PUNE } from '../support/companies';
 import { startTestServer } from '../support/test-server';
 import { listProducts } from './catalog-setup';

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../src/db/database';
 import { correctCompany } from '../../src/modules/companies/correct-company';
 import { findCompanies, listPendingSellers } from '../../src/modules/companies/find-companies';
-import { rejectSeller, setSellerCategories, verifySeller } from '../../src/modules/companies/review-seller';
+import { rejectSeller, setSellerCategories, verifySeller } from '../../src/modules/sellers/review-seller';
 import { createBuyer, createGstin, createSeller, DELHI } from '../support/companies';
 import { approveCredit } from '../support/orders';
 import { createProduct } from '../support/products';

@@ -182,3 +182,22 @@ test('a second company with the same GSTIN cannot get credit', async () => {
 
   await expect(approveCredit(context, duplicate)).rejects.toMatchObject({ code: 'duplicate_credit_account' });
 });
+
+test('a second company with the same GSTIN cannot get credit while the first has dues', async () => {
+  await createCreditOrder(context, buyer, [product]);
+  await approveCredit(context, buyer, 0);
+  const duplicate = await createBuyer(context, { gstin: buyer.gstin });
+
+  await expect(approveCredit(context, duplicate)).rejects.toMatchObject({ code: 'duplicate_credit_account' });
+});
+
+test('a GSTIN can have a new credit account once the closed one is repaid', async () => {
+  await createCreditOrder(context, buyer, [product]);
+  await approveCredit(context, buyer, 0);
+  await repay(ORDER_PAISE);
+  const successor = await createBuyer(context, { gstin: buyer.gstin });
+
+  await approveCredit(context, successor);
+
+  expect(await getCreditUsedPaise(context, successor)).toBe(0);
+});

@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { DAY_MS, MAX_UPLOAD_BYTES } from '@dhuri/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -12,7 +13,7 @@ const { context, callAs, runDueJobs } = await startTestServer();
 const buyer = await createBuyer(context);
 const client = callAs(buyer);
 
-const readStoredContent = async (fileId) => Buffer.from(await (await downloadFile(context, fileId)).arrayBuffer());
+const readStoredContent = async (fileId) => buffer((await downloadFile(context, fileId)).content);
 const attachAs = ({ userId }, fileId) =>
   runInTransaction(context.db, (tx) => attachFiles(tx, { userId, fileIds: [fileId], allowedKinds: ['pdf'] }));
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refunds } from '../../src/db/schema/payments';
 import { createBuyer, createSeller } from '../support/companies';
+import { advanceToStatus, createSale } from '../support/fulfilment';
 import { createOperator } from '../support/operator';
 import { createCreditOrder, createPaidOrder, getCreditUsedPaise } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
@@ -19,10 +20,7 @@ beforeEach(async () => {
 });
 
 async function deliverOrder(order) {
-  const path = `/seller-orders/${order.subOrders[0].id}`;
-  await callAs(seller).post(`${path}/accept`);
-  await callAs(seller).post(`${path}/ship`, { courier: 'Road freight', awb: '12345678' });
-  await callAs(seller).post(`${path}/deliver`, {});
+  await advanceToStatus(context, seller, order.subOrders[0].id, 'delivered');
   return order;
 }
 
@@ -58,6 +56,15 @@ describe('credit', () => {
     await Promise.all([repay(), repay()]);
 
     expect(await getCreditUsedPaise(context, buyer)).toBe(50_000);
+  });
+
+  test('refuses a bank reference that differs only in case and separators', async () => {
+    await createCreditOrder(context, buyer, [product]);
+    await operator.run('credit', 'repay', buyer.gstin, '90', '--reference', 'N010 27-5521');
+
+    const { error } = await operator.runJson('credit', 'repay', buyer.gstin, '90', '--reference', 'n010275521');
+
+    expect(error.code).toBe('duplicate_repayment');
   });
 
   test('lists an overdue amount', async () => {
@@ -104,6 +111,21 @@ describe('orders', () => {
     await cancelSubOrder(order, '--seller', seller.gstin);
 
     expect([await getStock(context, product), await getStock(context, otherProduct)]).toEqual([100, 99]);
+  });
+
+  test('marks the shipment of a seller that lost its verification delivered', async () => {
+    const { order, readOrder } = await createSale(context, 'shipped', { buyer, seller });
+    await operator.run('sellers', 'reject', seller.gstin, '--reason', 'The GST registration is cancelled');
+
+    await operator.run('sub-orders', 'deliver', order.reference);
+
+    expect((await readOrder()).status).toBe('completed');
+  });
+
+  test('refuses to mark a sub-order delivered before it has shipped', async () => {
+    const { order } = await createSale(context, 'accepted', { buyer, seller });
+
+    expect((await operator.runJson('sub-orders', 'deliver', order.reference)).error.code).toBe('invalid_transition');
   });
 });
 

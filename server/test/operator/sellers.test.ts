@@ -146,3 +146,12 @@ describe('catalog update', () => {
     expect((await updateNewProduct('--price', '400')).error.message).toContain('₹400.00 from 1, ₹450.00 from 10');
   });
 });
+
+test('reindexing lists a product that has no listing', async () => {
+  const seller = await createSeller(context);
+  const { id } = await createProduct(context, seller);
+
+  await operator.run('catalog', 'reindex');
+
+  expect((await callAs(seller).get(`/products?sellerId=${seller.companyId}`)).body.items).toMatchObject([{ id }]);
+});

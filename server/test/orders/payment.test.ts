@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 import { MINUTE_MS } from '@dhuri/domain';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
@@ -203,6 +204,25 @@ test('a capture of the wrong amount is refunded and does not pay the order', asy
     status: 'payment_pending',
     refunds: [{ reason: 'wrong_amount', amountPaise: 100 }],
   });
+});
+
+test('expiry queries the gateway for an order while the query for an earlier one is unanswered', async () => {
+  await startAttempt();
+  context.clock.advance(MINUTE_MS);
+  const laterOrder = await createUnpaidOrder(context, buyer, [product]);
+  const { paymentId } = (await callAs(buyer).post(`/orders/${laterOrder.id}/payments`)).body;
+  context.clock.advance(30 * MINUTE_MS);
+  const gateway = new EventEmitter();
+  const laterQuery = once(gateway, paymentId);
+  vi.spyOn(context.payments, 'getPayment').mockImplementation(async (queriedId) => {
+    gateway.emit(queriedId);
+    await laterQuery;
+    return null;
+  });
+
+  await expireOrders(context);
+
+  expect((await readOrder()).status).toBe('cancelled');
 });
 
 test('two concurrent expiries release the stock once', async () => {

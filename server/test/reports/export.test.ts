@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runInTransaction } from '../../src/db/database';
+import { createDownloadResponse } from '../../src/http/download';
 import { cancelSubOrderAsOperator } from '../../src/modules/fulfilment/end-sub-order';
 import { BATCH_SIZE } from '../../src/modules/reports/read-invoices';
 import { exportInvoices } from '../../src/modules/reports/export-invoices';
@@ -182,7 +183,7 @@ test('closes the open PDF and reads no other when the client disconnects', async
   const { buyer } = await createInvoicedSale('INV/1', {}, largePdf);
   await createInvoicedSale('INV/2', { buyer }, largePdf);
   const readSpy = spyOnStorageReads();
-  const reader = exportInvoices(context, buyer, { month: '2027-01' }).body.getReader();
+  const reader = createDownloadResponse(exportInvoices(context, buyer, { month: '2027-01' })).body.getReader();
   while (readSpy.mock.calls.length === 0) await reader.read();
 
   await reader.cancel();

@@ -1,4 +1,5 @@
-import { listDeletionRequests } from '../../src/modules/privacy/list-deletion-requests';
+import { eq } from 'drizzle-orm';
+import { deletionRequests } from '../../src/db/schema/privacy';
 
 /** Requests the user's deletion and runs the jobs that it queues. */
 export async function deleteUser({ callAs, runJobs }, user) {
@@ -7,5 +8,6 @@ export async function deleteUser({ callAs, runJobs }, user) {
 }
 
 export async function getDeletionStatus({ context }, user) {
-  return (await listDeletionRequests(context.db)).find(({ userId }) => userId === user.userId).status;
+  const [request] = await context.db.select().from(deletionRequests).where(eq(deletionRequests.userId, user.userId));
+  return request.status;
 }

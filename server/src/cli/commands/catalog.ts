@@ -1,17 +1,17 @@
-import { formatRupeesExact, type PriceTier } from '@dhuri/domain';
+import type { PriceTier } from '@dhuri/domain';
 import { InvalidArgumentError, type Command } from 'commander';
-import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database';
-import { products, type Product } from '../../db/schema/catalog';
-import { createValidationError, requireFound } from '../../errors';
+import type { Product } from '../../db/schema/catalog';
 import { InvalidCell, parseBoolean, parsePricePaise, type CellParser } from '../../modules/catalog/import/parse-cells';
 import { parseStock, parseTierQuantity } from '../../modules/catalog/import/parse-product-row';
-import { lockListings } from '../../modules/catalog/listings/update-listings';
+import { formatPriceTiers, mergePriceTiers } from '../../modules/catalog/price-tiers';
 import { updateProduct } from '../../modules/catalog/save-products';
+import { refreshSellerListings } from '../../modules/catalog/seller-listings';
+import { listVerifiedSellers } from '../../modules/companies/find-companies';
 import { requireAnyOption, type ArgumentParser } from '../arguments';
 import { setHandler, type CliRuntime } from '../cli';
 import { findOneCompany, parseCompanyReference } from '../find-company';
 import { formatFields } from '../format';
+import { showProgress } from '../progress';
 import { registerImportCommand } from './catalog-import';
 
 interface UpdateInput {
@@ -45,36 +45,6 @@ function parseTiers(text: string): PriceTier[] {
   });
 }
 
-function formatTiers(tiers: PriceTier[]): string {
-  return tiers.map(({ minQty, unitPaise }) => `${formatRupeesExact(unitPaise)} from ${minQty}`).join(', ');
-}
-
-async function mergePriceTiers(
-  tx: Transaction,
-  sellerId: string,
-  input: UpdateInput,
-): Promise<PriceTier[] | undefined> {
-  if (input.price === undefined && input.tiers === undefined) return undefined;
-
-  await lockListings(tx);
-  const [product] = await tx
-    .select({ priceTiers: products.priceTiers })
-    .from(products)
-    .where(and(eq(products.sellerId, sellerId), eq(products.sku, input.sku)));
-  const storedTiers = requireFound(product, `Product with SKU ${input.sku}`).priceTiers;
-
-  const firstTier = input.price === undefined ? storedTiers.slice(0, 1) : [{ minQty: 1, unitPaise: input.price }];
-  const tiers = [...firstTier, ...(input.tiers ?? storedTiers.slice(1))];
-  const isOutOfOrder = tiers.some((tier, index) => {
-    const nextTier = tiers[index + 1];
-    return nextTier && (nextTier.minQty <= tier.minQty || nextTier.unitPaise > tier.unitPaise);
-  });
-  if (!isOutOfOrder) return tiers;
-
-  const message = `quantities must rise and prices must not, but the result would be ${formatTiers(tiers)}`;
-  throw createValidationError([{ path: '--tiers', message }]);
-}
-
 function pickAuditedFields({ stock, priceTiers, active }: Product): Partial<Product> {
   return { stock, priceTiers, active };
 }
@@ -95,13 +65,17 @@ function registerUpdate(catalog: Command, runtime: CliRuntime): void {
     commitChange(async (tx) => {
       const { sku, stock, active } = input;
       const { id: sellerId } = await findOneCompany(tx, input.seller, { kind: 'seller', verification: 'verified' });
-      const priceTiers = await mergePriceTiers(tx, sellerId, input);
+      const priceTiers = await mergePriceTiers(
+        tx,
+        { sellerId, sku },
+        { unitPaise: input.price, discountTiers: input.tiers },
+      );
       const { before, after } = await updateProduct(tx, { sellerId, sku }, { stock, priceTiers, active });
 
       const text = formatFields({
         Product: `${after.sku}, ${after.name}`,
         Stock: after.stock,
-        Price: formatTiers(after.priceTiers),
+        Price: formatPriceTiers(after.priceTiers),
         Active: after.active ? 'yes' : 'no',
       });
       return {
@@ -114,8 +88,32 @@ function registerUpdate(catalog: Command, runtime: CliRuntime): void {
   );
 }
 
+function registerReindex(catalog: Command, runtime: CliRuntime): void {
+  const command = catalog.command('reindex').description('rebuild the search listings of every verified seller');
+
+  setHandler(runtime, command, async ({ context, commitChange }) => {
+    const sellers = await listVerifiedSellers(context.db);
+    const output = {
+      data: { sellerCount: sellers.length },
+      text: `Rebuilt the listings of ${sellers.length} sellers.`,
+    };
+    await showProgress(runtime, 'Indexing', async (onProgress) => {
+      // One transaction per seller, so that other changes to the catalogue wait for one seller at most.
+      for (const [index, { id }] of sellers.entries()) {
+        await commitChange(async (tx) => {
+          await refreshSellerListings(tx, id);
+          return { subjectId: id, ...output };
+        });
+        onProgress((index + 1) / sellers.length);
+      }
+    });
+    return output;
+  });
+}
+
 export function registerCatalogCommands(program: Command, runtime: CliRuntime): void {
-  const catalog = program.command('catalog').description('import and update products');
+  const catalog = program.command('catalog').description('import, update and index products');
   registerImportCommand(catalog, runtime);
   registerUpdate(catalog, runtime);
+  registerReindex(catalog, runtime);
 }

@@ -1,12 +1,9 @@
 import { formatClaimReference, formatRupeesExact } from '@dhuri/domain';
 import { Argument, Option, type Command } from 'commander';
-import { eq } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
-import { claims } from '../../db/schema/claims';
-import { requireFound } from '../../errors';
 import { MessageSchema } from '../../http/fields';
 import { rejectClaim, resolveClaim } from '../../modules/claims/decide-claim';
-import { listClaims, listOpenClaims, type ClaimRecord } from '../../modules/claims/list-claims';
+import { getClaimByNumber } from '../../modules/claims/get-claim';
+import { listOpenClaims } from '../../modules/claims/list-claims';
 import { createReferenceParser, createSchemaParser, parseAmountPaise } from '../arguments';
 import { createSaveOption, saveAttachments } from '../attachments';
 import { setHandler, type CliRuntime } from '../cli';
@@ -25,11 +22,6 @@ function createOutcomeOption(): Option {
   return new Option('--outcome <text>', 'the explanation that both parties read')
     .argParser(createSchemaParser(MessageSchema))
     .makeOptionMandatory();
-}
-
-async function getClaimRecord(db: Queryable, claimNumber: number): Promise<ClaimRecord> {
-  const [record] = await listClaims(db, eq(claims.number, claimNumber));
-  return requireFound(record, `Claim ${formatClaimReference(claimNumber)}`);
 }
 
 function registerList(parent: Command, runtime: CliRuntime): void {
@@ -62,7 +54,7 @@ function registerShow(parent: Command, runtime: CliRuntime): void {
     .addOption(createSaveOption());
 
   setHandler<{ claim: number; saveAttachments?: string }>(runtime, command, async ({ context, input }) => {
-    const record = await getClaimRecord(context.db, input.claim);
+    const record = await getClaimByNumber(context.db, input.claim);
     const { claim, photoIds, subOrder } = record;
     const request = { reference: claim.reference, fileIds: photoIds, directory: input.saveAttachments };
     const savedPaths = await saveAttachments(runtime, context, request);
@@ -92,7 +84,7 @@ function registerResolve(parent: Command, runtime: CliRuntime): void {
 
   setHandler<DecisionInput & { refund?: number }>(runtime, command, ({ context, input, commitChange }) =>
     commitChange(async (tx) => {
-      const { claim } = await getClaimRecord(tx, input.claim);
+      const { claim } = await getClaimByNumber(tx, input.claim);
       const decision = { claimNumber: input.claim, outcome: input.outcome, refundPaise: input.refund };
       const result = await resolveClaim(context, tx, decision);
       const details = { claim: claim.reference, ...result };
@@ -112,7 +104,7 @@ function registerReject(parent: Command, runtime: CliRuntime): void {
 
   setHandler<DecisionInput>(runtime, command, ({ context, input, commitChange }) =>
     commitChange(async (tx) => {
-      const { claim } = await getClaimRecord(tx, input.claim);
+      const { claim } = await getClaimByNumber(tx, input.claim);
       await rejectClaim(context, tx, { claimNumber: input.claim, outcome: input.outcome });
       const details = { claim: claim.reference };
       return { subjectId: claim.id, details, data: details, text: `Rejected ${claim.reference}.` };

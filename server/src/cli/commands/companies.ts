@@ -19,7 +19,7 @@ export function registerCompanyCommands(program: Command, runtime: CliRuntime): 
     )
     .addOption(createLimitOption());
   setHandler<{ query: string; limit: number }>(runtime, find, async ({ context, input }) => {
-    const matches = (await findCompanies(context.db, input.query)).slice(0, input.limit);
+    const matches = await findCompanies(context.db, input.query, input.limit);
     return { data: matches, text: formatCompanies(matches, 'No company matches.') };
   });
 

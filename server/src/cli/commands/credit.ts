@@ -1,9 +1,6 @@
 import { formatRupeesExact } from '@dhuri/domain';
 import type { Command } from 'commander';
-import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database';
-import { creditEntries } from '../../db/schema/credit';
-import { AppError, createValidationError } from '../../errors';
+import { createValidationError } from '../../errors';
 import { NameSchema } from '../../http/fields';
 import { listOverdueDues } from '../../modules/credit/dues';
 import { getCredit } from '../../modules/credit/get-credit';
@@ -75,13 +72,6 @@ function registerSetLimit(credit: Command, runtime: CliRuntime): void {
   );
 }
 
-/** Keeps a command that is run twice from recording one bank transfer twice. The caller holds the account's lock. */
-async function requireNewReference(tx: Transaction, companyId: string, reference: string): Promise<void> {
-  const isRecorded = and(eq(creditEntries.companyId, companyId), eq(creditEntries.note, reference));
-  if ((await tx.$count(creditEntries, isRecorded)) > 0)
-    throw new AppError(409, 'duplicate_repayment', `A repayment with the reference ${reference} is already recorded`);
-}
-
 function registerRepay(credit: Command, runtime: CliRuntime): void {
   const command = credit
     .command('repay')
@@ -101,8 +91,6 @@ function registerRepay(credit: Command, runtime: CliRuntime): void {
       commitChange(async (tx) => {
         const { amount: amountPaise, reference } = input;
         const { id, legalName } = await findOneCompany(tx, input.buyer, { kind: 'buyer', allowsClosed: true });
-        await lockCreditAccount(tx, id);
-        if (reference) await requireNewReference(tx, id, reference);
 
         const { usedPaise } = await recordRepayment(context, tx, { companyId: id, amountPaise, note: reference });
         return {

@@ -13,7 +13,7 @@ export function registerDeletionCommands(program: Command, runtime: CliRuntime):
     .addOption(createLimitOption());
 
   setHandler<{ limit: number }>(runtime, command, async ({ context, input }) => {
-    const requests = (await listDeletionRequests(context.db)).slice(0, input.limit);
+    const requests = await listDeletionRequests(context.db, input.limit);
     const text = formatTable(
       requests,
       {

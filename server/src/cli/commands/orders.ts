@@ -1,17 +1,14 @@
 import { formatOrderReference, formatRupeesExact, ORDER_STATUSES, type OrderStatus } from '@dhuri/domain';
 import { Argument, Option, type Command } from 'commander';
-import { AppError } from '../../errors';
-import { LineTextSchema } from '../../http/fields';
-import { cancelSubOrderAsOperator } from '../../modules/fulfilment/end-sub-order';
 import { getOrderForOperator, listOrdersForOperator } from '../../modules/orders/operator-orders';
 import type { Order } from '../../modules/orders/order-schemas';
 import type { SubOrder } from '../../modules/orders/sub-order-schemas';
-import { createLimitOption, createReferenceParser, createSchemaParser } from '../arguments';
+import { createLimitOption, createReferenceParser } from '../arguments';
 import { setHandler, type CliRuntime } from '../cli';
 import { findOneCompany, parseCompanyReference } from '../find-company';
 import { formatFields, formatOptionalPhone, formatTable, formatTime, truncateText } from '../format';
 
-function createOrderArgument(): Argument {
+export function createOrderArgument(): Argument {
   return new Argument('<order>', 'such as DH-10001').argParser(createReferenceParser(formatOrderReference));
 }
 
@@ -66,16 +63,6 @@ function formatOrder(order: Order): string {
   return [summary, ...order.subOrders.map(formatSubOrder)].join('\n\n');
 }
 
-function selectSubOrder(order: Order, sellerReference: string | undefined): SubOrder {
-  const [subOrder, otherSubOrder] = order.subOrders.filter(
-    ({ seller }) => sellerReference === undefined || [seller.gstin, seller.id].includes(sellerReference),
-  );
-  if (subOrder && !otherSubOrder) return subOrder;
-
-  const sellers = order.subOrders.map(({ seller }) => `${seller.gstin} (${seller.legalName})`).join(', ');
-  throw new AppError(400, 'seller_required', `Pass --seller with one of the sellers of ${order.reference}: ${sellers}`);
-}
-
 function registerList(orders: Command, runtime: CliRuntime): void {
   const command = orders
     .command('list')
@@ -113,38 +100,8 @@ function registerShow(orders: Command, runtime: CliRuntime): void {
   });
 }
 
-function registerCancel(subOrders: Command, runtime: CliRuntime): void {
-  const command = subOrders
-    .command('cancel')
-    .description('cancel a sub-order that has not shipped, and return its stock and money')
-    .addArgument(createOrderArgument())
-    .option('--seller <seller>', 'GSTIN or company id; required when the order has several', parseCompanyReference)
-    .requiredOption('--reason <text>', 'shown to both parties', createSchemaParser(LineTextSchema));
-
-  setHandler<{ order: number; seller?: string; reason: string }>(
-    runtime,
-    command,
-    async ({ context, input, commitChange }) => {
-      const order = await getOrderForOperator(context, input.order);
-      const { id, seller, status, totalPaise } = selectSubOrder(order, input.seller);
-      if (status === 'cancelled') throw new AppError(409, 'already_cancelled', 'The sub-order is already cancelled');
-
-      return commitChange(async (tx) => {
-        await cancelSubOrderAsOperator(context, tx, { subOrderId: id, reason: input.reason });
-        return {
-          subjectId: id,
-          details: { order: order.reference, totalPaise },
-          data: { subOrderId: id, status: 'cancelled', totalPaise },
-          text: `Cancelled the part of ${order.reference} from ${seller.legalName}. The buyer gets ${formatRupeesExact(totalPaise)} back.`,
-        };
-      });
-    },
-  );
-}
-
 export function registerOrderCommands(program: Command, runtime: CliRuntime): void {
   const orders = program.command('orders').description('list and show orders');
   registerList(orders, runtime);
   registerShow(orders, runtime);
-  registerCancel(program.command('sub-orders').description("cancel one seller's part of an order"), runtime);
 }

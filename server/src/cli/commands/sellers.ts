@@ -3,7 +3,7 @@ import { Argument, type Command } from 'commander';
 import { createValidationError } from '../../errors';
 import { DateSchema, MessageSchema } from '../../http/fields';
 import { listPendingSellers } from '../../modules/companies/find-companies';
-import { rejectSeller, setSellerCategories, verifySeller } from '../../modules/companies/review-seller';
+import { rejectSeller, setSellerCategories, verifySeller } from '../../modules/sellers/review-seller';
 import { listSellerStatements } from '../../modules/fulfilment/seller-statement';
 import { createSchemaParser } from '../arguments';
 import { setHandler, type CliRuntime } from '../cli';

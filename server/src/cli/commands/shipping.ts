@@ -1,9 +1,9 @@
 import { formatRupeesExact, SHIPPING_ZONES, type ShippingRule, type ShippingZone } from '@dhuri/domain';
 import { Option, type Command } from 'commander';
-import type { Queryable, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { PincodeSchema } from '../../http/fields';
-import { lockCompany, type CompanyRow } from '../../modules/companies/lock-company';
-import { loadShippingRules, setShippingRules } from '../../modules/shipping/shipping-rules';
+import { removeZones, setZoneTerms } from '../../modules/shipping/change-shipping-rules';
+import { listShippingRules } from '../../modules/shipping/shipping-rules';
 import { createIntegerParser, createSchemaParser, parseAmountPaise } from '../arguments';
 import { setHandler, type AuditedChange, type CliRuntime, type CommandOutput } from '../cli';
 import { createCompanyArgument, findOneCompany } from '../find-company';
@@ -26,10 +26,6 @@ function createZoneOption(): Option {
   return new Option('--zone <zones...>', 'one or more').choices(SHIPPING_ZONES).makeOptionMandatory();
 }
 
-async function listRules(db: Queryable, sellerId: string): Promise<ShippingRule[]> {
-  return (await loadShippingRules(db, [sellerId])).get(sellerId) ?? [];
-}
-
 function describeRules(rules: ShippingRule[]): CommandOutput {
   const text = formatTable(
     rules,
@@ -48,23 +44,11 @@ function describeRules(rules: ShippingRule[]): CommandOutput {
 async function changeRules(
   tx: Transaction,
   sellerReference: string,
-  getNewRules: (rules: ShippingRule[], seller: CompanyRow) => ShippingRule[],
+  applyChange: (sellerId: string) => Promise<ShippingRule[]>,
 ): Promise<AuditedChange> {
   const { id } = await findOneCompany(tx, sellerReference, { kind: 'seller' });
-  const seller = await lockCompany(tx, id);
-  await setShippingRules(tx, id, getNewRules(await listRules(tx, id), seller));
-  const rules = await listRules(tx, id);
+  const rules = await applyChange(id);
   return { subjectId: id, details: { rules }, ...describeRules(rules) };
-}
-
-/** A seller has one origin, so `input.origin` also applies to the zones that `input` does not name. */
-function mergeRules(rules: ShippingRule[], seller: CompanyRow, input: RuleInput): ShippingRule[] {
-  const originPincode = input.origin ?? rules[0]?.originPincode ?? seller.billingAddress.pincode;
-  const terms = { baseDays: input.days, feePaise: input.fee, freeAbovePaise: input.freeAbove ?? null };
-  return SHIPPING_ZONES.flatMap((zone) => {
-    const rule = input.zone.includes(zone) ? terms : rules.find((storedRule) => storedRule.zone === zone);
-    return rule ? [{ ...rule, zone, originPincode }] : [];
-  });
 }
 
 export function registerShippingCommands(sellers: Command, runtime: CliRuntime): void {
@@ -74,7 +58,7 @@ export function registerShippingCommands(sellers: Command, runtime: CliRuntime):
     .addArgument(createCompanyArgument('seller'));
   setHandler<{ seller: string }>(runtime, show, async ({ context, input }) => {
     const { id } = await findOneCompany(context.db, input.seller, { kind: 'seller' });
-    return describeRules(await listRules(context.db, id));
+    return describeRules(await listShippingRules(context.db, id));
   });
 
   const set = sellers
@@ -90,9 +74,17 @@ export function registerShippingCommands(sellers: Command, runtime: CliRuntime):
       'for every zone (default: as now, or the billing pin code)',
       createSchemaParser(PincodeSchema),
     );
-  setHandler<RuleInput>(runtime, set, ({ input, commitChange }) =>
-    commitChange((tx) => changeRules(tx, input.seller, (rules, seller) => mergeRules(rules, seller, input))),
-  );
+  setHandler<RuleInput>(runtime, set, ({ input, commitChange }) => {
+    const {
+      zone: zones,
+      days: baseDays,
+      fee: feePaise,
+      freeAbove: freeAbovePaise = null,
+      origin: originPincode,
+    } = input;
+    const terms = { zones, baseDays, feePaise, freeAbovePaise, originPincode };
+    return commitChange((tx) => changeRules(tx, input.seller, (sellerId) => setZoneTerms(tx, { sellerId, ...terms })));
+  });
 
   const remove = sellers
     .command('remove-shipping')
@@ -100,8 +92,6 @@ export function registerShippingCommands(sellers: Command, runtime: CliRuntime):
     .addArgument(createCompanyArgument('seller'))
     .addOption(createZoneOption());
   setHandler<Pick<RuleInput, 'seller' | 'zone'>>(runtime, remove, ({ input, commitChange }) =>
-    commitChange((tx) =>
-      changeRules(tx, input.seller, (rules) => rules.filter(({ zone }) => !input.zone.includes(zone))),
-    ),
+    commitChange((tx) => changeRules(tx, input.seller, (sellerId) => removeZones(tx, { sellerId, zones: input.zone }))),
   );
 }

@@ -22,9 +22,10 @@ export const creditAccounts = pgTable(
     foreignKey({ columns: [table.gstin, table.companyId], foreignColumns: [companies.gstin, companies.id] }).onUpdate(
       'cascade',
     ),
+    // A debt counts too, so that a company cannot leave it behind by signing up again.
     uniqueIndex('credit_accounts_gstin')
       .on(table.gstin)
-      .where(sql`${table.limitPaise} > 0`),
+      .where(sql`${table.limitPaise} > 0 or ${table.usedPaise} > 0`),
     check('credit_accounts_not_negative', sql`${table.usedPaise} >= 0 and ${table.limitPaise} >= 0`),
   ],
 );

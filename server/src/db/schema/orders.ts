@@ -70,6 +70,8 @@ export const orders = pgTable(
   },
   (table) => [
     index().on(table.buyerCompanyId, table.number),
+    index().on(table.placedBy),
+    index().on(table.contactPhone),
     index('orders_active')
       .on(table.buyerCompanyId, table.number)
       .where(sql`${table.status} in ('payment_pending', 'placed', 'partially_shipped')`),
@@ -126,6 +128,10 @@ export const subOrders = pgTable(
     ),
   ],
 );
+
+/** Select fields with the parties' legal names as they were at checkout. */
+export const BUYER_NAME = sql<string>`${orders.buyer} ->> 'legalName'`;
+export const SELLER_NAME = sql<string>`${subOrders.seller} ->> 'legalName'`;
 
 export const trackingEvents = pgTable(
   'tracking_events',

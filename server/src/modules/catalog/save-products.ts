@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { isAnyOf } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { products, type Product } from '../../db/schema/catalog';
 import { requireFound } from '../../errors';
@@ -8,11 +9,7 @@ import { lockListings, updateListings } from './listings/update-listings';
 export type ProductInput = Omit<Product, 'id' | 'sellerId'>;
 export type ProductChanges = Partial<Pick<Product, 'stock' | 'priceTiers' | 'active'>>;
 
-export interface SavedProduct {
-  id: string;
-  sku: string;
-  isNew: boolean;
-}
+export type SavedProduct = Pick<Product, 'id' | 'sku'>;
 
 const INPUT_FIELDS = Object.keys(getTableColumns(products)).filter((field) => !['id', 'sellerId'].includes(field));
 const INPUT_COLUMNS = INPUT_FIELDS.map(toSnakeCase);
@@ -26,10 +23,12 @@ function convertToRecord(product: ProductInput): object {
 /** Inserts or replaces products by SKU, and updates their listings. The SKUs in `batch` must be distinct. */
 export async function saveProducts(tx: Transaction, sellerId: string, batch: ProductInput[]): Promise<SavedProduct[]> {
   await lockListings(tx);
-  const existingProducts = await tx
+  const skus = batch.map(({ sku }) => sku);
+  // Checkout locks products by ascending id, and the upsert would lock them in the order of `batch`.
+  await tx
     .select({ sku: products.sku })
     .from(products)
-    .where(and(eq(products.sellerId, sellerId), sql`${products.sku} = any(${sql.param(batch.map(({ sku }) => sku))})`))
+    .where(and(eq(products.sellerId, sellerId), isAnyOf(products.sku, skus)))
     .orderBy(products.id)
     .for('no key update');
 
@@ -51,9 +50,7 @@ export async function saveProducts(tx: Transaction, sellerId: string, batch: Pro
   const idsBySku = new Map(rows.map((row) => [row.sku, row.id]));
   const savedProducts = batch.map((input) => ({ ...input, id: requireFound(idsBySku.get(input.sku), 'Product') }));
   await updateListings(tx, sellerId, savedProducts);
-
-  const existingSkus = new Set(existingProducts.map(({ sku }) => sku));
-  return savedProducts.map(({ id, sku }) => ({ id, sku, isNew: !existingSkus.has(sku) }));
+  return savedProducts.map(({ id, sku }) => ({ id, sku }));
 }
 
 /** Changes the stock, price or availability of one product, and returns the product before and after. */

@@ -1,4 +1,4 @@
-import { MAX_LINE_TEXT_LENGTH, MAX_QUANTITY, MAX_TOTAL_PAISE, SHIPPING_ZONES } from '@dhuri/domain';
+import { MAX_LINE_TEXT_LENGTH, MAX_QUANTITY, MAX_TOTAL_PAISE } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
 import {
   CategoryIdSchema,
@@ -11,6 +11,7 @@ import {
   PincodeSchema,
   UnitSchema,
 } from '../../http/fields';
+import { ShippingRuleSchema } from '../shipping/schemas';
 
 const MAX_FILTER_VALUE_COUNT = 30;
 const MAX_SPEC_FILTER_LENGTH = 2 * MAX_LINE_TEXT_LENGTH;
@@ -60,13 +61,7 @@ const DeliverySchema = z
       isDeliverable: z.literal(true),
       eta: DateSchema,
       days: z.int(),
-      rule: z.object({
-        zone: z.enum(SHIPPING_ZONES),
-        originPincode: z.string(),
-        baseDays: z.int(),
-        feePaise: z.int(),
-        freeAbovePaise: z.int().nullable(),
-      }),
+      rule: ShippingRuleSchema,
     }),
   ])
   .openapi('ProductDelivery');

@@ -1,4 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { isAnyOf } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { claims } from '../../db/schema/claims';
 import { files } from '../../db/schema/files';
@@ -17,7 +18,7 @@ export async function eraseClaimEvidence(tx: Transaction, buyerCompanyId: string
   const claimIds = decidedClaims.map((claim) => claim.id);
   const photoIds = decidedClaims.flatMap((claim) => claim.photoIds);
 
-  await tx.update(claims).set({ description: '', photoIds: [] }).where(inArray(claims.id, claimIds));
-  await deleteFiles(tx, inArray(files.id, photoIds));
+  await tx.update(claims).set({ description: '', photoIds: [] }).where(isAnyOf(claims.id, claimIds));
+  await deleteFiles(tx, isAnyOf(files.id, photoIds));
   return buyerClaims.length - decidedClaims.length;
 }

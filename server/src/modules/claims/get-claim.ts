@@ -1,3 +1,4 @@
+import { formatClaimReference } from '@dhuri/domain';
 import { and, eq, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -5,6 +6,7 @@ import { claims } from '../../db/schema/claims';
 import { orders, subOrders } from '../../db/schema/orders';
 import { createNotFoundError, requireFound } from '../../errors';
 import type { CompanyActor } from '../auth/actors';
+import type { Download } from '../files/download';
 import { downloadFile, listAttachments } from '../files/stored-files';
 import { listClaims, type ClaimRecord } from './list-claims';
 import type { Claim } from './schemas';
@@ -25,8 +27,14 @@ export async function downloadClaimPhoto(
   context: Context,
   actor: CompanyActor,
   input: { claimId: string; fileId: string },
-): Promise<Response> {
+): Promise<Download> {
   const { photoIds } = await getVisibleClaim(context.db, actor, input.claimId);
   if (!photoIds.includes(input.fileId)) throw createNotFoundError('Photo');
   return downloadFile(context, input.fileId);
+}
+
+/** For the operator. `claimNumber` is the number in the claim's reference. */
+export async function getClaimByNumber(db: Queryable, claimNumber: number): Promise<ClaimRecord> {
+  const [record] = await listClaims(db, eq(claims.number, claimNumber));
+  return requireFound(record, `Claim ${formatClaimReference(claimNumber)}`);
 }

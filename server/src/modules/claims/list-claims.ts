@@ -1,8 +1,8 @@
 import { formatClaimReference, formatOrderReference, type SubOrderStatus } from '@dhuri/domain';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { claims } from '../../db/schema/claims';
-import { orders, subOrders } from '../../db/schema/orders';
+import { BUYER_NAME, orders, SELLER_NAME, subOrders } from '../../db/schema/orders';
 import type { Claim } from './schemas';
 
 export interface ClaimRecord {
@@ -20,8 +20,8 @@ export async function listClaims(db: Queryable, condition: SQL | undefined): Pro
       orderId: orders.id,
       orderNumber: orders.number,
       paymentMode: orders.paymentMode,
-      buyerName: sql<string>`${orders.buyer} ->> 'legalName'`,
-      sellerName: sql<string>`${subOrders.seller} ->> 'legalName'`,
+      buyerName: BUYER_NAME,
+      sellerName: SELLER_NAME,
     })
     .from(claims)
     .innerJoin(subOrders, eq(subOrders.id, claims.subOrderId))

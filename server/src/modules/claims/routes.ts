@@ -3,11 +3,13 @@ import type { Context } from '../../context';
 import { BUYER_ACCESS, MEMBER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeDownload, describeError, describeJson } from '../../http/describe';
+import { createDownloadResponse } from '../../http/download';
 import { IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
+import { AttachmentParamsSchema } from '../files/schemas';
 import { downloadClaimPhoto, getClaim } from './get-claim';
 import { openClaim } from './open-claim';
-import { ClaimInputSchema, ClaimPhotoParamsSchema, ClaimSchema } from './schemas';
+import { ClaimInputSchema, ClaimSchema } from './schemas';
 
 export function registerClaimRoutes(api: Api, context: Context): void {
   api.openapi(
@@ -54,12 +56,12 @@ export function registerClaimRoutes(api: Api, context: Context): void {
       method: 'get',
       path: '/claims/{id}/photos/{fileId}',
       ...MEMBER_ACCESS,
-      request: { params: ClaimPhotoParamsSchema },
+      request: { params: AttachmentParamsSchema },
       responses: { 200: describeDownload("A photo of the claim, for the claim's buyer or seller.") },
     }),
-    (c) => {
+    async (c) => {
       const { id, fileId } = c.req.valid('param');
-      return downloadClaimPhoto(context, c.var.actor, { claimId: id, fileId });
+      return createDownloadResponse(await downloadClaimPhoto(context, c.var.actor, { claimId: id, fileId }));
     },
   );
 }

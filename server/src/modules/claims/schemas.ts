@@ -1,6 +1,6 @@
 import { CLAIM_REASONS } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { AttachmentIdsSchema, IdSchema, MessageSchema } from '../../http/fields';
+import { AttachmentIdsSchema, MessageSchema } from '../../http/fields';
 import { AttachmentSchema } from '../files/schemas';
 import { PaymentModeSchema } from '../orders/checkout-schemas';
 import { ClaimSummarySchema } from '../orders/sub-order-schemas';
@@ -21,8 +21,6 @@ export const ClaimSchema = z
     photos: z.array(AttachmentSchema),
   })
   .openapi('Claim');
-
-export const ClaimPhotoParamsSchema = z.object({ id: IdSchema, fileId: IdSchema });
 
 export type ClaimInput = z.infer<typeof ClaimInputSchema>;
 export type Claim = z.infer<typeof ClaimSchema>;

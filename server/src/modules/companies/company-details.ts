@@ -1,3 +1,4 @@
+import { getGstinStateCode } from '@dhuri/domain';
 import type { Queryable } from '../../db/database';
 import type { companies } from '../../db/schema/companies';
 import { findPincode } from '../pincodes/find-pincode';
@@ -10,7 +11,7 @@ export async function resolveCompanyDetails(
   db: Queryable,
   { legalName, gstin, billingAddress }: CompanyDetails,
 ): Promise<DetailColumns> {
-  const stateCode = gstin.slice(0, 2);
+  const stateCode = getGstinStateCode(gstin);
   const billingStateCode =
     billingAddress.stateCode ?? (await findPincode(db, billingAddress.pincode))?.stateCode ?? stateCode;
   return { legalName, gstin, stateCode, billingAddress: { ...billingAddress, stateCode: billingStateCode } };

@@ -1,3 +1,4 @@
+import { getGstinStateCode } from '@dhuri/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { lockCompany, type CompanyRow } from './lock-company';
@@ -16,6 +17,6 @@ export async function correctCompany(context: Context, tx: Transaction, input: C
   const { legalName = company.legalName, gstin = company.gstin } = input;
   return updateCompany(context, tx, {
     companyId: company.id,
-    changes: { legalName, gstin, stateCode: gstin.slice(0, 2) },
+    changes: { legalName, gstin, stateCode: getGstinStateCode(gstin) },
   });
 }

@@ -17,7 +17,11 @@ export async function anonymiseUser(tx: Transaction, userId: string, now: Date):
  * Call it after a member has left the locked company. The longest-standing member manages the team,
  * and a company without members closes. Returns whether it closed.
  */
-export async function handOverOrCloseCompany(context: Context, tx: Transaction, company: CompanyRow): Promise<boolean> {
+export async function reassignManagerOrCloseCompany(
+  context: Context,
+  tx: Transaction,
+  company: CompanyRow,
+): Promise<boolean> {
   const companyId = company.id;
   const now = context.clock.now();
   const [successor] = await tx

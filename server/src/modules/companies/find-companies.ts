@@ -1,9 +1,9 @@
 import { parseGstin, parsePhone, type CategoryId } from '@dhuri/domain';
+import { z } from '@hono/zod-openapi';
 import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../db/database';
 import { companies, users, type CompanyKind, type VerificationStatus } from '../../db/schema/companies';
-import { IdSchema } from '../../http/fields';
 
 /** A company as the operator sees it. */
 export interface CompanySummary {
@@ -20,14 +20,14 @@ export interface CompanySummary {
   closedAt: Date | null;
 }
 
-function listCompanies(db: Queryable, condition: SQL | undefined): Promise<CompanySummary[]> {
+function listCompanies(db: Queryable, condition: SQL | undefined, limit?: number): Promise<CompanySummary[]> {
   const others = alias(companies, 'others');
   const duplicateCount = db
     .select({ count: sql`count(*)` })
     .from(others)
     .where(and(eq(others.gstin, companies.gstin), ne(others.id, companies.id), isNull(others.closedAt)));
 
-  return db
+  const query = db
     .select({
       id: companies.id,
       kind: companies.kind,
@@ -44,10 +44,11 @@ function listCompanies(db: Queryable, condition: SQL | undefined): Promise<Compa
     .leftJoin(users, and(eq(users.companyId, companies.id), eq(users.isTeamManager, true)))
     .where(condition)
     .orderBy(companies.createdAt);
+  return limit === undefined ? query : query.limit(limit);
 }
 
 function createSearchCondition(db: Queryable, query: string): SQL {
-  if (IdSchema.safeParse(query).success) return eq(companies.id, query);
+  if (z.uuid().safeParse(query).success) return eq(companies.id, query);
 
   const parsedGstin = parseGstin(query);
   if (parsedGstin.ok) return eq(companies.gstin, parsedGstin.gstin);
@@ -59,11 +60,15 @@ function createSearchCondition(db: Queryable, query: string): SQL {
 }
 
 /** `query` is a company id, a GSTIN, a member's mobile number or a part of the legal name. */
-export function findCompanies(db: Queryable, query: string): Promise<CompanySummary[]> {
-  return listCompanies(db, createSearchCondition(db, query.trim()));
+export function findCompanies(db: Queryable, query: string, limit?: number): Promise<CompanySummary[]> {
+  return listCompanies(db, createSearchCondition(db, query.trim()), limit);
 }
 
 /** Oldest first. */
 export function listPendingSellers(db: Queryable): Promise<CompanySummary[]> {
   return listCompanies(db, and(eq(companies.verification, 'pending'), isNull(companies.closedAt)));
+}
+
+export function listVerifiedSellers(db: Queryable): Promise<CompanySummary[]> {
+  return listCompanies(db, and(eq(companies.kind, 'seller'), eq(companies.verification, 'verified')));
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../db/database';
-import { notify } from '../notifications/notify';
+import { announceAccountChange } from '../companies/announce-account-change';
 
 interface CreditChange {
   companyId: string;
@@ -12,11 +12,5 @@ export function announceCreditChange(
   now: Date,
   { companyId, ...content }: CreditChange,
 ): Promise<void> {
-  return notify(tx, now, [
-    {
-      to: { companyId },
-      notification: { ...content, target: { kind: 'credit', id: companyId } },
-      event: { name: 'account.updated', data: {} },
-    },
-  ]);
+  return announceAccountChange(tx, now, companyId, { ...content, target: { kind: 'credit', id: companyId } });
 }

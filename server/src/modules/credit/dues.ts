@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { creditDues } from '../../db/schema/credit';
 import { invoices } from '../../db/schema/invoices';
-import { orders, subOrders } from '../../db/schema/orders';
+import { BUYER_NAME, orders, SELLER_NAME, subOrders } from '../../db/schema/orders';
 import type { CreditDue } from './schemas';
 
 export interface CompanyDue extends CreditDue {
@@ -25,8 +25,8 @@ async function listDues(db: Queryable, condition: SQL, today: IsoDate): Promise<
       outstandingPaise: creditDues.outstandingPaise,
       orderId: orders.id,
       orderNumber: orders.number,
-      buyerName: sql<string>`${orders.buyer} ->> 'legalName'`,
-      sellerName: sql<string>`${subOrders.seller} ->> 'legalName'`,
+      buyerName: BUYER_NAME,
+      sellerName: SELLER_NAME,
       dueDate: sql<IsoDate | null>`to_char(${dueDate}, 'YYYY-MM-DD')`,
     })
     .from(creditDues)

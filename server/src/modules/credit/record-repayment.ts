@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { creditDues } from '../../db/schema/credit';
+import { creditDues, creditEntries } from '../../db/schema/credit';
 import { AppError, requireFound } from '../../errors';
 import { announceCreditChange } from './announce-credit-change';
 import { listCompanyDues } from './dues';
@@ -10,8 +10,20 @@ import { appendEntries, lockCreditAccount } from './ledger';
 interface RepaymentInput {
   companyId: string;
   amountPaise: number;
-  /** The bank reference, which the buyer sees on the statement. */
+  /** The bank reference, which the buyer sees on the statement. It is accepted once per company. */
   note?: string;
+}
+
+function normalizeReference(reference: SQLWrapper): SQL {
+  return sql`upper(translate(${reference}, ' -', ''))`;
+}
+
+/** Keeps one bank transfer from being recorded twice. The caller holds the account's lock. */
+async function assertReferenceUnused(tx: Transaction, companyId: string, reference: string): Promise<void> {
+  const hasReference = eq(normalizeReference(creditEntries.note), normalizeReference(sql.param(reference)));
+  if ((await tx.$count(creditEntries, and(eq(creditEntries.companyId, companyId), hasReference))) > 0) {
+    throw new AppError(409, 'duplicate_repayment', `A repayment with the reference ${reference} is already recorded`);
+  }
 }
 
 async function settleOldestDues(tx: Transaction, { companyId, amountPaise }: RepaymentInput, now: Date): Promise<void> {
@@ -37,6 +49,7 @@ export async function recordRepayment(
 ): Promise<{ usedPaise: number }> {
   const { companyId, amountPaise, note } = input;
   const account = requireFound(await lockCreditAccount(tx, companyId), 'Credit account');
+  if (note) await assertReferenceUnused(tx, companyId, note);
   if (amountPaise <= 0 || amountPaise > account.usedPaise) {
     const message = `amountPaise ${amountPaise} must be above 0 and at most the credit used, ${account.usedPaise}`;
     throw new AppError(422, 'invalid_repayment', message);

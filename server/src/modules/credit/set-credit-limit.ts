@@ -29,7 +29,11 @@ export async function setCreditLimit({ clock }: Context, tx: Transaction, input:
       .onConflictDoUpdate({ target: creditAccounts.companyId, set: { limitPaise, creditDays } });
   } catch (error) {
     if (!isUniqueViolation(error, 'credit_accounts_gstin')) throw error;
-    throw new AppError(409, 'duplicate_credit_account', `Another company with GSTIN ${gstin} has a credit limit`);
+    throw new AppError(
+      409,
+      'duplicate_credit_account',
+      `Another company with GSTIN ${gstin} has a credit limit or unpaid dues`,
+    );
   }
   await announceCreditChange(tx, clock.now(), { companyId, type: 'credit.updated', amountPaise: limitPaise });
 }

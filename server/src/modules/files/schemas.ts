@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { fileKind } from '../../db/schema/files';
+import { IdParamsSchema, IdSchema } from '../../http/fields';
 
 export const StoredFileSchema = z
   .object({
@@ -14,6 +15,9 @@ export const StoredFileSchema = z
 export const AttachmentSchema = z
   .object({ ...StoredFileSchema.shape, url: z.string().openapi({ description: 'Path of the authorised download.' }) })
   .openapi('Attachment');
+
+/** The path of an attachment: the id of its record, and its own. */
+export const AttachmentParamsSchema = IdParamsSchema.extend({ fileId: IdSchema });
 
 export const UploadFormSchema = z.object({ file: z.instanceof(File).openapi({ type: 'string', format: 'binary' }) });
 

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Queryable, Transaction } from '../../db/database';
 import { files, type FileKind } from '../../db/schema/files';
 import { AppError, requireFound } from '../../errors';
-import { createDownloadResponse } from '../../http/download';
+import type { Download } from './download';
 import type { Attachment, StoredFile } from './schemas';
 
 export const STORED_FILE_COLUMNS = {
@@ -65,8 +65,8 @@ export async function readFileContent({ storage }: Context, fileId: string): Pro
 }
 
 /** The caller has authorised the download. */
-export async function downloadFile(context: Context, fileId: string, fileName?: string): Promise<Response> {
+export async function downloadFile(context: Context, fileId: string, fileName?: string): Promise<Download> {
   const rows: StoredFile[] = await context.db.select(STORED_FILE_COLUMNS).from(files).where(eq(files.id, fileId));
   const { name, contentType } = requireFound(rows[0], 'File');
-  return createDownloadResponse(await readFileContent(context, fileId), { fileName: fileName ?? name, contentType });
+  return { content: await readFileContent(context, fileId), fileName: fileName ?? name, contentType };
 }

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { runInTransaction } from '../../db/database';
+import { runInTransaction, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import type { Seller } from '../auth/actors';
 import { lockOrderAndSubOrder } from '../orders/lock-order';
@@ -32,6 +32,12 @@ export function shipSubOrder(
 
 export function deliverSubOrder(context: Context, seller: Seller, subOrderId: string): Promise<void> {
   return advanceSubOrder(context, seller, subOrderId, { status: 'delivered' });
+}
+
+/** Acts on the seller's behalf, because a closed or unverified seller cannot finish a shipment that is in transit. */
+export async function deliverSubOrderAsOperator(context: Context, tx: Transaction, subOrderId: string): Promise<void> {
+  const locked = await lockOrderAndSubOrder(tx, { subOrderId });
+  await changeStatus(tx, locked, { actor: 'seller', status: 'delivered', at: context.clock.now() });
 }
 
 /** Every call adds a tracking event, so only `request` makes a repetition harmless. */

@@ -4,13 +4,14 @@ import type { Context } from '../../context';
 import { invoices } from '../../db/schema/invoices';
 import { requireFound } from '../../errors';
 import type { CompanyActor } from '../auth/actors';
+import type { Download } from '../files/download';
 import { downloadFile } from '../files/stored-files';
 
 export async function downloadInvoice(
   context: Context,
   { companyId }: CompanyActor,
   { subOrderId, version }: { subOrderId: string; version?: number },
-): Promise<Response> {
+): Promise<Download> {
   const [row] = await context.db
     .select({ fileId: invoices.fileId, invoiceNo: invoices.invoiceNo })
     .from(invoices)

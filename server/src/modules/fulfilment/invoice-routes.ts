@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { MEMBER_ACCESS, SELLER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeDownload, describeError, describeJson } from '../../http/describe';
+import { createDownloadResponse } from '../../http/download';
 import { IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { downloadInvoice } from './download-invoice';
@@ -39,6 +40,9 @@ export function registerInvoiceRoutes(api: Api, context: Context): void {
       request: { params: IdParamsSchema, query: InvoiceQuerySchema },
       responses: { 200: describeDownload('The PDF as the seller uploaded it, for the buyer or the seller.') },
     }),
-    (c) => downloadInvoice(context, c.var.actor, { subOrderId: c.req.valid('param').id, ...c.req.valid('query') }),
+    async (c) => {
+      const input = { subOrderId: c.req.valid('param').id, ...c.req.valid('query') };
+      return createDownloadResponse(await downloadInvoice(context, c.var.actor, input));
+    },
   );
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/database';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { claims } from '../../db/schema/claims';
-import { isInvoiceDue, orders, subOrders, type OrderLine } from '../../db/schema/orders';
+import { BUYER_NAME, isInvoiceDue, orders, subOrders, type OrderLine } from '../../db/schema/orders';
 import type { Seller } from '../auth/actors';
 import { getThumbnailUrl } from '../catalog/image-urls';
 import type { SellerOrderCounts, SellerOrderFilter, SellerOrderQuery, SellerOrderSummary } from './schemas';
@@ -35,7 +35,7 @@ export async function listSellerOrders(
         eta: subOrders.eta,
         totalPaise: subOrders.totalPaise,
         hasInvoice: subOrders.hasInvoice,
-        buyerName: sql<string>`${orders.buyer} ->> 'legalName'`,
+        buyerName: BUYER_NAME,
         lineCount: sql<number>`jsonb_array_length(${subOrders.lines})`,
       },
       number: subOrders.number,

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { addMilliseconds, MINUTE_MS } from '@dhuri/domain';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -9,10 +10,12 @@ import { isPastPaymentDeadline, queryPaymentResults } from './record-payment-res
 
 /** How long past its deadline an order keeps its stock while the gateway cannot say whether it was paid. */
 const GATEWAY_OUTAGE_GRACE_MS = 30 * MINUTE_MS;
+/** During an outage each query lasts a full timeout, so a sequence of them would occupy the job worker for minutes. */
+const GATEWAY_QUERY_CONCURRENCY = 25;
 
-/** Records what the gateway knows of the order's payments, then cancels the order if it is unpaid past its deadline. */
-export async function reconcileOrder(context: Context, order: Pick<OrderRow, 'id' | 'paymentDeadline'>): Promise<void> {
-  const hasGatewayAnswered = await queryPaymentResults(context, order.id);
+type PayableOrder = Pick<OrderRow, 'id' | 'paymentDeadline'>;
+
+async function expireIfOverdue(context: Context, order: PayableOrder, hasGatewayAnswered: boolean): Promise<void> {
   const now = context.clock.now();
   if (!isPastPaymentDeadline(order, hasGatewayAnswered ? now : addMilliseconds(now, -GATEWAY_OUTAGE_GRACE_MS))) return;
 
@@ -21,11 +24,23 @@ export async function reconcileOrder(context: Context, order: Pick<OrderRow, 'id
   );
 }
 
+/** Records what the gateway knows of the order's payments, then cancels the order if it is unpaid past its deadline. */
+export async function reconcileOrder(context: Context, order: PayableOrder): Promise<void> {
+  await expireIfOverdue(context, order, await queryPaymentResults(context, order.id));
+}
+
 export async function expireOrders(context: Context): Promise<void> {
   const overdueOrders = await context.db
     .select({ id: orders.id, paymentDeadline: orders.paymentDeadline })
     .from(orders)
     .where(and(eq(orders.status, 'payment_pending'), lte(orders.paymentDeadline, context.clock.now())))
     .orderBy(orders.paymentDeadline);
-  for (const order of overdueOrders) await reconcileOrder(context, order);
+
+  const queriedOrders = Readable.from(overdueOrders).map(
+    async (order: PayableOrder) => ({ order, hasGatewayAnswered: await queryPaymentResults(context, order.id) }),
+    { concurrency: GATEWAY_QUERY_CONCURRENCY },
+  );
+  // Cancellations run in sequence, because each can hold a connection while it waits for product locks.
+  for await (const { order, hasGatewayAnswered } of queriedOrders)
+    await expireIfOverdue(context, order, hasGatewayAnswered);
 }

@@ -6,10 +6,7 @@ import { pendingContactErasures } from '../../db/schema/privacy';
 import type { Person } from '../addresses/erase-addresses';
 import { eraseDeliveryContacts } from '../orders/erase-delivery-contacts';
 
-/**
- * Records the orders that the person placed or is the contact of, and every order of a closed company.
- * This scans the orders: deletion is rare, and two more indexes would slow every checkout.
- */
+/** Records the orders that the person placed or is the contact of, and every order of a closed company. */
 export async function scheduleContactErasure(
   tx: Transaction,
   { userId, phone, name, companyId, isCompanyClosed }: Person & { userId: string; isCompanyClosed: boolean },

@@ -10,7 +10,7 @@ import { setCreditLimit } from '../credit/set-credit-limit';
 import { eraseCompanyRfqs } from '../rfqs/erase-rfqs';
 import { deleteCompanyInvitations } from '../team/delete-invitations';
 
-/** Dues remain. A zero limit frees the GSTIN for another credit account. */
+/** Dues remain. Once they are repaid, the GSTIN can have another credit account. */
 async function closeCreditAccount(context: Context, tx: Transaction, companyId: string): Promise<void> {
   const [account] = await tx.select().from(creditAccounts).where(eq(creditAccounts.companyId, companyId));
   if (account) await setCreditLimit(context, tx, { companyId, limitPaise: 0, creditDays: account.creditDays });

@@ -8,11 +8,12 @@ export type DeletionRequestSummary = typeof deletionRequests.$inferSelect & {
 };
 
 /** For the operator. Newest first. */
-export function listDeletionRequests(db: Queryable): Promise<DeletionRequestSummary[]> {
+export function listDeletionRequests(db: Queryable, limit: number): Promise<DeletionRequestSummary[]> {
   return db
     .select({ ...getTableColumns(deletionRequests), openOrderCount: count(pendingContactErasures.orderId) })
     .from(deletionRequests)
     .leftJoin(pendingContactErasures, eq(pendingContactErasures.userId, deletionRequests.userId))
     .groupBy(deletionRequests.userId)
-    .orderBy(desc(deletionRequests.requestedAt));
+    .orderBy(desc(deletionRequests.requestedAt))
+    .limit(limit);
 }

@@ -7,7 +7,7 @@ import { enqueueJob } from '../../jobs/job';
 import { eraseAddressContacts } from '../addresses/erase-addresses';
 import { revokeUserSessions } from '../auth/revoke-sessions';
 import { clearCart } from '../cart/clear-cart';
-import { anonymiseUser, handOverOrCloseCompany } from '../companies/erase-identity';
+import { anonymiseUser, reassignManagerOrCloseCompany } from '../companies/erase-identity';
 import { lockCompany } from '../companies/lock-company';
 import { deletePhoneInvitations } from '../team/delete-invitations';
 import { scheduleContactErasure } from './contact-erasure';
@@ -38,7 +38,7 @@ export async function requestDeletion(context: Context, userId: string): Promise
     const company = companyId === null ? null : await lockCompany(tx, companyId);
     await anonymiseUser(tx, userId, now);
     await revokeUserSessions(tx, userId);
-    const isCompanyClosed = company !== null && (await handOverOrCloseCompany(context, tx, company));
+    const isCompanyClosed = company !== null && (await reassignManagerOrCloseCompany(context, tx, company));
     const closedCompanyId = isCompanyClosed ? companyId : null;
 
     await tx.insert(deletionRequests).values({ userId, closedCompanyId, status: 'received', requestedAt: now });

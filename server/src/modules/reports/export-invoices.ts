@@ -10,8 +10,8 @@ import {
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
 import { createValidationError } from '../../errors';
-import { createDownloadResponse } from '../../http/download';
 import type { Buyer } from '../auth/actors';
+import type { Download } from '../files/download';
 import { readFileContent } from '../files/stored-files';
 import { createPurchaseRegister } from './purchase-register';
 import { readInvoices, type ExportedInvoice } from './read-invoices';
@@ -68,7 +68,7 @@ async function fillArchive(
 }
 
 /** Streams a ZIP with the purchase register and every invoice PDF of a month or financial year. */
-export function exportInvoices(context: Context, buyer: Buyer, query: ExportQuery): Response {
+export function exportInvoices(context: Context, buyer: Buyer, query: ExportQuery): Download {
   const period = parsePeriod(query);
   const range = 'month' in period ? getMonthRange(period.month) : getFinancialYearRange(period.financialYear);
   const zip = new ZipFile();
@@ -85,5 +85,5 @@ export function exportInvoices(context: Context, buyer: Buyer, query: ExportQuer
 
   zip.on('error', fail);
   fillArchive(context, { zip, signal: controller.signal, fail }, readInvoices(context.db, buyer, range)).catch(fail);
-  return createDownloadResponse(output, { fileName: getExportFileName(period), contentType: 'application/zip' });
+  return { content: output, fileName: getExportFileName(period), contentType: 'application/zip' };
 }

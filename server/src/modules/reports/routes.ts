@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeDownload, describeJson } from '../../http/describe';
+import { createDownloadResponse } from '../../http/download';
 import { createPageSchema } from '../../http/fields';
 import { exportInvoices } from './export-invoices';
 import { listInvoiceMonths } from './list-invoice-months';
@@ -54,6 +55,6 @@ export function registerReportRoutes(api: Api, context: Context): void {
         200: describeDownload('A ZIP with the purchase register and the PDFs of either `month` or `financialYear`.'),
       },
     }),
-    (c) => exportInvoices(context, c.var.actor, c.req.valid('query')),
+    (c) => createDownloadResponse(exportInvoices(context, c.var.actor, c.req.valid('query'))),
   );
 }

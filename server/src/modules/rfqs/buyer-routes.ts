@@ -81,7 +81,7 @@ export function registerBuyerRfqRoutes(api: Api, context: Context): void {
       const rfq = await getRfq(context, c.var.actor, c.req.valid('param').id);
       const workbook = await createComparisonWorkbook(rfq, context.clock.now());
       const fileName = `${rfq.reference}-comparison.xlsx`;
-      return createDownloadResponse(Readable.from(workbook), { fileName, contentType: XLSX_CONTENT_TYPE });
+      return createDownloadResponse({ content: Readable.from(workbook), fileName, contentType: XLSX_CONTENT_TYPE });
     },
   );
 

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { rfqs } from '../../db/schema/rfqs';
 import { createNotFoundError } from '../../errors';
 import type { Member } from '../auth/actors';
+import type { Download } from '../files/download';
 import { downloadFile } from '../files/stored-files';
 import { isVisibleToSeller } from './rfq-access';
 
@@ -11,7 +12,7 @@ export async function downloadRfqAttachment(
   context: Context,
   member: Member,
   { rfqId, fileId }: { rfqId: string; fileId: string },
-): Promise<Response> {
+): Promise<Download> {
   const isVerifiedSeller = member.role === 'seller' && member.verification === 'verified';
   const isVisible = isVerifiedSeller
     ? isVisibleToSeller(member.companyId, toIstDate(context.clock.now()))

@@ -3,7 +3,8 @@ import type { Context } from '../../context';
 import { MEMBER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeDownload } from '../../http/describe';
-import { IdParamsSchema, IdSchema } from '../../http/fields';
+import { createDownloadResponse } from '../../http/download';
+import { AttachmentParamsSchema } from '../files/schemas';
 import { registerBuyerRfqRoutes } from './buyer-routes';
 import { downloadRfqAttachment } from './download-attachment';
 import { registerSellerRfqRoutes } from './seller-routes';
@@ -18,12 +19,12 @@ export function registerRfqRoutes(api: Api, context: Context): void {
       method: 'get',
       path: '/rfqs/{id}/attachments/{fileId}',
       ...MEMBER_ACCESS,
-      request: { params: IdParamsSchema.extend({ fileId: IdSchema }) },
+      request: { params: AttachmentParamsSchema },
       responses: { 200: describeDownload('The photo or drawing, for the buyer and the sellers that see the RFQ.') },
     }),
-    (c) => {
+    async (c) => {
       const { id, fileId } = c.req.valid('param');
-      return downloadRfqAttachment(context, c.var.actor, { rfqId: id, fileId });
+      return createDownloadResponse(await downloadRfqAttachment(context, c.var.actor, { rfqId: id, fileId }));
     },
   );
 }

@@ -6,7 +6,6 @@ import {
   QUOTE_LABELS,
   QUOTE_STATUSES,
   RFQ_STATUSES,
-  SHIPPING_ZONES,
 } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
 import {
@@ -26,7 +25,9 @@ import {
   StateCodeSchema,
   UnitSchema,
 } from '../../http/fields';
+import { TOTALS_FIELDS } from '../cart/schemas';
 import { AttachmentSchema } from '../files/schemas';
+import { ShippingRuleSchema } from '../shipping/schemas';
 
 export const RfqInputSchema = z
   .object({
@@ -99,18 +100,7 @@ const RfqContentSchema = RfqHeadingSchema.extend({
   attachments: z.array(AttachmentSchema),
 });
 
-const QuotePriceSchema = z
-  .object({
-    subtotalPaise: z.int(),
-    shippingPaise: z.int(),
-    cgstPaise: z.int(),
-    sgstPaise: z.int(),
-    igstPaise: z.int(),
-    taxPaise: z.int(),
-    totalPaise: z.int(),
-    eta: DateSchema,
-  })
-  .openapi('QuotePrice');
+const QuotePriceSchema = z.object({ ...TOTALS_FIELDS, eta: DateSchema }).openapi('QuotePrice');
 
 const QuoteSchema = z
   .object({
@@ -164,16 +154,9 @@ export const OpenRfqSchema = RfqSummarySchema.extend({ isDeliverable: z.boolean(
 export const SellerRfqSchema = RfqContentSchema.extend({
   buyerName: z.string(),
   sellerStateCode: z.string(),
-  shippingRule: z
-    .object({
-      zone: z.enum(SHIPPING_ZONES),
-      originPincode: z.string(),
-      baseDays: z.int(),
-      feePaise: z.int(),
-      freeAbovePaise: z.int().nullable(),
-    })
-    .nullable()
-    .openapi({ description: 'Null when the seller does not deliver to the pin code.' }),
+  shippingRule: ShippingRuleSchema.nullable().openapi({
+    description: 'Null when the seller does not deliver to the pin code.',
+  }),
   quote: z.union([QuoteSchema, z.null()]).openapi({ description: "The caller's own quote." }),
 }).openapi('SellerRfq');
 

@@ -1,4 +1,4 @@
-import { addDays, calculateSubtotal, joinQuoteLines, MAX_TOTAL_PAISE, toIstDate } from '@dhuri/domain';
+import { addDays, calculateSubtotal, joinQuoteLines, toIstDate } from '@dhuri/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/database';
@@ -6,6 +6,7 @@ import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { quotes, rfqs, type QuoteLine } from '../../db/schema/rfqs';
 import { AppError, createValidationError } from '../../errors';
 import type { Seller } from '../auth/actors';
+import { assertTotalAllowed } from '../cart/cart-errors';
 import { notify } from '../notifications/notify';
 import { announceToBuyer, announceToSeller } from './announcements';
 import { priceQuote } from './price-quote';
@@ -21,12 +22,6 @@ function requireOneLinePerItem(lines: QuoteLine[], itemCount: number): QuoteLine
     throw createValidationError([{ path: 'lines', message }]);
   }
   return sortedLines;
-}
-
-function assertTotalInLimit(totalPaise: number): void {
-  if (totalPaise > MAX_TOTAL_PAISE) {
-    throw new AppError(422, 'total_too_large', `The quote's total exceeds ${MAX_TOTAL_PAISE} paise`);
-  }
 }
 
 /** Creates the seller's quote for the RFQ, or replaces it with a new version. */
@@ -49,11 +44,11 @@ export function sendQuote(
       sentAt: now,
     };
     // Checked before pricing as well, because pricing is exact only for safe integers.
-    assertTotalInLimit(calculateSubtotal(joinQuoteLines(rfq.items, terms.lines)));
+    assertTotalAllowed(calculateSubtotal(joinQuoteLines(rfq.items, terms.lines)));
     const seller = await loadQuotingSeller(tx, actor.companyId);
     const price = priceQuote({ rfq, quote: terms, seller, now });
     if (!price) throw new AppError(409, 'not_deliverable', `The seller has no shipping rule for ${rfq.pincode}`);
-    assertTotalInLimit(price.totalPaise);
+    assertTotalAllowed(price.totalPaise);
 
     const quote = getOnlyRow(
       await tx

@@ -1,7 +1,6 @@
 import type { ShippingRule } from '@dhuri/domain';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { definePreparedQuery, type Queryable, type Transaction } from '../../db/database';
-import { companies } from '../../db/schema/companies';
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../db/database';
 import { shippingRules } from '../../db/schema/shipping';
 
 /** A select field with the rules of `sellerId`, for a query that needs them without another round trip. */
@@ -19,18 +18,9 @@ export function selectShippingRules(sellerId: SQLWrapper): SQL<ShippingRule[]> {
   )`;
 }
 
-const getRulesQuery = definePreparedQuery((db) =>
-  db
-    .select({ sellerId: companies.id, rules: selectShippingRules(companies.id) })
-    .from(companies)
-    .where(sql`${companies.id} = any(${sql.placeholder('sellerIds')})`)
-    .prepare('load_shipping_rules'),
-);
-
-/** Returns the rules by seller id. Choose among them with `findShippingRule`. */
-export async function loadShippingRules(db: Queryable, sellerIds: string[]): Promise<Map<string, ShippingRule[]>> {
-  const rows = await getRulesQuery(db).execute({ sellerIds });
-  return new Map(rows.map((row) => [row.sellerId, row.rules]));
+export function listShippingRules(db: Queryable, sellerId: string): Promise<ShippingRule[]> {
+  const { sellerId: sellerIdColumn, ...ruleColumns } = getTableColumns(shippingRules);
+  return db.select(ruleColumns).from(shippingRules).where(eq(sellerIdColumn, sellerId)).orderBy(shippingRules.zone);
 }
 
 /** Replaces all of the seller's rules. The seller does not deliver to a zone that `rules` omits. */

@@ -3,19 +3,15 @@ import type { Context } from '../../context';
 import { MEMBER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeDownload, describeError, describeJson } from '../../http/describe';
+import { createDownloadResponse } from '../../http/download';
 import { CursorQuerySchema, IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
+import { AttachmentParamsSchema } from '../files/schemas';
 import { createTicket } from './create-ticket';
 import { downloadTicketAttachment } from './download-attachment';
 import { getTicket } from './get-ticket';
 import { listTickets } from './list-tickets';
-import {
-  AttachmentParamsSchema,
-  MessageInputSchema,
-  TicketInputSchema,
-  TicketPageSchema,
-  TicketSchema,
-} from './schemas';
+import { MessageInputSchema, TicketInputSchema, TicketPageSchema, TicketSchema } from './schemas';
 import { sendMessage } from './send-message';
 
 const ATTACHMENT_ERRORS = describeError('file_unavailable', 'file_kind_not_allowed');
@@ -92,6 +88,7 @@ export function registerSupportRoutes(api: Api, context: Context): void {
       request: { params: AttachmentParamsSchema },
       responses: { 200: describeDownload('The attachment.') },
     }),
-    (c) => downloadTicketAttachment(context, c.var.actor.userId, c.req.valid('param')),
+    async (c) =>
+      createDownloadResponse(await downloadTicketAttachment(context, c.var.actor.userId, c.req.valid('param'))),
   );
 }

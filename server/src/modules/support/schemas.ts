@@ -78,8 +78,6 @@ export const TicketSchema = z
   })
   .openapi('Ticket');
 
-export const AttachmentParamsSchema = z.object({ id: IdSchema, fileId: IdSchema });
-
 export type TicketInput = z.infer<typeof TicketInputSchema>;
 export type MessageInput = z.infer<typeof MessageInputSchema>;
 export type TicketHead = z.infer<typeof TicketHeadSchema>;

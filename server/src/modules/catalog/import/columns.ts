@@ -56,7 +56,7 @@ export interface Header {
 }
 
 /** Drops case, spaces and punctuation, so that `Product Type` equals `product_type`. */
-export function createLookupKey(text: string): string {
+function createLookupKey(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 

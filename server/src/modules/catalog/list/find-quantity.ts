@@ -85,8 +85,8 @@ function readCountWithUnit(text: string): QuantityReading | null {
   const readings = [...text.matchAll(WITH_UNIT)].map((match) => {
     const reading = readMatch(text, match, 'stated');
     const rangeStart = /(?<![\d.])(\d+)(?:-| to | or )$/i.exec(text.slice(0, match.index))?.[1];
-    const isDoubtful = Number(rangeStart) < reading.qty || /^\d{4}\d*[1-9]\D/.test(match[0]);
-    return isDoubtful ? { ...reading, confidence: 'possible' as const } : reading;
+    const isUncertain = Number(rangeStart) < reading.qty || /^\d{4}\d*[1-9]\D/.test(match[0]);
+    return isUncertain ? { ...reading, confidence: 'possible' as const } : reading;
   });
   // In "hex keys 9 piece, 2 sets", the pieces are the contents of a set.
   const containers = readings.filter(({ unit }) => unit === 'set' || unit === 'box' || unit === 'pack');

@@ -4,7 +4,7 @@ import { AppError } from '../../../errors';
 import { listProductSummaries } from '../product-summaries';
 import { resolveQueries } from '../search/resolve-queries';
 import { findCandidates } from './find-candidates';
-import { judgeLine, type Match } from './judge-line';
+import { resolveLine, type Match } from './resolve-line';
 import { parseList, type ParsedLine } from './parse-list';
 import type { ListInput, ListLine } from './schemas';
 
@@ -41,5 +41,5 @@ export async function matchList(context: Context, { text, pincode }: ListInput):
       return [description, { kind: interpretations[index]?.kind ?? 'none', offers }];
     }),
   );
-  return lines.map((line) => judgeLine(line, (description) => matches.get(description) ?? NO_MATCH));
+  return lines.map((line) => resolveLine(line, (description) => matches.get(description) ?? NO_MATCH));
 }

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { AppError } from '../../errors';
 import { refreshSellerListings } from '../catalog/seller-listings';
-import { lockCompany, type CompanyRow } from './lock-company';
-import { updateCompany } from './update-company';
+import { lockCompany, type CompanyRow } from '../companies/lock-company';
+import { updateCompany } from '../companies/update-company';
 
 async function lockSeller(tx: Transaction, companyId: string): Promise<CompanyRow> {
   const company = await lockCompany(tx, companyId);

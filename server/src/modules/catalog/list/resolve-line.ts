@@ -28,8 +28,8 @@ function isCodeMatch({ offers }: Match): boolean {
   return offers[0] !== undefined && offers[0].rank < CODE_MATCH_RANK;
 }
 
-/** A ball nose end mill is no rival to a plain one: the buyer would have named the longer type. */
-function hasRival({ offers: [best, ...others] }: Match): boolean {
+/** A ball nose end mill does not compete with a plain one: the buyer would have named the longer type. */
+function hasCompetingVariant({ offers: [best, ...others] }: Match): boolean {
   if (!best) return false;
   const bestType = best.product.productType.toLowerCase();
   return others.some(
@@ -77,7 +77,7 @@ function isUnitCertain(unit: Unit | null, product: ProductSummary, match: Match)
 }
 
 /** Chooses between the readings of a line with and without its quantity, and names what the buyer has to settle. */
-export function judgeLine(line: ParsedLine, getMatch: (description: string) => Match): ListLine {
+export function resolveLine(line: ParsedLine, getMatch: (description: string) => Match): ListLine {
   const fullMatch = getMatch(line.fullDescription);
   const shortMatch = getMatch(line.quantity?.description ?? line.fullDescription);
   const isSize = line.quantity?.confidence !== 'stated' && fullMatch.kind === 'exact' && !isCodeMatch(shortMatch);
@@ -87,7 +87,7 @@ export function judgeLine(line: ParsedLine, getMatch: (description: string) => M
   const unit = quantity?.unit ?? null;
   const options = listOptions(match, qty);
   const doubts: ListDoubt[] = [];
-  if (match.kind !== 'exact' || hasRival(match)) doubts.push('product');
+  if (match.kind !== 'exact' || hasCompetingVariant(match)) doubts.push('product');
   if (!quantity || !isQuantityCertain(quantity, match, fullMatch)) doubts.push('quantity');
   else if (options[0] && !isUnitCertain(unit, options[0], match)) doubts.push('unit');
 
