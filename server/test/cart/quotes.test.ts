@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@dhuri/domain';
-import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { createBuyer, createColleague, createSeller } from '../support/companies';
-import { createCheckoutBody, createPaidOrder, createUnpaidOrder, runWhileLocked } from '../support/orders';
+import { forceRace } from '../support/force-race';
+import { createCheckoutBody, createPaidOrder, createUnpaidOrder } from '../support/orders';
 import { createProduct } from '../support/products';
 import { createAcceptedQuote, createOpenRfq, createQuote } from '../support/rfqs';
 import { startTestServer } from '../support/test-server';
@@ -96,9 +96,10 @@ test('two colleagues who check out at once order the quote once', async () => {
   await restoreQuote(colleague);
   const body = await createCheckoutBody(context, buyer);
 
-  const responses = await runWhileLocked(context, sql`lock table ordered_quotes in share mode`, 2, () =>
-    [buyer, colleague].map((user) => postOrder(user, body)),
-  );
+  const responses = await forceRace(context, {
+    lockQuery: 'lock table ordered_quotes in share mode',
+    contenders: [buyer, colleague].map((user) => () => postOrder(user, body)),
+  });
 
   expect(responses.map((response) => response.body.error?.code).sort()).toEqual(['quote_ordered', undefined]);
 });

@@ -43,12 +43,19 @@ describe('visibility', () => {
     expect((await callAs().get('/products')).status).toBe(401);
   });
 
-  test('hides an inactive product from the results, the count and the detail', async () => {
-    const { productType, product, key } = await createProductType([{}, {}]);
+  test('omits an inactive product from the results', async () => {
+    const { productType, key } = await createProductType([{}, {}]);
 
     await runTransaction((tx) => updateProduct(tx, key, { active: false }));
 
     expect(await search({ productType })).toMatchObject({ totalCount: 1, items: [expect.anything()] });
+  });
+
+  test('answers 404 for an inactive product', async () => {
+    const { product, key } = await createProductType([{}]);
+
+    await runTransaction((tx) => updateProduct(tx, key, { active: false }));
+
     expect((await api.get(`/products/${product.id}`)).status).toBe(404);
   });
 

@@ -80,13 +80,22 @@ test('refuses a PDF as a photo', async () => {
   expect(body.error.code).toBe('file_kind_not_allowed');
 });
 
-test('shows the claim and its photo to the seller', async () => {
-  const { seller, claim } = await createClaimWithPhoto();
-  const client = callAs(seller);
+test("flags the claim in the seller's order list", async () => {
+  const { seller } = await createClaimWithPhoto();
 
-  expect((await client.get('/seller-orders')).body.items).toMatchObject([{ hasOpenClaim: true }]);
-  expect((await client.get(`/claims/${claim.id}`)).body).toEqual(claim);
-  expect((await client.get(claim.photos[0].url)).headers.get('content-type')).toBe('image/jpeg');
+  expect((await callAs(seller).get('/seller-orders')).body.items).toMatchObject([{ hasOpenClaim: true }]);
+});
+
+test('shows the claim to the seller', async () => {
+  const { seller, claim } = await createClaimWithPhoto();
+
+  expect((await callAs(seller).get(`/claims/${claim.id}`)).body).toEqual(claim);
+});
+
+test("serves the claim's photo to the seller", async () => {
+  const { seller, claim } = await createClaimWithPhoto();
+
+  expect((await callAs(seller).get(claim.photos[0].url)).headers.get('content-type')).toBe('image/jpeg');
 });
 
 test.each([

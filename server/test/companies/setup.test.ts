@@ -29,10 +29,15 @@ test("a buyer's billing address becomes its first delivery address", async () =>
   expect((await client.get('/addresses')).body.items).toMatchObject([DELHI]);
 });
 
-test('a seller starts as pending and cannot use seller routes', async () => {
-  const { client, me } = await signUp({ kind: 'seller' });
+test('a seller starts as pending', async () => {
+  const { me } = await signUp({ kind: 'seller' });
 
   expect(me.company.verification).toBe('pending');
+});
+
+test('a pending seller cannot use seller routes', async () => {
+  const { client } = await signUp({ kind: 'seller' });
+
   expect((await client.get('/seller-orders')).body.error.code).toBe('seller_not_verified');
 });
 

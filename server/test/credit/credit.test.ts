@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@dhuri/domain';
-import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { issueSampleInvoice } from '../../dev/simulator/sample-invoice';
 import { runInTransaction } from '../../src/db/database';
@@ -9,14 +8,8 @@ import { recordRepayment } from '../../src/modules/credit/record-repayment';
 import { acceptSubOrder, deliverSubOrder, shipSubOrder } from '../../src/modules/fulfilment/advance-sub-order';
 import { rejectSubOrder } from '../../src/modules/fulfilment/end-sub-order';
 import { createBuyer, createColleague, createSeller } from '../support/companies';
-import {
-  approveCredit,
-  createCheckoutBody,
-  createCreditOrder,
-  fillCart,
-  getCreditUsedPaise,
-  runWhileLocked,
-} from '../support/orders';
+import { forceRace } from '../support/force-race';
+import { approveCredit, createCheckoutBody, createCreditOrder, fillCart, getCreditUsedPaise } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
 import { startTestServer } from '../support/test-server';
 
@@ -54,8 +47,11 @@ async function createDeliveredSubOrder() {
   return subOrderId;
 }
 
-test('a company without approved credit has no account and cannot order on credit', async () => {
+test('a company without approved credit has no account', async () => {
   expect(await readCredit()).toEqual({ account: null, dues: [] });
+});
+
+test('a company without approved credit cannot order on credit', async () => {
   expect((await checkOutOnCredit()).body.error.code).toBe('credit_not_approved');
 });
 
@@ -82,8 +78,10 @@ test('two concurrent credit checkouts cannot exceed the limit', async () => {
     await prepareCreditCheckout(await createColleague(context, buyer), await createProduct(context, seller)),
   ];
 
-  const lock = sql`select from credit_accounts where company_id = ${buyer.companyId} for update`;
-  const responses = await runWhileLocked(context, lock, 2, () => checkouts.map((checkOut) => checkOut()));
+  const responses = await forceRace(context, {
+    lockQuery: `select from credit_accounts where company_id = '${buyer.companyId}' for update`,
+    contenders: checkouts,
+  });
 
   expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
   expect(await getCreditUsedPaise(context, buyer)).toBe(ORDER_PAISE);

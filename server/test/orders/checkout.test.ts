@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { products } from '../../src/db/schema/catalog';
 import { companies } from '../../src/db/schema/companies';
 import { orders } from '../../src/db/schema/orders';
 import { shippingRules } from '../../src/db/schema/shipping';
 import { createBuyer, createSeller, PUNE } from '../support/companies';
-import { createCheckoutBody, createPaidOrder, fillCart, runWhileLocked } from '../support/orders';
+import { forceRace } from '../support/force-race';
+import { createCheckoutBody, createPaidOrder, fillCart } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
 import { startTestServer } from '../support/test-server';
 
@@ -45,10 +46,15 @@ test('a cart from two sellers becomes one order with two sub-orders', async () =
   });
 });
 
-test('checkout takes the stock and empties the cart', async () => {
+test('checkout takes the stock', async () => {
   await postOrder(await prepareCheckout([{ product, qty: 7 }]));
 
   expect(await getStock(context, product)).toBe(93);
+});
+
+test('checkout empties the cart', async () => {
+  await postOrder(await prepareCheckout([{ product, qty: 7 }]));
+
   expect(await readCartLines()).toEqual([]);
 });
 
@@ -144,12 +150,10 @@ test('20 concurrent requests with one idempotency key create one order', async (
 test('two concurrent checkouts of one cart with different keys create one order', async () => {
   const body = await prepareCheckout([product]);
 
-  const responses = await runWhileLocked(
-    context,
-    sql`select from products where id = ${product.id} for update`,
-    2,
-    () => [postOrder(body), postOrder(body)],
-  );
+  const responses = await forceRace(context, {
+    lockQuery: `select from products where id = '${product.id}' for update`,
+    contenders: [() => postOrder(body), () => postOrder(body)],
+  });
 
   expect(responses.map((response) => response.body.error?.code).sort()).toEqual(['cart_empty', undefined]);
 });
@@ -177,11 +181,10 @@ test('carts with the same products in opposite order both check out', async () =
     await prepareCheckout([other, product], user),
   ];
 
-  const lock = sql`select from products where seller_id = ${seller.companyId} for update`;
-  const responses = await runWhileLocked(context, lock, 2, () => [
-    postOrder(firstBody),
-    postOrder(secondBody, { user }),
-  ]);
+  const responses = await forceRace(context, {
+    lockQuery: `select from products where seller_id = '${seller.companyId}' for update`,
+    contenders: [() => postOrder(firstBody), () => postOrder(secondBody, { user })],
+  });
 
   expect(responses.map((response) => response.status)).toEqual([201, 201]);
 });

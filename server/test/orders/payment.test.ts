@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { MINUTE_MS } from '@dhuri/domain';
-import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { expireOrders } from '../../src/modules/orders/expire-orders';
 import { createBuyer, createSeller } from '../support/companies';
-import { createUnpaidOrder, runWhileLocked } from '../support/orders';
+import { forceRace } from '../support/force-race';
+import { createUnpaidOrder } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
 import { startTestServer } from '../support/test-server';
 
@@ -50,13 +50,21 @@ test('the seller is not told of an unpaid order', async () => {
   expect(await listNotificationTypes(seller)).toEqual([]);
 });
 
-test('a repeated webhook tells the seller once and refunds nothing', async () => {
+test('a repeated webhook notifies the seller once', async () => {
   const paymentId = await startAttempt();
 
   await finishAttempt(paymentId, 'success');
   await finishAttempt(paymentId, 'success');
 
   expect(await listNotificationTypes(seller)).toEqual(['order.placed']);
+});
+
+test('a repeated webhook refunds nothing', async () => {
+  const paymentId = await startAttempt();
+
+  await finishAttempt(paymentId, 'success');
+  await finishAttempt(paymentId, 'success');
+
   expect((await readOrder()).refunds).toEqual([]);
 });
 
@@ -136,11 +144,16 @@ test('an order does not expire before minute 30', async () => {
   expect((await readOrder()).status).toBe('payment_pending');
 });
 
-test('an order expires at minute 30 and releases its stock once', async () => {
+test('an order expires at minute 30', async () => {
+  await runJobsAfter(30);
+
+  expect(await readOrder()).toMatchObject({ status: 'cancelled', cancellationReason: 'expired', refunds: [] });
+});
+
+test('a repeated expiry releases the stock once', async () => {
   await runJobsAfter(30);
   await runJobsAfter(1);
 
-  expect(await readOrder()).toMatchObject({ status: 'cancelled', cancellationReason: 'expired', refunds: [] });
   expect(await getStock(context, product)).toBe(100);
 });
 
@@ -188,9 +201,10 @@ test.each(['after', 'before'])('a payment at minute 31, %s the expiry job, is re
 test('of two concurrent captures, one pays the order and the other is refunded', async () => {
   const paymentIds = [await startAttempt(), await startAttempt()];
 
-  await runWhileLocked(context, sql`select from orders where id = ${orderId} for update`, 2, () =>
-    paymentIds.map((paymentId) => finishAttempt(paymentId, 'success')),
-  );
+  await forceRace(context, {
+    lockQuery: `select from orders where id = '${orderId}' for update`,
+    contenders: paymentIds.map((paymentId) => () => finishAttempt(paymentId, 'success')),
+  });
   await runJobs();
 
   expect(await readOrder()).toMatchObject({ status: 'placed', refunds: [{ reason: 'duplicate_payment' }] });
@@ -229,16 +243,15 @@ test('two concurrent expiries release the stock once', async () => {
   context.clock.advance(30 * MINUTE_MS);
   const refresh = () => callAs(buyer).post(`${orderPath}/payments/refresh`);
 
-  await runWhileLocked(context, sql`select from orders where id = ${orderId} for update`, 2, () => [
-    expireOrders(context),
-    refresh(),
-  ]);
+  await forceRace(context, {
+    lockQuery: `select from orders where id = '${orderId}' for update`,
+    contenders: [() => expireOrders(context), refresh],
+  });
 
   expect(await getStock(context, product)).toBe(100);
 });
 
-test('the buyer cancels an unpaid order, and a repeat releases no more stock', async () => {
-  await callAs(buyer).post(`${orderPath}/cancel`);
+test('the buyer cancels an unpaid order', async () => {
   const { body } = await callAs(buyer).post(`${orderPath}/cancel`);
 
   expect(body).toMatchObject({
@@ -246,6 +259,12 @@ test('the buyer cancels an unpaid order, and a repeat releases no more stock', a
     cancellationReason: 'buyer',
     subOrders: [{ status: 'cancelled' }],
   });
+});
+
+test('a repeated cancellation releases the stock once', async () => {
+  await callAs(buyer).post(`${orderPath}/cancel`);
+  await callAs(buyer).post(`${orderPath}/cancel`);
+
   expect(await getStock(context, product)).toBe(100);
 });
 

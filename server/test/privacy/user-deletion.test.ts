@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { getStorageKey } from '../../src/modules/files/stored-files';
 import { acceptSubOrder, deliverSubOrder, shipSubOrder } from '../../src/modules/fulfilment/advance-sub-order';
 import { createBuyer, createColleague, createPhone, createSeller, createUser, PUNE } from '../support/companies';
 import { deleteUser, getDeletionStatus } from '../support/deletion';
 import { PDF_CONTENT, uploadPdf } from '../support/files';
+import { forceRace } from '../support/force-race';
 import { createCreditOrder, createPaidOrder, fillCart } from '../support/orders';
 import { createProduct } from '../support/products';
 import { findTablesContaining } from '../support/search-database';
@@ -120,13 +121,20 @@ test('the tokens of every session stop working before any job runs', async () =>
   expect((await callAs().post('/auth/refresh', { refreshToken: person.refreshToken })).status).toBe(401);
 });
 
-test('the socket is disconnected and cannot connect again', async () => {
+test('the socket is disconnected', async () => {
   const person = await createBuyer(context);
   const { socket } = await connectSocket(server, person);
 
   await deleteUser(server, person);
 
   await vi.waitFor(() => expect(socket.connected).toBe(false));
+});
+
+test('the old token cannot connect a socket', async () => {
+  const person = await createBuyer(context);
+
+  await deleteUser(server, person);
+
   await expect(connectSocket(server, person)).rejects.toThrow('unauthenticated');
 });
 
@@ -140,19 +148,37 @@ test('the content of a ticket attachment is removed from storage', async () => {
   expect(await context.storage.read(getStorageKey(fileId))).toBeFalsy();
 });
 
-test('an open order keeps its delivery contact until it is delivered', async () => {
-  const manager = await createBuyer(context);
-  const person = await createColleague(context, manager, 'Meera Joshi');
-  const order = await createPaidOrder(context, person, [product]);
-  await deleteUser(server, person);
-  expect((await getOrder(manager, order)).contactPhone).toBe(person.phone);
-  expect(await getDeletionStatus(server, person)).toBe('received');
+describe('an order that is open at the deletion', () => {
+  let manager, person, order;
 
-  await deliverOrder(order);
-  await runDueJobs();
+  beforeEach(async () => {
+    manager = await createBuyer(context);
+    person = await createColleague(context, manager, 'Meera Joshi');
+    order = await createPaidOrder(context, person, [product]);
+    await deleteUser(server, person);
+  });
 
-  expect(await getOrder(manager, order)).toMatchObject({ contactName: null, contactPhone: null });
-  expect(await getDeletionStatus(server, person)).toBe('done');
+  test('keeps its delivery contact', async () => {
+    expect((await getOrder(manager, order)).contactPhone).toBe(person.phone);
+  });
+
+  test('keeps the request from completing', async () => {
+    expect(await getDeletionStatus(server, person)).toBe('received');
+  });
+
+  test('loses its delivery contact once it is delivered', async () => {
+    await deliverOrder(order);
+    await runDueJobs();
+
+    expect(await getOrder(manager, order)).toMatchObject({ contactName: null, contactPhone: null });
+  });
+
+  test('completes the request once it is delivered', async () => {
+    await deliverOrder(order);
+    await runDueJobs();
+
+    expect(await getDeletionStatus(server, person)).toBe('done');
+  });
 });
 
 test("other people's contacts stay", async () => {
@@ -217,4 +243,21 @@ test.each([
 
 test('the grievance contact is public', async () => {
   expect((await callAs().get('/grievance-contact')).body).toEqual(context.config.grievanceContact);
+});
+
+test('a deletion does not deadlock with the acceptance of an invitation', async () => {
+  const invitee = await createUser(context);
+  const { body: invitation } = await callAs(await createBuyer(context)).post('/team/invitations', {
+    phone: invitee.phone,
+  });
+
+  const responses = await forceRace(context, {
+    lockQuery: `select from users where id = '${invitee.userId}' for update`,
+    contenders: [
+      () => callAs(invitee).post('/me/deletion-request'),
+      () => callAs(invitee).post(`/invitations/${invitation.id}/accept`, {}),
+    ],
+  });
+
+  expect(responses.map(({ status }) => status)).toEqual([204, 404]);
 });

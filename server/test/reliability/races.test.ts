@@ -9,7 +9,7 @@ import { createBuyer, createColleague, createPhone, createSeller } from '../supp
 import { approveCredit, createUnpaidOrder, fillCart } from '../support/orders';
 import { createProduct, getStock } from '../support/products';
 import { startTestServer } from '../support/test-server';
-import { forceRace } from './force-race';
+import { forceRace } from '../support/force-race';
 
 const POOL_SIZE = 6;
 

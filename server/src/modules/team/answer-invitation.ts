@@ -7,6 +7,7 @@ import { createNotFoundError, requireFound } from '../../errors';
 import type { SignedInUser } from '../auth/actors';
 import type { Tokens } from '../auth/schemas';
 import { issueTokens } from '../auth/sessions';
+import { lockCart } from '../cart/lock-cart';
 import { announceAccountChange } from '../companies/announce-account-change';
 import { lockCompany } from '../companies/lock-company';
 import { joinCompany } from '../companies/users';
@@ -37,6 +38,8 @@ export function acceptInvitation(
   input: { invitationId: string; userName?: string },
 ): Promise<Tokens> {
   return runInTransaction(context.db, async (tx) => {
+    // A deletion takes this lock first too. Without it, the two would lock the user and the invitation in opposite order.
+    await lockCart(tx, userId);
     const now = context.clock.now();
     const companyId = await consumeInvitation(tx, userId, input.invitationId, now);
     await joinCompany(tx, { userId, companyId, name: input.userName, isTeamManager: false, joinedAt: now });
