@@ -27,6 +27,15 @@ test('sign-in', async ({ page, openApp }) => {
   await captureState(page, 'auth-language-sheet');
 });
 
+test('sign-in offline', async ({ page, context, openApp }) => {
+  await openApp();
+  await page.getByLabel('Mobile number').fill('98765 43210');
+  await context.setOffline(true);
+  await getButton(page, 'Send code').click();
+  await page.getByText('Dhuri cannot be reached').waitFor();
+  await captureState(page, 'auth-sign-in-offline');
+});
+
 test('code entry', async ({ page, server, openApp }) => {
   await openApp();
   await requestCode(page);
@@ -40,7 +49,11 @@ test('code entry', async ({ page, server, openApp }) => {
   }
   await captureState(page, 'auth-code-invalid');
 
+  const releaseRequests = await stallRequests(page, '/auth/otp/verify');
   await page.getByLabel('6-digit code').fill(wrongCode);
+  await captureState(page, 'auth-code-submitting');
+
+  releaseRequests();
   await page.getByText('This number is locked').waitFor();
   await captureState(page, 'auth-code-locked');
 });
@@ -60,8 +73,12 @@ test('role and company setup', async ({ page, context, server, openApp }) => {
   await captureState(page, 'auth-company-invalid');
 
   await failRequests(page, '/companies');
+  const releaseRequests = await stallRequests(page, '/companies');
   await fillCompany(page, { pincode: '411026' });
   await getButton(page, 'Start buying').click();
+  await captureState(page, 'auth-company-submitting');
+
+  releaseRequests();
   await page.getByText('Something went wrong').waitFor();
   await captureState(page, 'auth-company-error');
 

@@ -94,6 +94,10 @@ test('results that differ from the query', async ({ page, server, openApp }) => 
   await searchFor(page, 'yellow helmet');
   await waitForText(page, /from the products saved/);
   await captureState(page, 'catalog-results-offline');
+
+  await searchFor(page, 'bench vice');
+  await waitForText(page, 'No saved product matches');
+  await captureState(page, 'catalog-results-offline-empty');
 });
 
 test('a product', async ({ page, server, openApp }) => {
@@ -175,4 +179,34 @@ test('buy again', async ({ page, server, openApp }) => {
     .first()
     .click();
   await captureContent(page, 'catalog-buy-again');
+
+  await page.context().setOffline(true);
+  await waitForText(page, /You are offline/);
+  await captureState(page, 'catalog-buy-again-offline');
+});
+
+test('buy again from an order while it loads, fails or is empty', async ({ page, server, openApp }) => {
+  const buyer = await server.signIn(TEST_LOGINS.buyer);
+  const [order] = (await buyer.get('/orders')).items;
+  await editResponses(page, '/reorder-items', () => ({ quotedLineCount: 0, items: [] }));
+  const restoreRequests = await failRequests(page, '/reorder-items', { status: 400 });
+  const resumeRequests = await stallRequests(page, '/reorder-items');
+  await openApp(buyer, { link: `dhuri://orders/${order.id}` });
+  await getButton(page, 'Buy again').click();
+  await captureState(page, 'catalog-buy-again-loading');
+
+  resumeRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'catalog-buy-again-error');
+
+  await restoreRequests();
+  await getButton(page, 'Retry').click();
+  await waitForText(page, 'What you order will appear here');
+  await captureState(page, 'catalog-buy-again-empty');
+});
+
+test('a product that is no longer listed', async ({ page, server, openApp }) => {
+  await openApp(await server.signUp(), { link: 'dhuri://products/00000000-0000-4000-8000-000000000000' });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureState(page, 'catalog-product-not-found');
 });

@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** Leaves room for the vowel signs above and below a letter, which a phone clips at the line box. */
+const MIN_DEVANAGARI_LINE_SCALE = 1.4;
 const DEVANAGARI_LETTER = /[\u0900-\u097F]/;
 
 function hasDevanagari(children: ReactNode): boolean {
@@ -21,7 +23,15 @@ function hasDevanagari(children: ReactNode): boolean {
  * Letter spacing would break the line that joins the letters of a word.
  */
 function getDevanagariStyle(variant: TextVariant): TextStyle {
-  return { fontFamily: 'System', fontWeight: fontWeights[typography[variant].fontFamily], letterSpacing: 0 };
+  // The section label's small size relies on capital letters, which Devanagari does not have.
+  const { fontFamily, fontSize, lineHeight } = typography[variant === 'sectionLabel' ? 'smallStrong' : variant];
+  return {
+    fontFamily: 'System',
+    fontWeight: fontWeights[fontFamily],
+    fontSize,
+    lineHeight: Math.max(lineHeight, Math.round(fontSize * MIN_DEVANAGARI_LINE_SCALE)),
+    letterSpacing: 0,
+  };
 }
 
 export function AppText({

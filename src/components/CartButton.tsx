@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenCart } from '../hooks/useAppNavigation';
 import { useCart } from '../hooks/useCart';
 import { IconButton } from './IconButton';
 
 export function CartButton({ isOnBrand }: { isOnBrand?: boolean }): ReactElement {
   const { t } = useTranslation('cart');
-  const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const count = useCart().data?.lineCount ?? 0;
 
   return (
@@ -15,7 +15,7 @@ export function CartButton({ isOnBrand }: { isOnBrand?: boolean }): ReactElement
       label={count === 0 ? t('button.empty') : t('button.filled', { count })}
       count={count}
       isOnBrand={isOnBrand}
-      onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
+      onPress={openCart}
     />
   );
 }

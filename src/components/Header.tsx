@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   compactSide: { flexDirection: 'row', minWidth: spacing.sm },
   actions: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
   content: { flex: 1 },
 });

@@ -11,13 +11,15 @@ import { Divider } from './Divider';
 import { QueryContent } from './QueryContent';
 import { ScrollContent } from './ScrollContent';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListHeaderComponent'> {
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListHeaderComponent' | 'onRefresh'> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   /** Shown when the first page has no items. */
   empty: ReactNode;
   skeleton?: ReactNode;
   /** Scrolls with the items, and stays in the loading, error and empty states. */
   header?: ReactElement;
+  /** Replaces the refetch of `query` on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list over an infinite query, with every query state, paging and pull to refresh. */
@@ -26,16 +28,17 @@ export function PagedList<Item extends { id: string }>({
   empty,
   skeleton,
   header,
+  onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(onRefresh);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   if (items.length === 0) {
     return (
-      <ScrollContent onRefresh={query.refetch}>
+      <ScrollContent onRefresh={onRefresh}>
         {header}
         <QueryContent query={query} skeleton={skeleton}>
           {() => empty}

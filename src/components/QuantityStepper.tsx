@@ -1,12 +1,11 @@
 import { MAX_QUANTITY, parseWholeNumber } from '@dhuri/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, sizes, typography } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing, typography } from '../constants/theme';
+import { AppText } from './AppText';
 import { BareTextInput } from './form/BareTextInput';
 import { IconButton } from './IconButton';
-
-const DIGIT_WIDTH = 11;
 
 interface QuantityStepperProps {
   value: number;
@@ -30,7 +29,7 @@ export function QuantityStepper({
   itemName,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+
   // Holds text that is not a quantity, such as the empty string between deleting one number and typing the next.
   const [invalidText, setInvalidText] = useState<string | null>(null);
   const text = invalidText ?? String(value);
@@ -61,16 +60,23 @@ export function QuantityStepper({
           onPress={() => changeQuantity(value - 1)}
         />
       )}
-      <BareTextInput
-        aria-label={itemName ? t('stepper.quantityOf', { name: itemName }) : t('stepper.quantity')}
-        value={text}
-        onChangeText={changeText}
-        onBlur={() => setInvalidText(null)}
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
-        style={[styles.input, { width: Math.max(sizes.touchTarget, text.length * DIGIT_WIDTH * fontScale) }]}
-      />
+      <View style={styles.field}>
+        {/* An input does not grow with its text, so invisible digits of the same count set the width. */}
+        <AppText aria-hidden variant="button" style={styles.sizer}>
+          {'0'.repeat(text.length)}
+        </AppText>
+        <BareTextInput
+          aria-label={itemName ? t('stepper.quantityOf', { name: itemName }) : t('stepper.quantity')}
+          value={text}
+          onChangeText={changeText}
+          onBlur={() => setInvalidText(null)}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+
+          style={styles.input}
+        />
+      </View>
       <IconButton
         icon="add-outline"
         color="primary"
@@ -91,5 +97,13 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  input: { fontFamily: typography.strong.fontFamily, textAlign: 'center' },
+  field: { minWidth: sizes.touchTarget, flexShrink: 1 },
+  sizer: { opacity: 0, paddingHorizontal: spacing.xs / 2 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    fontFamily: typography.strong.fontFamily,
+    textAlign: 'center',
+  },
 });

@@ -48,3 +48,13 @@ test('says offline that uncached data is not saved', async () => {
 
   expect(screen.getByText('Not saved on this phone yet')).toBeOnTheScreen();
 });
+
+test('a record that does not exist leads back', async () => {
+  const { getCurrentRoute } = await renderQuery({
+    error: new ApiError(404, { code: 'not_found', message: 'No order' }),
+  });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Go back' }));
+
+  expect(getCurrentRoute().name).toBe('Tabs');
+});

@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.track },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.input },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
 });

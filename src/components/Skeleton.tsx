@@ -6,6 +6,7 @@ import { colors, opacities, radii, sizes, spacing } from '../constants/theme';
 import { Group } from './Group';
 
 const LINE_HEIGHT = 12;
+const LINE_WIDTHS = ['85%', '55%', '35%', '70%'] as const;
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {
@@ -39,17 +40,23 @@ interface ListSkeletonProps {
   rowCount?: number;
   /** 0 omits the image. */
   imageSize?: number;
+  lineCount?: 2 | 3 | 4;
 }
 
-export function ListSkeleton({ rowCount = 6, imageSize = sizes.thumbnail }: ListSkeletonProps): ReactElement {
+export function ListSkeleton({
+  rowCount = 6,
+  imageSize = sizes.thumbnail,
+  lineCount = 2,
+}: ListSkeletonProps): ReactElement {
   return (
     <Group hasDividers>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           {imageSize > 0 && <Skeleton width={imageSize} height={imageSize} />}
           <View style={styles.lines}>
-            <Skeleton width="85%" />
-            <Skeleton width="55%" />
+            {LINE_WIDTHS.slice(0, lineCount).map((width) => (
+              <Skeleton key={width} width={width} />
+            ))}
           </View>
         </View>
       ))}

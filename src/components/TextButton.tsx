@@ -8,6 +8,7 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  role?: 'button' | 'link';
   'aria-label'?: string;
 }
 

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { renderComponent } from '../../test/render';
+import { Header } from './Header';
 import { showToast } from './toast';
 
 test('shows and announces the message', async () => {
@@ -18,4 +19,13 @@ test('plays the error haptic for a failure', async () => {
   act(() => showToast({ tone: 'danger', message: 'Not saved' }));
 
   expect(device.haptics.playError).toHaveBeenCalled();
+});
+
+test('withdraws its action when the user leaves the screen', async () => {
+  await renderComponent(<Header title="Cart" />);
+  act(() => showToast({ message: 'Removed from the cart', action: { label: 'Undo', onPress: jest.fn() } }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNetworkStatus } from '../context/NetworkContext';
 import { useAddOrderToCart } from '../hooks/useAddOrderToCart';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenCart } from '../hooks/useAppNavigation';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useRefreshPayment } from '../hooks/useOrderPayment';
 import { useCancelOrder, type Order } from '../hooks/useOrders';
@@ -67,7 +67,7 @@ function PendingPayment({ order }: { order: Order }): ReactElement {
 function CancelledBeforePayment({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('cart');
   const getErrorMessage = useErrorMessage('cart');
-  const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const addOrderToCart = useAddOrderToCart();
 
   return (
@@ -82,7 +82,7 @@ function CancelledBeforePayment({ order }: { order: Order }): ReactElement {
         isLoading={addOrderToCart.isPending}
         onPress={() =>
           addOrderToCart.mutate(order, {
-            onSuccess: () => navigation.navigate('Cart', undefined, { pop: true }),
+            onSuccess: openCart,
             onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
           })
         }

@@ -17,3 +17,8 @@ export function showToast(toast: Toast): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+/** An action such as Undo applies to the screen that offered it, so call this when the screen changes. */
+export function hideActionToast(): void {
+  if (useToastStore.getState().toast?.action) hideToast();
+}

@@ -10,3 +10,9 @@ export function useOpenTab(): (tabName: TabName) => void {
   const navigation = useAppNavigation();
   return (tabName) => navigation.navigate('Tabs', { screen: tabName }, { pop: true });
 }
+
+/** Returns a function that opens the cart, or returns to it when it is already in the stack. */
+export function useOpenCart(): () => void {
+  const navigation = useAppNavigation();
+  return () => navigation.navigate('Cart', undefined, { pop: true });
+}

@@ -7,6 +7,7 @@ import { ConfirmDialogHost } from '../components/ConfirmDialogHost';
 import { useHasOpenSheet } from '../components/openSheets';
 import { DeliveryPincodeProvider } from '../components/pincode/DeliveryPincodeProvider';
 import { PincodeSheet } from '../components/pincode/PincodeSheet';
+import { hideActionToast } from '../components/toast';
 import { ToastHost } from '../components/ToastHost';
 import { colors, fonts } from '../constants/theme';
 
@@ -50,7 +51,12 @@ export function NavigationShell({ resetKey, children }: NavigationShellProps): R
   return (
     <>
       <StatusBar style="dark" />
-      <NavigationContainer key={resetKey} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        key={resetKey}
+        theme={NAVIGATION_THEME}
+        documentTitle={{ enabled: false }}
+        onStateChange={hideActionToast}
+      >
         <DeliveryPincodeProvider>
           <BottomSheetModalProvider>
             <SheetBackground>{children}</SheetBackground>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { createApiStub } from '../../test/apiStub';
+import { createProduct, createProductPage } from '../../test/fixtures/products';
 import { createMe } from '../../test/me';
 import { renderApp } from '../../test/render';
 import { BUYER, createTokens } from '../../test/session';
@@ -62,4 +63,15 @@ test('tells the server when the language changes', async () => {
   await act(() => changeLanguage('hi'));
 
   await waitFor(() => expect(api.getRequests('PATCH', '/me')[0]?.body).toEqual({ language: 'hi' }));
+});
+
+test('product results keep the tab bar', async () => {
+  const api = stubBuyer();
+  api.get('/products', createProductPage([createProduct()]));
+  await renderApp({ api });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Cutting tools' }));
+
+  expect(await screen.findByText('Karvex Carbide End Mill 6 mm')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Catalogue')).toBeOnTheScreen();
 });

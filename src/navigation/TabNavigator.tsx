@@ -38,6 +38,7 @@ function TabNavigator({ tabNames, badgeCounts }: TabNavigatorProps): ReactElemen
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
+        popToTopOnBlur: true,
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarBadge: badgeCounts?.[route.name] || undefined,
@@ -61,10 +62,9 @@ function TabNavigator({ tabNames, badgeCounts }: TabNavigatorProps): ReactElemen
           ),
       })}
     >
-      {tabNames.map((name) => {
-        const component = getTabScreen(name);
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      {tabNames.map((name) => (
+        <Tab.Screen key={name} name={name} component={getTabScreen(name)} />
+      ))}
     </Tab.Navigator>
   );
 }

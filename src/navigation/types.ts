@@ -8,6 +8,8 @@ export type TabParamList = Record<TabName, undefined>;
 /** The params of every route. Each file in `routes/` adds those of its area by declaration merging. */
 export interface RouteParams {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** The first screen of a tab that has its own stack. */
+  TabRoot: undefined;
 }
 
 export type RouteName = keyof RouteParams;

@@ -10,6 +10,7 @@ import {
   parseRupees,
   parseWholeNumber,
 } from '@dhuri/domain';
+import type { ParseKeys } from 'i18next';
 import { string, type StringSchema } from 'yup';
 import { i18next } from '../i18n';
 
@@ -24,10 +25,21 @@ export function createFieldSchema(getError: (text: string) => string | null): St
   });
 }
 
-export function createTextSchema(options: { maxLength: number; isOptional?: boolean }): StringSchema {
+interface TextSchemaOptions {
+  maxLength: number;
+  isOptional?: boolean;
+  /** The message for empty text. */
+  requiredKey?: ParseKeys;
+}
+
+export function createTextSchema({
+  maxLength,
+  isOptional,
+  requiredKey = 'validation.required',
+}: TextSchemaOptions): StringSchema {
   return createFieldSchema((text) => {
-    if (normalizeTypedText(text) === '') return options.isOptional ? null : i18next.t('validation.required');
-    return text.trim().length > options.maxLength ? i18next.t('validation.tooLong', { max: options.maxLength }) : null;
+    if (normalizeTypedText(text) === '') return isOptional ? null : i18next.t(requiredKey);
+    return text.trim().length > maxLength ? i18next.t('validation.tooLong', { max: maxLength }) : null;
   });
 }
 

@@ -40,6 +40,8 @@ type MonthKey = keyof CommonResources['dates']['months'];
 type WeekdayKey = keyof CommonResources['dates']['weekdays'];
 type StateKey = keyof CommonResources['states'];
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Returns a Date whose UTC fields are the IST wall-clock fields of `date`. */
 function shiftToIst(date: DateInput): Date {
   return new Date(new Date(date).getTime() + IST_OFFSET_MS);
@@ -56,7 +58,8 @@ export function createFormatters(t: TFunction, getNowMs: () => number = Date.now
   const getWeekdayName = (date: DateInput) => t(`dates.weekdays.${String(shiftToIst(date).getUTCDay()) as WeekdayKey}`);
   const getUnitName = (unit: Unit, count = 1) => t(`units.${unit}`, { count });
 
-  const formatDayAndMonth = (date: DateInput) => `${shiftToIst(date).getUTCDate()} ${getMonthName(date)}`;
+  const formatDayAndMonth = (date: DateInput) =>
+    `${shiftToIst(date).getUTCDate()}${NO_BREAK_SPACE}${getMonthName(date)}`;
   const formatFullDate = (date: DateInput) => `${formatDayAndMonth(date)} ${getYear(date)}`;
   const formatDate = (date: DateInput) =>
     getYear(date) === getYear(getNowMs()) ? formatDayAndMonth(date) : formatFullDate(date);
@@ -70,7 +73,7 @@ export function createFormatters(t: TFunction, getNowMs: () => number = Date.now
   function formatTime(instant: DateInput): string {
     const hours = shiftToIst(instant).getUTCHours();
     const minutes = String(shiftToIst(instant).getUTCMinutes()).padStart(2, '0');
-    return `${hours % 12 || 12}:${minutes} ${t(hours < 12 ? 'dates.am' : 'dates.pm')}`;
+    return `${hours % 12 || 12}:${minutes}${NO_BREAK_SPACE}${t(hours < 12 ? 'dates.am' : 'dates.pm')}`;
   }
 
   return {

@@ -15,7 +15,8 @@ export interface AddressValues {
 export const addressFieldSchemas = {
   line1: createTextSchema({ maxLength: MAX_LINE_TEXT_LENGTH }),
   pincode: pincodeSchema,
-  city: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
+  // The row of pin code and city shows one list of errors, so this one names its field.
+  city: createTextSchema({ maxLength: MAX_NAME_LENGTH, requiredKey: 'validation.city' }),
 };
 
 /** The fields of `AddressValues` in the enclosing form. The pin code fills the city, unless the user typed one. */

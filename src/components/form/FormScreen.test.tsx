@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useFormik } from 'formik';
 import { object } from 'yup';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { pincodeSchema } from '../../utils/fieldSchemas';
 import { Header } from '../Header';
@@ -20,8 +21,6 @@ function PincodeFormScreen({ navigation }) {
     </FormScreen>
   );
 }
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('shows an error after the user leaves an invalid field', async () => {
   await renderScreen(PincodeFormScreen);

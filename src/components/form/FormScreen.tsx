@@ -57,5 +57,5 @@ export function FormScreen<Values>({
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.lg },
+  padded: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.lg },
 });

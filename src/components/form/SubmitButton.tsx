@@ -5,14 +5,14 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 /** Submits the enclosing form, except offline. Above it shows the form's `status`: why the last submit failed. */
-export function SubmitButton({ label }: { label: string }): ReactElement {
+export function SubmitButton({ label, variant }: { label: string; variant?: 'danger' }): ReactElement {
   const { isSubmitting, status, handleSubmit } = useFormikContext();
   const { isOffline } = useNetworkStatus();
 
   return (
     <>
       {status && !isSubmitting ? <Notice tone="danger" message={status} /> : null}
-      <Button label={label} isLoading={isSubmitting} isDisabled={isOffline} onPress={handleSubmit} />
+      <Button label={label} variant={variant} isLoading={isSubmitting} isDisabled={isOffline} onPress={handleSubmit} />
     </>
   );
 }

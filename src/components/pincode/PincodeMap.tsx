@@ -20,7 +20,7 @@ export function PincodeMap({ location }: { location: PincodeLocation | null | un
   return (
     <Map
       coordinates={{ latitude: shownLocation.lat, longitude: shownLocation.lng }}
-      accessibilityLabel={t('pincode.map', { place: shownLocation.district })}
+      accessibilityLabel={t('pincode.map', { district: shownLocation.district })}
       style={styles.map}
     />
   );

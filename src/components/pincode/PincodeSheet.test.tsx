@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../test/apiStub';
 import { createMe } from '../../../test/me';
 import { PUNE, stubPincodes } from '../../../test/pincodes';
@@ -23,10 +24,6 @@ async function openSheet() {
 
 async function enterPincode(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Or enter a pin code'), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('rejects a pin code that starts with 0', async () => {

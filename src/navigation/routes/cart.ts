@@ -1,6 +1,5 @@
 import { CartScreen } from '../../screens/cart/CartScreen';
 import { CheckoutScreen } from '../../screens/cart/CheckoutScreen';
-import { OrdersScreen } from '../../screens/cart/OrdersScreen';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -11,6 +10,5 @@ declare module '../types' {
 }
 
 export const cartRoutes: AreaRoutes = {
-  tabs: { Orders: OrdersScreen },
   buyer: { Cart: CartScreen, Checkout: CheckoutScreen },
 };

@@ -1,10 +1,9 @@
 import type { CategoryId } from '@dhuri/domain';
 import { CatalogScreen } from '../../screens/catalog/browse/CatalogScreen';
-import { SearchScreen } from '../../screens/catalog/browse/SearchScreen';
 import { BuyAgainScreen } from '../../screens/catalog/buyAgain/BuyAgainScreen';
 import { ProductGalleryScreen } from '../../screens/catalog/product/ProductGalleryScreen';
 import { ProductScreen } from '../../screens/catalog/product/ProductScreen';
-import { ProductResultsScreen } from '../../screens/catalog/results/ProductResultsScreen';
+import { createSearchTab, SEARCH_SCREENS } from '../createSearchTab';
 import type { AreaRoutes } from '../types';
 
 declare module '../types' {
@@ -25,10 +24,9 @@ declare module '../types' {
 }
 
 export const catalogRoutes: AreaRoutes = {
-  tabs: { Catalog: CatalogScreen },
+  tabs: { Catalog: createSearchTab(CatalogScreen) },
   buyer: {
-    Search: SearchScreen,
-    ProductResults: ProductResultsScreen,
+    ...SEARCH_SCREENS,
     Product: ProductScreen,
     ProductGallery: ProductGalleryScreen,
     BuyAgain: BuyAgainScreen,

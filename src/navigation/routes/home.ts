@@ -1,4 +1,5 @@
 import { HomeScreen } from '../../screens/home/HomeScreen';
+import { createSearchTab } from '../createSearchTab';
 import type { AreaRoutes } from '../types';
 
-export const homeRoutes: AreaRoutes = { tabs: { Home: HomeScreen } };
+export const homeRoutes: AreaRoutes = { tabs: { Home: createSearchTab(HomeScreen) } };

@@ -33,6 +33,6 @@ export function getStackScreens(audience: Audience): ScreenSet {
   return Object.assign({}, ...AREAS.map((area) => area[audience]));
 }
 
-export function getTabScreen(tabName: TabName): ComponentType | undefined {
-  return AREAS.map((area) => area.tabs?.[tabName]).find((screen) => screen !== undefined);
+export function getTabScreen(tabName: TabName): ComponentType {
+  return Object.assign({}, ...AREAS.map((area) => area.tabs))[tabName];
 }

@@ -1,5 +1,6 @@
 import { ClaimScreen } from '../../screens/orders/ClaimScreen';
 import { OrderScreen } from '../../screens/orders/OrderScreen';
+import { OrdersScreen } from '../../screens/orders/OrdersScreen';
 import { ReportProblemScreen } from '../../screens/orders/ReportProblemScreen';
 import type { AreaRoutes } from '../types';
 
@@ -12,6 +13,7 @@ declare module '../types' {
 }
 
 export const ordersRoutes: AreaRoutes = {
+  tabs: { Orders: OrdersScreen },
   buyer: { Order: OrderScreen, ReportProblem: ReportProblemScreen, Claim: ClaimScreen },
   seller: { Claim: ClaimScreen },
 };

@@ -17,7 +17,6 @@ import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCredit } from '../../hooks/useCredit';
 import { useCreditEntries } from '../../hooks/useCreditEntries';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { CreditCard, type CreditCardProps } from './CreditCard';
 import { DueRow, EntryRow } from './CreditRows';
 
@@ -62,7 +61,6 @@ function StatementHeader({ account, dues }: CreditCardProps): ReactElement {
 function Statement({ onRefresh, ...credit }: CreditCardProps & { onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation('account');
   const query = useCreditEntries();
-  const refreshProps = usePullToRefresh(() => Promise.all([onRefresh(), query.refetch()]));
 
   return (
     <PagedList
@@ -74,7 +72,7 @@ function Statement({ onRefresh, ...credit }: CreditCardProps & { onRefresh: () =
           <ListRow icon="cart-outline" title={t('credit.noEntriesTitle')} subtitle={t('credit.noEntriesMessage')} />
         </Group>
       }
-      {...refreshProps}
+      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
     />
   );
 }

@@ -25,7 +25,7 @@ export function CompanyCorrectionScreen({ navigation, route }: RouteProps<'Compa
       try {
         await resubmitCompany.mutateAsync(toCompanyDetails(values));
         showToast({ message: t('verification.resubmitted') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
         setStatus(getErrorMessage(error));
       }

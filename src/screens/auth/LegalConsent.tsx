@@ -1,31 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { TextButton } from '../../components/TextButton';
+import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-function LegalLink({ document, children }: { document: 'terms' | 'privacy'; children?: ReactNode }): ReactElement {
+const DOCUMENTS = ['terms', 'privacy'] as const;
+
+/** The links are outside the sentence, because inline text cannot have a full touch target. */
+export function LegalConsent(): ReactElement {
+  const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
+
   return (
-    <AppText
-      role="link"
-      variant="captionStrong"
-      color="primary"
-      onPress={() => navigation.navigate('Legal', { document })}
-    >
-      {children}
-    </AppText>
+    <View>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('signIn.consent')}
+      </AppText>
+      <View style={styles.links}>
+        {DOCUMENTS.map((document) => (
+          <TextButton
+            key={document}
+            role="link"
+            label={t(`signIn.documents.${document}`)}
+            onPress={() => navigation.navigate('Legal', { document })}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
-export function LegalConsent(): ReactElement {
-  const { t } = useTranslation('auth');
-  return (
-    <AppText variant="caption" color="textSecondary" align="center">
-      <Trans
-        t={t}
-        i18nKey="signIn.consent"
-        components={{ terms: <LegalLink document="terms" />, privacy: <LegalLink document="privacy" /> }}
-      />
-    </AppText>
-  );
-}
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, paddingVertical: spacing.sm },
+});

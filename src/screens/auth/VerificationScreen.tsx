@@ -22,6 +22,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
 import type { RouteProps } from '../../navigation/types';
 import type { Schema } from '../../services/api/types';
+import { formatAddress } from '../../utils/formatAddress';
 import { AccountExitActions } from './AccountExitActions';
 
 const STATUS_ICON_SIZE = 72;
@@ -115,7 +116,6 @@ function VerificationStatus({ company }: { company: Schema<'Company'> }): ReactE
 function SubmittedDetails({ company }: { company: Schema<'Company'> }): ReactElement {
   const { t } = useTranslation('auth');
   const { getStateName } = useFormatters();
-  const { line1, city, pincode } = company.billingAddress;
 
   return (
     <>
@@ -124,7 +124,7 @@ function SubmittedDetails({ company }: { company: Schema<'Company'> }): ReactEle
         <KeyValueRow label={t('company.legalName')} value={company.legalName} />
         <KeyValueRow label={t('company.gstin')} value={company.gstin} />
         <KeyValueRow label={t('verification.state')} value={getStateName(company.stateCode)} />
-        <KeyValueRow label={t('company.address')} value={`${line1}, ${city} ${pincode}`} />
+        <KeyValueRow label={t('company.address')} value={formatAddress(company.billingAddress)} />
       </Group>
     </>
   );

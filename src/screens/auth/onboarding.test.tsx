@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../test/apiStub';
 import { COMPANY, createMe } from '../../../test/me';
 import { stubPincodes } from '../../../test/pincodes';
@@ -24,10 +25,6 @@ function renderSetup(api = stubOnboarding()) {
 async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel))
     fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function fillCompany() {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../test/apiStub';
 import { createCart, createCartLine, stubCart } from '../../../test/fixtures/cart';
 import { renderScreen } from '../../../test/render';
@@ -24,7 +25,6 @@ async function renderCart(lines = [createCartLine()], cartOptions?) {
 
 const typeQuantity = (text, name = 'End mill') =>
   fireEvent.changeText(screen.getByLabelText(`Quantity of ${name}`), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getCheckoutButton = () => screen.getByRole('button', { name: 'Checkout' });
 const setConnected = (device, isConnected) => act(async () => device.setConnected(isConnected));
 

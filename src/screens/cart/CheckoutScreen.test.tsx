@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse, failWithNetworkError } from '../../../test/apiStub';
 import { createCart, createCartLine, stubCart } from '../../../test/fixtures/cart';
 import { createMe } from '../../../test/me';
@@ -37,7 +38,6 @@ async function renderCheckout(account = null) {
   return { ...rendered, listCheckouts: () => api.getRequests('POST', '/orders') };
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const findCreditOption = () => screen.findByRole('radio', { name: /Credit terms/ });
 
 function respondWithPriceRise(api) {

@@ -17,15 +17,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSelectCartAddress } from '../../hooks/useCart';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { CartView } from '../../services/offline/cartView';
+import { formatAddress } from '../../utils/formatAddress';
 
 interface AddressChoicesProps {
   selectedId: string | undefined;
   onSelected: () => void;
   onAdd: () => void;
-}
-
-function formatAddress({ line1, city, pincode }: NonNullable<CartView['address']>): string {
-  return `${line1}, ${city} ${pincode}`;
 }
 
 function AddressChoices({ selectedId, onSelected, onAdd }: AddressChoicesProps): ReactElement {

@@ -19,11 +19,7 @@ interface SearchButtonProps {
 export function SearchButton({ text, onPress }: SearchButtonProps): ReactElement {
   const { t } = useTranslation('catalog');
   return (
-    <Touchable
-      aria-label={text ? t('search.change', { text }) : t('search.placeholder')}
-      onPress={onPress}
-      style={styles.box}
-    >
+    <Touchable aria-label={text ? t('search.change', { text }) : t('search.open')} onPress={onPress} style={styles.box}>
       <Icon name="search" color="textSecondary" size={sizes.iconMedium} />
       <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.text}>
         {text ?? t('search.placeholder')}

@@ -19,13 +19,13 @@ export function summarizeSpecs({ name, specs }: Pick<ProductSummary, 'name' | 's
     .join(' · ');
 }
 
-/** Returns null when there is no estimate because the pin code is unknown. */
+/** Returns null when there is no estimate, because the pin code is unknown or the product is out of stock. */
 export function describeDelivery(
-  delivery: ProductSummary['delivery'],
+  { delivery, stock }: ProductSummary,
   t: TFunction<'catalog'>,
   formatters: Formatters,
 ): string | null {
-  if (!delivery) return null;
+  if (!delivery || stock === 0) return null;
   return delivery.isDeliverable
     ? t('delivery.by', { date: formatters.formatWeekdayDate(delivery.eta) })
     : t('delivery.unavailableShort');

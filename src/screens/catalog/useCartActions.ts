@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenCart } from '../../hooks/useAppNavigation';
 import { useAddCartLines, useSetCartLines } from '../../hooks/useCart';
 import type { Schema } from '../../services/api/types';
 import type { CartEdit, CartRefusal } from '../../services/offline/cartQueue';
@@ -25,7 +25,7 @@ export function toCartEdit({ product: { id, name, thumbnailUrl, unit, priceTiers
 
 export function useCartActions(): CartActions {
   const { t } = useTranslation(['catalog', 'cart', 'common']);
-  const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const setCartLines = useSetCartLines();
   const addCartLines = useAddCartLines();
 
@@ -46,7 +46,7 @@ export function useCartActions(): CartActions {
       if (refusal) return showRefusal(refusal);
       showToast({
         message: isPending ? t('cart.addedOffline') : t('cart.added'),
-        action: { label: t('cart.view'), onPress: () => navigation.navigate('Cart') },
+        action: { label: t('cart.view'), onPress: openCart },
       });
     },
 

@@ -65,10 +65,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     borderTopWidth: 0,
   },
-  cell: { width: '33.3%', gap: spacing.xs },
+  cell: { width: '33.3%', paddingHorizontal: spacing.xs, gap: spacing.xs },
   tile: {
     height: TILE_HEIGHT,
-    marginHorizontal: spacing.xs,
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

@@ -1,4 +1,4 @@
-import { formatRupees, getTierUnitPaise } from '@dhuri/domain';
+import { formatRupees, getTierUnitPaise, getTradeName } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +30,7 @@ export function OfferSummary({ product, qty }: { product: ListProduct; qty: numb
           {arrival && !blocker ? `${price} · ${arrival}` : price}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {seller.name}
+          {getTradeName(seller.name)}
         </AppText>
         {blocker && (
           <AppText variant="smallStrong" color="danger">

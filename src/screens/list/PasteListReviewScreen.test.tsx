@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../test/apiStub';
 import { createProduct, stubCartEdits } from '../../../test/fixtures/products';
 import { renderScreen } from '../../../test/render';
@@ -36,8 +37,6 @@ async function renderReview(lines, api = createApiStub()) {
   });
   return { ...rendered, getSentLines };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseOption(line, name) {
   await pressButton(`Change ${line.text}`);

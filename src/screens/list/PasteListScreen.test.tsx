@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { PasteListScreen } from './PasteListScreen';
 
@@ -8,8 +9,6 @@ async function typeList(text) {
   const input = await screen.findByLabelText('Your list');
   await act(async () => fireEvent.changeText(input, text));
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('counts the items and opens the review with the text', async () => {
   const { getCurrentRoute } = await renderPasteList();

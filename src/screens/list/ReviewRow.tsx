@@ -74,7 +74,12 @@ export function ReviewRow({ line, onEdit, onOpenOptions }: ReviewRowProps): Reac
 
       {status !== 'skipped' && (
         <View style={[styles.row, styles.controls]}>
-          <QuantityStepper value={qty} itemName={text} onChange={(newQty) => onEdit({ qty: newQty })} />
+          <QuantityStepper
+            key={line.index}
+            value={qty}
+            itemName={text}
+            onChange={(newQty) => onEdit({ qty: newQty })}
+          />
           {product && doubts.length > 0 && !blocker && (
             <Button
               variant="tinted"

@@ -30,7 +30,7 @@ test('shows the steps that have happened and those still to come', async () => {
 
   const steps = await screen.findAllByRole('listitem');
 
-  expect(steps.map((step) => step.props['aria-label'].replace(/, 4 Mar.*/, ''))).toEqual([
+  expect(steps.map((step) => step.props['aria-label'].replace(/, 4\sMar.*/, ''))).toEqual([
     'Order placed',
     'Accepted by seller',
     'Shipped',

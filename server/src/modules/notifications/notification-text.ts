@@ -51,16 +51,16 @@ const HINDI: Templates = {
   'claim.rejected': ['{reference} का क्लेम नामंज़ूर हुआ', 'कारण ऑर्डर में देखें।'],
   'rfq.created': ['नई रिक्वेस्ट {reference}', 'एक खरीदार को आपकी कैटेगरी में कोटेशन चाहिए।'],
   'rfq.withdrawn': ['रिक्वेस्ट {reference} वापस ली गई', 'खरीदार को अब इसके कोटेशन नहीं चाहिए।'],
-  'quote.sent': ['{reference} पर नया कोटेशन', '{company} का भाव शिपिंग और GST के साथ {amount} है।'],
-  'quote.revised': ['{reference} का कोटेशन बदला', '{company} का नया भाव शिपिंग और GST के साथ {amount} है।'],
+  'quote.sent': ['{reference} पर नया कोटेशन', '{company} का दाम शिपिंग और GST के साथ {amount} है।'],
+  'quote.revised': ['{reference} का कोटेशन बदला', '{company} का नया दाम शिपिंग और GST के साथ {amount} है।'],
   'quote.accepted': ['{reference} पर आपका कोटेशन चुना गया', '{company} ने इसे स्वीकार किया। उनके चेकआउट के बाद ऑर्डर आएगा।'],
   'quote.lost': ['रिक्वेस्ट {reference} का फ़ैसला हुआ', 'खरीदार ने दूसरा कोटेशन चुना।'],
   'ticket.replied': ['सपोर्ट ने जवाब दिया', '{reference} में नया मैसेज है।'],
   'ticket.closed': ['सपोर्ट ने {reference} बंद किया', 'और मदद चाहिए तो हमें फिर लिखें।'],
-  'company.verified': ['आप वेरिफ़ाइड सेलर हैं', 'अब आप ऑर्डर ले सकते हैं और कोटेशन भेज सकते हैं।'],
+  'company.verified': ['आप वेरिफ़ाइड विक्रेता हैं', 'अब आप ऑर्डर ले सकते हैं और कोटेशन भेज सकते हैं।'],
   'company.rejected': ['आपकी कंपनी वेरिफ़ाई नहीं हो सकी', 'कारण देखें, जानकारी सुधारें और फिर भेजें।'],
   'credit.updated': ['क्रेडिट लिमिट बदली', 'आपकी क्रेडिट लिमिट अब {amount} है।'],
-  'credit.repaid': ['भुगतान मिल गया', 'आपके खाते में {amount} जमा हुए।'],
+  'credit.repaid': ['पेमेंट मिल गया', 'आपके अकाउंट में {amount} जमा हुए।'],
 };
 
 const TEMPLATES: Record<Language, Templates> = { en: ENGLISH, hi: HINDI };

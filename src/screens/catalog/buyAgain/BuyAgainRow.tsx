@@ -15,7 +15,7 @@ import type { Schema } from '../../../services/api/types';
 import { ChangePills } from './ChangePills';
 import { getReorderStatus } from './reorderChanges';
 
-const IMAGE_SIZE = 64;
+export const ROW_IMAGE_SIZE = 64;
 
 interface BuyAgainRowProps {
   item: Schema<'ReorderItem'>;
@@ -57,6 +57,7 @@ function BuyAgainControls({ item, qty, onChangeQty }: BuyAgainRowProps): ReactEl
         />
       ) : (
         <QuantityStepper
+          key={product.id}
           value={qty}
           max={product.stock}
           itemName={name}
@@ -83,7 +84,7 @@ export function BuyAgainRow({ item, qty, onChangeQty }: BuyAgainRowProps): React
 
   return (
     <View style={styles.row}>
-      <ProductImage url={thumbnailUrl} size={IMAGE_SIZE} />
+      <ProductImage url={thumbnailUrl} size={ROW_IMAGE_SIZE} />
       <View style={[styles.fill, styles.texts]}>
         <AppText variant="strong" numberOfLines={3} style={qty > 0 && styles.nameBesideButton}>
           {name}

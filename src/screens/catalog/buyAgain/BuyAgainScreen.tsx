@@ -12,6 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { KeyboardScrollView } from '../../../components/ScrollContent';
+import { ListSkeleton } from '../../../components/Skeleton';
 import { spacing } from '../../../constants/theme';
 import { useOpenTab } from '../../../hooks/useAppNavigation';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -19,7 +20,7 @@ import { useReorderItems } from '../../../hooks/useReorderItems';
 import type { RouteProps } from '../../../navigation/types';
 import type { Schema } from '../../../services/api/types';
 import { useCartActions } from '../useCartActions';
-import { BuyAgainRow } from './BuyAgainRow';
+import { BuyAgainRow, ROW_IMAGE_SIZE } from './BuyAgainRow';
 import { getReorderStatus } from './reorderChanges';
 
 /** An order's items start selected. The items of recent orders start unselected. */
@@ -73,7 +74,7 @@ export function BuyAgainScreen({ navigation, route }: RouteProps<'BuyAgain'>): R
 
   return (
     <Screen header={<Header title={t('buyAgain.title')} />} footer={footer} dataUpdatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ListSkeleton imageSize={ROW_IMAGE_SIZE} lineCount={3} />}>
         {() =>
           items.length === 0 ? (
             emptyState

@@ -8,7 +8,7 @@ import { ProductImage } from '../../../components/ProductImage';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigation, useOpenCart } from '../../../hooks/useAppNavigation';
 import { useCartQuantity } from '../../../hooks/useCart';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
@@ -24,7 +24,7 @@ const IMAGE_SIZE = 64;
 
 function BuyAgainCard({ item }: { item: Schema<'ReorderItem'> }): ReactElement | null {
   const { t } = useTranslation('catalog');
-  const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const { formatQuantity, getUnitName } = useFormatters();
   const openProduct = useOpenProduct();
   const { addToCart } = useCartActions();
@@ -50,13 +50,7 @@ function BuyAgainCard({ item }: { item: Schema<'ReorderItem'> }): ReactElement |
         </View>
       </Touchable>
       {isInCart ? (
-        <Button
-          variant="outline"
-          size="small"
-          icon="checkmark"
-          label={t('cart.inCart')}
-          onPress={() => navigation.navigate('Cart')}
-        />
+        <Button variant="outline" size="small" icon="checkmark" label={t('cart.inCart')} onPress={openCart} />
       ) : (
         <Button
           variant="tinted"

@@ -24,8 +24,7 @@ export function OtherSellers({ products, qty }: OtherSellersProps): ReactElement
       <SectionLabel title={t('product.otherSellers')} />
       <Group hasDividers>
         {products.map((product) => {
-          const availability =
-            product.stock === 0 ? t('stock.none') : describeDelivery(product.delivery, t, formatters);
+          const availability = product.stock === 0 ? t('stock.none') : describeDelivery(product, t, formatters);
           return (
             <ProductLinkRow
               key={product.id}

@@ -122,3 +122,9 @@ test('says when the product is no longer listed', async () => {
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
 });
+
+test('a product that is out of stock has no arrival date', async () => {
+  await renderProduct({ product: createProduct({ stock: 0 }) });
+
+  expect(screen.queryByText(/Arrives by/)).toBeNull();
+});

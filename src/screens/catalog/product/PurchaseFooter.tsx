@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { QuantityStepper } from '../../../components/QuantityStepper';
 import { spacing } from '../../../constants/theme';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigation, useOpenCart } from '../../../hooks/useAppNavigation';
 import type { Schema } from '../../../services/api/types';
 import { getProductTitle } from '../productText';
 import { useCartActions } from '../useCartActions';
@@ -27,6 +27,7 @@ interface PurchaseFooterProps {
 export function PurchaseFooter({ product, qty, cartQty, isStale, onChangeQty }: PurchaseFooterProps): ReactElement {
   const { t } = useTranslation('catalog');
   const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const { addToCart } = useCartActions();
   const unitPaise = getTierUnitPaise(product.priceTiers, qty);
   const isOverStock = qty > product.stock;
@@ -63,7 +64,7 @@ export function PurchaseFooter({ product, qty, cartQty, isStale, onChangeQty }: 
       <ButtonRow>
         <Button variant="tinted" label={t('product.requestQuote')} isDisabled={isStale} onPress={requestQuote} />
         {qty === cartQty ? (
-          <Button label={t('cart.view')} onPress={() => navigation.navigate('Cart')} />
+          <Button label={t('cart.view')} onPress={openCart} />
         ) : (
           <Button
             label={cartQty === 0 ? t('cart.addToCart') : t('cart.update')}

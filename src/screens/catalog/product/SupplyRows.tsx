@@ -89,7 +89,7 @@ export function SupplyRows({ product, qty }: SupplyRowsProps): ReactElement {
           onPress={() => navigation.navigate('TicketCreate', { topic: 'bulk_scheduling', productId: product.id, qty })}
         />
       )}
-      <DeliveryRow product={product} qty={qty} />
+      {product.stock > 0 && <DeliveryRow product={product} qty={qty} />}
       <ListRow
         icon="shield-checkmark-outline"
         title={seller.name}

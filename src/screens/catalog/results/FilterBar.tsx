@@ -20,7 +20,8 @@ interface FilterBarProps {
   criteria: ProductCriteria;
   initialCriteria: ProductCriteria;
   facets: Schema<'ProductFacets'>;
-  resultCountText: string;
+  /** Undefined while the count is unknown. */
+  resultCountText: string | undefined;
   onChange: (criteria: ProductCriteria) => void;
 }
 

@@ -19,7 +19,8 @@ interface FilterFormProps {
   /** Omits the group's heading and the price range. */
   isSingleGroup: boolean;
   clearedCriteria: ProductCriteria;
-  resultCountText: string;
+  /** Undefined while the count is unknown. */
+  resultCountText: string | undefined;
   onChange: (criteria: ProductCriteria) => void;
   onDone: () => void;
 }
@@ -119,7 +120,7 @@ export function FilterForm({
           style={styles.clearButton}
         />
         <Button
-          label={form.dirty ? t('filters.apply') : t('filters.show', { results: resultCountText })}
+          label={form.dirty || !resultCountText ? t('filters.apply') : t('filters.show', { results: resultCountText })}
           onPress={form.submitForm}
           style={styles.showButton}
         />

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createApiStub } from '../../../../test/apiStub';
+import { pressButton } from '../../../../test/actions';
+import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { createProduct, createProductPage, EMPTY_FACETS, stubCartEdits } from '../../../../test/fixtures/products';
 import { renderScreen } from '../../../../test/render';
 import { ProductResultsScreen } from './ProductResultsScreen';
@@ -19,8 +20,6 @@ async function renderResults(page = PAGE) {
   const rendered = await renderScreen(ProductResultsScreen, { api, params: { q: 'end mill' }, routes: ['RfqCreate'] });
   return { ...rendered, listSentLines, getLatestQuery: () => api.getRequests('GET', '/products').at(-1).query };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a row shows the price, the verified seller and the arrival date', async () => {
   await renderResults();
@@ -92,4 +91,22 @@ test('no results lead to a prefilled quote request', async () => {
     name: 'RfqCreate',
     params: { prefill: { items: [{ desc: 'end mill' }] } },
   });
+});
+
+test('a row that is out of stock has no arrival date', async () => {
+  await renderResults(createProductPage([createProduct({ stock: 0 })]));
+
+  expect(await screen.findByRole('button', { name: /^Karvex Carbide End Mill 6 mm/ })).not.toHaveTextContent(/12 Jan/);
+});
+
+test('a filter whose request failed can be removed', async () => {
+  const { api } = await renderResults();
+  await pressButton('Coating');
+  api.get('/products', createErrorResponse(400, 'invalid_input'));
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'TiN (1)' }));
+  await pressButton('Apply');
+
+  await pressButton('Remove filter Coating: TiN');
+
+  expect(await screen.findByText('Karvex Carbide End Mill 6 mm')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { formatWholeNumber } from '@dhuri/domain';
+import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../../components/CartButton';
@@ -19,8 +20,10 @@ import { ProductRow, ROW_IMAGE_SIZE } from './ProductRow';
 import { QueryNotice } from './QueryNotice';
 import { ResultsSummary } from './ResultsSummary';
 
+const NO_FACETS = { categories: [], productTypes: [], brands: [], specs: [] };
+
 function hasFilters(criteria: ProductCriteria, initialCriteria: ProductCriteria): boolean {
-  return JSON.stringify({ ...criteria, sort: undefined }) !== JSON.stringify(initialCriteria);
+  return hashKey([{ ...criteria, sort: undefined }]) !== hashKey([initialCriteria]);
 }
 
 export function ProductResultsScreen({ navigation, route }: RouteProps<'ProductResults'>): ReactElement {
@@ -65,12 +68,13 @@ export function ProductResultsScreen({ navigation, route }: RouteProps<'ProductR
     />
   );
 
-  const filterBar = firstPage?.facets && (totalCount > 0 || isFiltered) && (
+  // A filter stays removable when its request fails.
+  const filterBar = (totalCount > 0 || isFiltered) && (
     <FilterBar
       criteria={criteria}
       initialCriteria={initialCriteria}
-      facets={firstPage.facets}
-      resultCountText={resultCountText}
+      facets={firstPage?.facets ?? NO_FACETS}
+      resultCountText={firstPage && resultCountText}
       onChange={setCriteria}
     />
   );
@@ -99,14 +103,14 @@ export function ProductResultsScreen({ navigation, route }: RouteProps<'ProductR
           )}
           <PagedList
             // A new list starts at its top.
-            key={JSON.stringify(criteria)}
+            key={hashKey([criteria])}
             query={query}
             header={
               firstPage && totalCount > 0 ? <QueryNotice page={firstPage} onRequestQuote={requestQuote} /> : undefined
             }
             renderItem={({ item }) => <ProductRow product={item} />}
             renderScrollComponent={KeyboardScrollView}
-            skeleton={<ListSkeleton imageSize={ROW_IMAGE_SIZE} />}
+            skeleton={<ListSkeleton imageSize={ROW_IMAGE_SIZE} lineCount={4} />}
             empty={emptyState}
           />
         </>

@@ -73,11 +73,11 @@ export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): 
             <PriceLines product={product} />
             <View style={styles.seller}>
               <VerifiedBadge />
-              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.sellerName}>
+              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
                 {getTradeName(product.seller.name)}
               </AppText>
               <AppText variant="captionStrong" color={product.delivery?.isDeliverable ? 'text' : 'pending'}>
-                {describeDelivery(product.delivery, t, formatters)}
+                {describeDelivery(product, t, formatters)}
               </AppText>
             </View>
           </View>
@@ -96,10 +96,11 @@ export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): 
       </View>
       {cartQty > 0 && (
         <View style={styles.cartRow}>
-          <AppText variant="smallStrong" color="primary" style={styles.sellerName}>
+          <AppText variant="smallStrong" color="primary" style={styles.fill}>
             {t('cart.inCart')}
           </AppText>
           <QuantityStepper
+            key={product.id}
             value={cartQty}
             max={product.stock}
             itemName={product.name}
@@ -119,7 +120,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs },
   price: { minHeight: spacing.xxl + spacing.sm, paddingRight: ADD_BUTTON_WIDTH },
   seller: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  sellerName: { flex: 1 },
+  fill: { flex: 1 },
   addButton: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl, minWidth: ADD_BUTTON_WIDTH - spacing.sm },
   cartRow: {
     flexDirection: 'row',

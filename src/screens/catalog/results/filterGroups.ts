@@ -28,6 +28,11 @@ interface GroupSource<Value extends string> {
   selectValues: (values: Value[]) => ProductCriteria;
 }
 
+/** A removed filter must equal an absent one, so that both share a cached result. */
+function omitEmpty(values: string[]): string[] | undefined {
+  return values.length > 0 ? values : undefined;
+}
+
 function createGroup<Value extends string>(source: GroupSource<Value>): FilterGroup {
   const { key, label, facetValues, selectedValues, selectValues, getOptionLabel = String } = source;
   // A selected value that no result has stays listed, so that it can be removed.
@@ -55,7 +60,10 @@ function createSpecGroup(name: string, facetValues: Schema<'FacetValue'>[], crit
     selectedValues: specFilters
       .filter((filter) => filter.startsWith(prefix))
       .map((filter) => filter.slice(prefix.length)),
-    selectValues: (values) => ({ ...criteria, spec: [...otherFilters, ...values.map((value) => prefix + value)] }),
+    selectValues: (values) => ({
+      ...criteria,
+      spec: omitEmpty([...otherFilters, ...values.map((value) => prefix + value)]),
+    }),
   });
 }
 
@@ -93,7 +101,7 @@ export function listFilterGroups({ criteria, facets, t, getCategoryName }: Filte
       label: t('filters.brand'),
       facetValues: facets.brands,
       selectedValues: criteria.brand ?? [],
-      selectValues: (brand) => ({ ...criteria, brand }),
+      selectValues: (values) => ({ ...criteria, brand: omitEmpty(values) }),
     }),
     createGroup({
       key: 'category',

@@ -19,3 +19,29 @@ test.each([
 test('a product type limits the results', () => {
   expect(searchCachedProducts(PRODUCTS, { productType: 'Face mills' })).toEqual([PRODUCTS[1]]);
 });
+
+describe('filters', () => {
+  const createEndMill = (id, unitPaise, diameter, coating) =>
+    createProduct({
+      id,
+      unitPaise,
+      specs: [
+        { name: 'Diameter', value: diameter },
+        { name: 'Coating', value: coating },
+      ],
+    });
+  const END_MILLS = [
+    createEndMill('6-tin', 100, '6 mm', 'TiN'),
+    createEndMill('8-tin', 200, '8 mm', 'TiN'),
+    createEndMill('8-tialn', 300, '8 mm', 'TiAlN'),
+  ];
+
+  test.each([
+    [{ spec: ['Diameter:8 mm', 'Coating:TiN'] }, ['8-tin']],
+    [{ spec: ['Diameter:6 mm', 'Diameter:8 mm', 'Coating:TiN'] }, ['6-tin', '8-tin']],
+    [{ minPricePaise: 200, maxPricePaise: 299 }, ['8-tin']],
+    [{ sort: 'price_desc' as const }, ['8-tialn', '8-tin', '6-tin']],
+  ])('%j gives %j', (criteria, expectedIds) => {
+    expect(searchCachedProducts(END_MILLS, criteria).map((product) => product.id)).toEqual(expectedIds);
+  });
+});

@@ -20,14 +20,23 @@ function matchesQuery(product: ProductSummary, q: string): boolean {
   return splitWords(q).every((queryWord) => productWords.some((productWord) => matchesWord(productWord, queryWord)));
 }
 
-/** The offline search: plain word matching within the section, cheapest first, without typos or synonyms. */
+/** A filter is the text `name:value`. Values of one name are alternatives, and every name must match. */
+function matchesSpecs({ specs }: ProductSummary, filters: string[]): boolean {
+  const matchedSpecs = specs.filter(({ name, value }) => filters.includes(`${name}:${value}`));
+  return filters.every((filter) => matchedSpecs.some(({ name }) => filter.startsWith(`${name}:`)));
+}
+
+/** The offline search: the filters and plain word matching, without typos or synonyms, ordered by price. */
 export function searchCachedProducts(products: ProductSummary[], criteria: ProductCriteria): ProductSummary[] {
-  const { q = '', categoryId, productType, sellerId, brand = [] } = criteria;
+  const { q = '', categoryId, productType, sellerId, brand = [], spec = [], sort } = criteria;
+  const { minPricePaise = 0, maxPricePaise = Infinity } = criteria;
+  const direction = sort === 'price_desc' ? -1 : 1;
   return products
     .filter((product) => categoryId === undefined || product.categoryId === categoryId)
     .filter((product) => productType === undefined || product.productType === productType)
     .filter((product) => sellerId === undefined || product.seller.id === sellerId)
     .filter((product) => brand.length === 0 || brand.includes(product.brand))
-    .filter((product) => matchesQuery(product, q))
-    .sort((left, right) => left.unitPaise - right.unitPaise);
+    .filter((product) => minPricePaise <= product.unitPaise && product.unitPaise <= maxPricePaise)
+    .filter((product) => matchesSpecs(product, spec) && matchesQuery(product, q))
+    .sort((left, right) => direction * (left.unitPaise - right.unitPaise));
 }

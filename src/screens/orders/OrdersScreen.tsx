@@ -6,13 +6,13 @@ import { GroupGap } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
-import { OrderRow } from '../../components/OrderRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../constants/theme';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useOrders, type OrderFilter, type OrderSummary } from '../../hooks/useOrders';
+import { OrderRow } from './OrderRow';
 
 const FILTERS: OrderFilter[] = ['all', 'active', 'completed'];
 

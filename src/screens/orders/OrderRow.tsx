@@ -2,16 +2,16 @@ import { formatRupees } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useFormatters } from '../hooks/useFormatters';
-import type { OrderSummary } from '../hooks/useOrders';
-import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
-import { AppText } from './AppText';
-import { OrderStatusPill } from './OrderStatusPill';
-import { ProductImage } from './ProductImage';
-import { RetryPaymentButton } from './RetryPaymentButton';
-import { Touchable } from './Touchable';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { OrderSummary } from '../../hooks/useOrders';
+import { usePaymentMinutesLeft } from '../../hooks/usePaymentMinutesLeft';
+import { AppText } from '../../components/AppText';
+import { OrderStatusPill } from '../../components/OrderStatusPill';
+import { ProductImage } from '../../components/ProductImage';
+import { RetryPaymentButton } from '../../components/RetryPaymentButton';
+import { Touchable } from '../../components/Touchable';
 
 /** Returns what happens next with the order, or how it ended. */
 function useOrderCaption(order: OrderSummary, minutesLeft: number): string {
