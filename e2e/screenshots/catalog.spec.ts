@@ -2,11 +2,11 @@ import { expect, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { findProduct, searchFor } from '../support/search';
+import { getButton } from '../support/signInSteps';
 
 const LONG_NAME =
   'Solid Carbide Variable Helix Roughing End Mill with Through Coolant and Corner Radius for Hardened Steel, 20 mm, 6 Flute';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 
 test('browsing', async ({ page, server, openApp }) => {

@@ -54,3 +54,10 @@ test('recent purchases start unselected', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add to cart' })).toBeDisabled();
 });
+
+test('an item with less stock than the last quantity is not labelled as the same price', async () => {
+  await renderBuyAgain([createItem(createProduct({ stock: 4 }))]);
+  await screen.findByText('Only 4 in stock');
+
+  expect(screen.queryByText('Same price')).toBeNull();
+});

@@ -14,15 +14,15 @@ export function ChangePills({ item }: { item: Schema<'ReorderItem'> }): ReactEle
   if (!status.isAvailable) return <StatusPill tone="danger" label={t(`buyAgain.unavailable.${status.reason}`)} />;
 
   const { priceChangePaise, product } = status;
+  // A smaller quantity can fall into a more expensive tier, so it is not labelled as the same price.
+  const isStockShort = product.stock < item.lastPurchase.qty;
   const amount = formatRupees(Math.abs(priceChangePaise));
   return (
     <View style={styles.row}>
       {priceChangePaise > 0 && <StatusPill tone="pending" label={t('buyAgain.priceUp', { amount })} />}
       {priceChangePaise < 0 && <StatusPill tone="success" label={t('buyAgain.priceDown', { amount })} />}
-      {priceChangePaise === 0 && <StatusPill tone="neutral" label={t('buyAgain.samePrice')} />}
-      {product.stock < item.lastPurchase.qty && (
-        <StatusPill tone="pending" label={t('stock.only', { count: product.stock })} />
-      )}
+      {priceChangePaise === 0 && !isStockShort && <StatusPill tone="neutral" label={t('buyAgain.samePrice')} />}
+      {isStockShort && <StatusPill tone="pending" label={t('stock.only', { count: product.stock })} />}
     </View>
   );
 }
