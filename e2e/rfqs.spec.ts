@@ -41,8 +41,8 @@ test('acceptance 8: a seller quotes for an RFQ, the buyer is notified, and accep
   await acceptQuote(page, '₹36,580');
 
   await expect(page.getByRole('heading', { name: 'Cart' })).toBeVisible();
-  await expect(page.getByText(/₹620 \/ piece/)).toBeVisible();
   await expect(page.getByText('₹31,000', { exact: true })).toBeVisible();
+  await expect(page.getByText('₹620 / piece').last()).toBeVisible();
 });
 
 test('an accepted quote is ordered through checkout at its compared total', async ({ page, server, openApp }) => {

@@ -1,5 +1,5 @@
 import { addColleague, openAccountRow } from '../support/account';
-import { expect, test, TEST_LOGINS } from '../support/fixtures';
+import { test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { goBack, pressButton, waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
@@ -134,7 +134,7 @@ test('addresses', async ({ page, server, openApp }) => {
   const address = { line1: 'Plot 62, MIDC Bhosari', city: 'Pune', pincode: '411026' };
   await buyer.post('/addresses', { ...address, label: 'Unit 2', contactName: 'Stores', contactPhone: '9812345678' });
   await buyer.post('/addresses', { ...address, label: LONG_NAME });
-  await openApp(buyer);
+  await openApp(buyer, { settings: { locationPermission: 'blocked' } });
   await openAccountRow(page, 'Addresses');
   await waitForText(page, 'Unit 2');
   await captureContent(page, 'addresses-list');
@@ -153,19 +153,54 @@ test('addresses', async ({ page, server, openApp }) => {
   await goBack(page);
 
   await pressButton(page, 'Add an address');
+  await pressButton(page, 'Use my location');
+  await captureState(page, 'addresses-form-location-blocked');
   await pressButton(page, 'Save address');
   await waitForText(page, 'Fill this in.');
   await captureState(page, 'addresses-form-invalid');
+
+  await page.context().setOffline(true);
+  await waitForText(page, /Connect to save this address/);
+  await captureState(page, 'addresses-form-offline');
 });
 
-test('the team while it loads and after it fails to', async ({ page, server, openApp }) => {
-  await failRequests(page, '/team');
-  const releaseRequests = await stallRequests(page, '/team');
-  await openApp(await server.signUp());
-  await openAccountRow(page, 'Team');
-  await captureState(page, 'account-team-loading');
+for (const { name, row, path } of [
+  { name: 'account-team', row: /^Team/, path: '/team' },
+  { name: 'account-credit', row: /^Credit terms/, path: '/credit' },
+  { name: 'addresses-list', row: /^Addresses/, path: '/addresses' },
+]) {
+  test(`${name} while it loads and after it fails to`, async ({ page, server, openApp }) => {
+    await failRequests(page, path);
+    const releaseRequests = await stallRequests(page, path);
+    await openApp(await server.signUp());
+    await openAccountRow(page);
+    await pressButton(page, row);
+    await captureState(page, `${name}-loading`);
+
+    releaseRequests();
+    await waitForText(page, 'This did not load');
+    await captureState(page, `${name}-error`);
+  });
+}
+
+test('the profile form while it is invalid, saving, refused and offline', async ({ page, server, openApp }) => {
+  await openApp(await server.signUp({ userName: 'Anil Rao' }));
+  await openAccountRow(page, 'Your profile');
+  await page.getByLabel('Your name').fill('');
+  await pressButton(page, 'Save');
+  await captureState(page, 'account-profile-invalid');
+
+  await failRequests(page, '/me');
+  const releaseRequests = await stallRequests(page, '/me');
+  await page.getByLabel('Your name').fill('Anil K Rao');
+  await pressButton(page, 'Save');
+  await captureState(page, 'account-profile-submitting');
 
   releaseRequests();
-  await expect(page.getByText('This did not load')).toBeVisible();
-  await captureState(page, 'account-team-error');
+  await waitForText(page, /Something went wrong/);
+  await captureState(page, 'account-profile-error');
+
+  await page.context().setOffline(true);
+  await waitForText(page, /You are offline/);
+  await captureState(page, 'account-profile-offline');
 });

@@ -50,12 +50,18 @@ test('seller inbox', async ({ page, server, openApp }) => {
 test('seller order from placed to delivered', async ({ page, server, openApp }) => {
   const buyer = await server.signIn(TEST_LOGINS.buyer);
   const order = await createPaidOrder(server, buyer, { 'YAM-EM-002': 100, 'YAM-TI-001': 2 }, { poNumber: '2027/014' });
+  const stopFailing = await failRequests(page, '/seller-orders/*');
   const releaseRequests = await stallRequests(page, '/seller-orders/*');
   await openApp(await server.signIn(TEST_LOGINS.seller), { link: `dhuri://seller-orders/${order.subOrders[0].id}` });
   await expect(page.getByRole('heading', { name: 'Order', exact: true })).toBeVisible();
   await captureState(page, 'seller-order-loading');
 
   releaseRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'seller-order-error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
   await expect(page.getByText('Remember the e-way bill')).toBeVisible();
   await captureContent(page, 'seller-order');
   await scrollToEnd(page.getByRole('list', { name: 'Tracking' }));
@@ -79,7 +85,10 @@ test('seller order from placed to delivered', async ({ page, server, openApp }) 
   await page.getByRole('textbox', { name: 'Courier' }).fill(SHIPMENT.courier);
   await page.getByRole('textbox', { name: 'AWB number' }).fill(SHIPMENT.awb);
   await captureContent(page, 'seller-order-ship-sheet');
+  const releaseShipment = await stallRequests(page, '/seller-orders/*/ship');
   await getButton(page, 'Confirm shipment').click();
+  await captureState(page, 'seller-order-ship-sheet-submitting');
+  releaseShipment();
 
   await getButton(page, 'Add update').click();
   await getButton(page, 'Out for delivery').click();
@@ -139,7 +148,10 @@ test('seller invoice upload', async ({ page, server, openApp }) => {
   await expect(page.getByText('Reported problems')).toBeVisible();
   await captureContent(page, 'seller-order-with-invoices-and-claim');
 
+  const releaseClaim = await stallRequests(page, '/claims/*');
   await page.getByRole('button', { name: 'Wrong item' }).click();
+  await captureState(page, 'seller-claim-loading');
+  releaseClaim();
   await expect(page.getByText("The buyer's report")).toBeVisible();
   await captureState(page, 'seller-claim');
 });

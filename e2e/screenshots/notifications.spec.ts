@@ -15,6 +15,7 @@ const BUYER_TYPES = [
   'ticket.replied',
 ];
 const SELLER_TYPES = ['order.placed', 'rfq.created', 'quote.accepted', 'claim.opened', 'quote.lost'];
+const REFERENCE_PREFIXES = { rfq: 'RQ-204', quote: 'RQ-204', ticket: 'SR-300' };
 
 function serveNotifications(page, types) {
   return page.route(/\/notifications\?/, (route) => {
@@ -24,7 +25,7 @@ function serveNotifications(page, types) {
       const content = {
         type,
         target,
-        reference: `DH-1048${index}`,
+        reference: `${REFERENCE_PREFIXES[type.split('.')[0]] ?? 'DH-1048'}${index}`,
         companyName: index === 3 ? LONG_NAME : 'Yamunika Tooling',
         amountPaise: 531_000,
       };

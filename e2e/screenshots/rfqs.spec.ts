@@ -1,6 +1,7 @@
 import { addDays, calculateTotals, DAY_MS, joinQuoteLines } from '@dhuri/domain';
 import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
+import { goBack, pressButton } from '../support/pageSteps';
 import { createRfq, REAMERS, sendQuote } from '../support/rfqs';
 import { captureContent, captureState } from '../support/screenshots';
 
@@ -13,7 +14,6 @@ const LONG_LIST = Array.from({ length: 200 }, (_, index) => ({
   qty: 150,
 }));
 
-const press = (page, name) => page.getByRole('button', { name }).last().click();
 const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 const scrollToText = (page, text) =>
   page
@@ -21,7 +21,7 @@ const scrollToText = (page, text) =>
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
-/** Derives 11 dearer quotes from the only real one. */
+/** Derives 11 more expensive quotes from the only real one. */
 function addCompetingQuotes(rfq) {
   const [realQuote] = rfq.quotes;
   const quotes = Array.from({ length: 12 }, (_, index) => {
@@ -55,21 +55,21 @@ test("the buyer's requests and a comparison", async ({ page, server, openApp }) 
     [/Tool trolleys/, 'withdrawn'],
     [/Flap discs/, 'expired'],
   ]) {
-    await press(page, title);
+    await pressButton(page, title);
     await waitForText(page, /^Request RQ/);
     await captureState(page, `rfqs-detail-${state}`);
-    await press(page, 'Back');
+    await goBack(page);
   }
 
-  await press(page, /Reamers and taps/);
+  await pressButton(page, /Reamers and taps/);
   await waitForText(page, 'Lowest on time');
   await captureContent(page, 'rfqs-detail');
-  await press(page, '2 attachments');
+  await pressButton(page, '2 attachments');
   await captureState(page, 'rfqs-detail-attachments');
-  await press(page, 'Close');
-  await press(page, /^Accept Ajikrupa/);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Accept Ajikrupa/);
   await captureState(page, 'rfqs-detail-confirm-accept');
-  await press(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await scrollToText(page, 'Withdraw request');
   await page.context().setOffline(true);
   await waitForText(page, /You are offline/);
@@ -88,11 +88,14 @@ test('requests that are loading, failed and empty', async ({ page, server, openA
   await captureState(page, 'rfqs-list-error');
 
   await stopFailing();
-  await press(page, 'Retry');
+  await pressButton(page, 'Retry');
   await waitForText(page, 'Let sellers compete for your order');
   await captureState(page, 'rfqs-list-empty');
 
+  const releaseRfq = await stallRequests(page, '/rfqs/*');
   await openLink(page, `dhuri://rfqs/${crypto.randomUUID()}`);
+  await captureState(page, 'rfqs-detail-loading');
+  releaseRfq();
   await waitForText(page, 'This is no longer available.');
   await captureState(page, 'rfqs-detail-not-found');
 });
@@ -103,11 +106,11 @@ test('the RFQ form', async ({ page, server, openApp }) => {
   await buyer.post(`/rfqs/${longRfq.id}/withdraw`);
   await openApp(buyer);
   await page.getByRole('tab', { name: 'Quotes' }).click();
-  await press(page, 'Request quotes');
+  await pressButton(page, 'Request quotes');
   await waitForText(page, 'Add another item');
   await captureContent(page, 'rfqs-create');
 
-  await press(page, 'Send request');
+  await pressButton(page, 'Send request');
   await waitForText(page, 'Fill this in.');
   await captureState(page, 'rfqs-create-invalid');
 
@@ -121,12 +124,12 @@ test('the RFQ form', async ({ page, server, openApp }) => {
   await captureState(page, 'rfqs-create-unlisted-pincode-offline');
   await page.context().setOffline(false);
 
-  await press(page, 'Back');
-  await press(page, /Reamers for gear housing/);
-  await press(page, 'Request again');
+  await goBack(page);
+  await pressButton(page, /Reamers for gear housing/);
+  await pressButton(page, 'Request again');
   await waitForText(page, 'You have an unsent request');
   await captureState(page, 'rfqs-create-draft-and-prefill');
-  await press(page, 'Add to this request');
+  await pressButton(page, 'Add to this request');
   await scrollToText(page, 'HSS reamer 7 mm H7');
   await captureState(page, 'rfqs-create-200-items');
 });
@@ -142,6 +145,7 @@ test('12 quotes for 200 items', async ({ page, server, openApp }) => {
 
   await page.getByRole('radio', { name: /Sample Tools 12/ }).click();
   await scrollToText(page, 'Total with shipping and GST');
+  await expect(page.getByText('Sample Tools 12', { exact: true }).last()).toBeInViewport();
   await captureState(page, 'rfqs-detail-12-quotes-scrolled');
 });
 
@@ -162,35 +166,43 @@ test("the seller's RFQs, quote form and quotes", async ({ page, server, openApp 
   await waitForText(page, 'Form cutters for die repair');
   await captureContent(page, 'quotes-open-rfqs');
 
-  await press(page, /^Form cutters/);
+  await pressButton(page, /^Form cutters/);
   await waitForText(page, 'Open for quotes');
   await captureContent(page, 'quotes-rfq');
-  await press(page, /^Send quote$/);
+  await pressButton(page, /^Send quote$/);
   await page
     .getByLabel(/^Unit price/)
     .first()
     .fill('12,50');
-  await press(page, /^Send quote$/);
+  await pressButton(page, /^Send quote$/);
   await waitForText(page, /An HSN code has/);
   await captureState(page, 'quotes-form-invalid');
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await goBack(page);
+  await goBack(page);
 
   await page.getByRole('tab', { name: /^Quotes sent/ }).click();
   await waitForText(page, 'Flap discs for weld dressing');
   await captureContent(page, 'quotes-sent');
-  await press(page, /^Carbide drills/);
+  await pressButton(page, /^Carbide drills/);
   await waitForText(page, /The buyer accepted your quote/);
   await captureState(page, 'quotes-rfq-won');
-  await press(page, 'Back');
+  await goBack(page);
 
-  await press(page, /^Reamers and taps/);
-  await press(page, 'Revise quote');
+  await pressButton(page, /^Reamers and taps/);
+  await pressButton(page, 'Revise quote');
   await waitForText(page, /before it is needed/);
   await captureContent(page, 'quotes-form');
+  await failRequests(page, '/seller/rfqs/*/quote', { status: 409, code: 'rfq_not_open' });
+  const releaseQuote = await stallRequests(page, '/seller/rfqs/*/quote');
+  await pressButton(page, 'Revise quote');
+  await captureState(page, 'quotes-form-submitting');
+  releaseQuote();
+  await waitForText(page, 'This request is no longer open.');
+  await captureState(page, 'quotes-form-error');
+
   await page.getByLabel('Lead time').fill('20');
   await page.context().setOffline(true);
-  await waitForText(page, /Your quote is saved/);
+  await waitForText(page, /Your draft is saved/);
   await captureState(page, 'quotes-form-late-offline');
 });
 
@@ -199,7 +211,7 @@ test('a quote for 200 items, and an RFQ that the seller cannot deliver', async (
   const longRfq = await createRfq(buyer, { title: LONG_TEXT, items: LONG_LIST });
   const remoteRfq = await createRfq(buyer, { pincode: '744101' });
   await openApp(await server.signIn(TEST_LOGINS.seller), { link: `dhuri://rfqs/${longRfq.id}` });
-  await press(page, /^Send quote$/);
+  await pressButton(page, /^Send quote$/);
   await page.getByLabel(/^Unit price/).fill('1,250.50');
   await page.getByLabel(/^HSN/).fill('82076010');
   await captureContent(page, 'quotes-form-200-items');
@@ -208,4 +220,28 @@ test('a quote for 200 items, and an RFQ that the seller cannot deliver', async (
   await openLink(page, `dhuri://rfqs/${remoteRfq.id}`);
   await waitForText(page, /You cannot quote/);
   await captureState(page, 'quotes-rfq-not-deliverable');
+});
+
+test("the seller's lists while they load, fail and are empty", async ({ page, server, openApp }) => {
+  const emptyPage = () => ({ items: [], nextCursor: null, totalCount: 0 });
+  await editResponses(page, '/seller/rfqs', emptyPage);
+  await editResponses(page, '/seller/quotes', emptyPage);
+  const stopFailing = await failRequests(page, '/seller/rfqs');
+  const releaseRequests = await stallRequests(page, '/seller/rfqs');
+  await openApp(await server.signIn(TEST_LOGINS.seller));
+  await waitForText(page, 'Yamunika Tooling');
+  await captureState(page, 'quotes-open-rfqs-loading');
+
+  releaseRequests();
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'quotes-open-rfqs-error');
+
+  await stopFailing();
+  await pressButton(page, 'Retry');
+  await waitForText(page, 'No requests waiting for you');
+  await captureState(page, 'quotes-open-rfqs-empty');
+
+  await page.getByRole('tab', { name: /^Quotes sent/ }).click();
+  await waitForText(page, 'No quotes sent yet');
+  await captureState(page, 'quotes-sent-empty');
 });

@@ -1,5 +1,5 @@
 import { openAccountRow } from '../support/account';
-import { test, TEST_LOGINS } from '../support/fixtures';
+import { openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { goBack, pressButton, waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
@@ -75,6 +75,15 @@ test('tickets that load, fail and are empty', async ({ page, server, openApp }) 
   await pressButton(page, 'Retry');
   await waitForText(page, 'We are here to help');
   await captureState(page, 'tickets-list-empty');
+
+  await failRequests(page, '/tickets/*');
+  const releaseThread = await stallRequests(page, '/tickets/*');
+  await openLink(page, `dhuri://tickets/${crypto.randomUUID()}`);
+  await captureState(page, 'tickets-thread-loading');
+
+  releaseThread();
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'tickets-thread-error');
 });
 
 test('bulk help for a product', async ({ page, server, openApp }) => {
@@ -85,4 +94,15 @@ test('bulk help for a product', async ({ page, server, openApp }) => {
   await pressButton(page, /^Buying in bulk/);
   await waitForText(page, 'Delivery 1');
   await captureContent(page, 'tickets-create-bulk');
+
+  await failRequests(page, '/tickets');
+  const releaseRequests = await stallRequests(page, '/tickets');
+  await page.getByRole('radio', { name: /^Technical help/ }).click();
+  await page.getByLabel('Message').fill('Which coating suits SS 304?');
+  await pressButton(page, 'Send to support');
+  await captureState(page, 'tickets-create-submitting');
+
+  releaseRequests();
+  await waitForText(page, /Something went wrong/);
+  await captureState(page, 'tickets-create-error');
 });

@@ -6,17 +6,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { showToast } from '../components/toast';
 import type { ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
-import { useErrorMessage } from './useErrorMessage';
-import { useShareFile } from './useShareFile';
-
-interface ShareAction {
-  share: () => void;
-  isSharing: boolean;
-}
+import { useShareAction, type ShareAction } from './useShareAction';
 
 export function useInvoiceMonths(): UseQueryResult<Schema<'InvoiceMonth'>[]> {
   const api = useApi();
@@ -35,15 +28,6 @@ export function usePurchases(month: string): UseInfiniteQueryResult<InfiniteData
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
-}
-
-function useShareAction(file: { path: string; name: string }): ShareAction {
-  const { mutate, isPending } = useShareFile();
-  const getErrorMessage = useErrorMessage();
-  return {
-    share: () => mutate(file, { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) }),
-    isSharing: isPending,
-  };
 }
 
 /** Without `version`, shares the current invoice. */

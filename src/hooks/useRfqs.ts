@@ -13,7 +13,7 @@ import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useIdempotentMutation } from './useIdempotentMutation';
 
-export type RfqStage = NonNullable<QueryParams<'/rfqs'>['stage']>;
+type RfqStage = NonNullable<QueryParams<'/rfqs'>['stage']>;
 
 const RFQS_KEY = ['rfqs'];
 

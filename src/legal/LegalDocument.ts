@@ -1,13 +1,9 @@
 import type { IsoDate } from '@dhuri/domain';
-import type { Language } from '../i18n';
 
-interface LegalText {
-  summary: string;
-  sections: { heading: string; paragraphs: string[] }[];
-}
-
+/** Legal text is in English only, so that one wording is binding. */
 export interface LegalDocument {
   /** Change it with every change of the text. */
   updatedOn: IsoDate;
-  texts: Record<Language, LegalText>;
+  summary: string;
+  sections: { heading: string; paragraphs: string[] }[];
 }

@@ -7,7 +7,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useAttachmentPreview } from '../../hooks/useAttachmentPreview';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useShareFile } from '../../hooks/useShareFile';
+import { useShareAction } from '../../hooks/useShareAction';
 import { formatFileSize, type Attachment } from '../../utils/files';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -63,24 +63,11 @@ function PhotoAttachment({ attachment }: { attachment: Attachment }): ReactEleme
 
 function DocumentAttachment({ attachment }: { attachment: Attachment }): ReactElement {
   const { t } = useTranslation('attachments');
-  const getErrorMessage = useErrorMessage();
-  const share = useShareFile();
   const { kind, name, sizeBytes, url } = attachment;
-
-  function openDocument(): void {
-    share.mutate(
-      { path: url, name },
-      { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) },
-    );
-  }
+  const { share, isSharing } = useShareAction({ path: url, name });
 
   return (
-    <Touchable
-      aria-label={t('open', { name })}
-      aria-busy={share.isPending}
-      disabled={share.isPending}
-      onPress={openDocument}
-    >
+    <Touchable aria-label={t('open', { name })} aria-busy={isSharing} disabled={isSharing} onPress={share}>
       <FileCard
         kind={kind}
         name={name}
@@ -90,7 +77,7 @@ function DocumentAttachment({ attachment }: { attachment: Attachment }): ReactEl
           </AppText>
         }
         trailing={
-          share.isPending ? (
+          isSharing ? (
             <ActivityIndicator aria-hidden color={colors.primary} />
           ) : (
             <Icon name="download-outline" color="primary" />

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../components/CartButton';
@@ -15,6 +14,7 @@ import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMe } from '../../hooks/useMe';
 import { useUnreadNotificationCount } from '../../hooks/useNotifications';
+import { useRefreshQueries } from '../../hooks/useRefreshQueries';
 import { useSignOut } from '../../hooks/useSignOut';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { CompanyRow } from './CompanyRow';
@@ -26,7 +26,7 @@ export function AccountScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const queryClient = useQueryClient();
+  const refreshAccount = useRefreshQueries(SHOWN_QUERY_ROOTS);
   const isBuyer = useSession().user?.role === 'buyer';
   const { dataUpdatedAt } = useMe();
   const unreadCount = useUnreadNotificationCount();
@@ -34,15 +34,12 @@ export function AccountScreen(): ReactElement {
   const signOut = useSignOut();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
-  const refresh = () =>
-    Promise.all(SHOWN_QUERY_ROOTS.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
-
   return (
     <Screen
       header={<Header title={t('common:tabs.Account')} actions={isBuyer && <CartButton />} />}
       dataUpdatedAt={dataUpdatedAt}
     >
-      <ScrollContent onRefresh={refresh}>
+      <ScrollContent onRefresh={refreshAccount}>
         <CompanyRow />
         {isBuyer ? <BuyerCompanySection /> : <SellerCompanySection />}
 

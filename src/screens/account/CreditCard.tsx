@@ -2,11 +2,11 @@ import { formatRupees, sumValues } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AmountCard } from '../../components/AmountCard';
 import { AppText } from '../../components/AppText';
-import { BrandGradient } from '../../components/BrandGradient';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StatusPill } from '../../components/StatusPill';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
 
@@ -34,25 +34,18 @@ export function CreditCard({ account, dues }: CreditCardProps): ReactElement {
   const usage = t('credit.usage', { used: formatRupees(usedPaise), limit: formatRupees(limitPaise) });
 
   return (
-    <BrandGradient style={styles.card}>
-      <View style={styles.line}>
-        <AppText variant="sectionLabel" color="textInverseSecondary">
-          {t('credit.available')}
-        </AppText>
-        <AppText variant="smallStrong" color="textInverse">
-          {t('credit.terms', { dayCount: creditDays })}
-        </AppText>
-      </View>
-      <AppText variant="amount" color="textInverse" style={styles.amount}>
-        {formatRupees(availablePaise)}
-      </AppText>
+    <AmountCard
+      label={t('credit.available')}
+      qualifier={t('credit.terms', { dayCount: creditDays })}
+      amount={formatRupees(availablePaise)}
+    >
       <ProgressBar
         fraction={usedPaise / Math.max(limitPaise, 1)}
         label={t('credit.used')}
         color="accent"
         trackColor="surfaceOnBrand"
       />
-      <View style={styles.line}>
+      <View style={styles.usageRow}>
         <AppText variant="caption" color="textInverse">
           {usage}
         </AppText>
@@ -66,25 +59,18 @@ export function CreditCard({ account, dues }: CreditCardProps): ReactElement {
           )
         )}
       </View>
-    </BrandGradient>
+    </AmountCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.sm,
-    marginTop: spacing.md,
-    marginHorizontal: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-  },
-  line: {
+  usageRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     rowGap: spacing.xs,
+    marginTop: spacing.xs,
   },
-  amount: { marginTop: -spacing.xs },
 });

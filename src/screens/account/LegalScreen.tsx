@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { spacing } from '../../constants/theme';
@@ -20,8 +21,8 @@ export function LegalScreen({ route }: RouteProps<'Legal'>): ReactElement {
   const { document } = route.params;
   const { t } = useTranslation('account');
   const { formatFullDate } = useFormatters();
-  const { updatedOn, texts } = DOCUMENTS[document];
-  const { summary, sections } = texts[useLanguage()];
+  const { updatedOn, summary, sections } = DOCUMENTS[document];
+  const language = useLanguage();
 
   return (
     <Screen
@@ -31,6 +32,7 @@ export function LegalScreen({ route }: RouteProps<'Legal'>): ReactElement {
     >
       <ScrollContent>
         <Group isPadded>
+          {language !== 'en' && <Notice message={t('legal.englishOnly')} />}
           <AppText variant="bodyMedium">{summary}</AppText>
           {sections.map(({ heading, paragraphs }, index) => (
             <View key={heading} style={styles.section}>

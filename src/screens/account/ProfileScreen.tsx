@@ -32,7 +32,7 @@ function ProfileForm({ user, header }: { user: Me['user']; header: ReactElement 
       try {
         await updateName.mutateAsync(name);
         showToast({ message: t('profile.saved') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
         setStatus(getErrorMessage(error));
       }

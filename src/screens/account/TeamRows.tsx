@@ -3,13 +3,11 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { confirmAction } from '../../components/confirmAction';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
-import { showToast } from '../../components/toast';
 import { useNetworkStatus } from '../../context/NetworkContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCancelInvitation, useRemoveMember } from '../../hooks/useTeam';
 import type { Schema } from '../../services/api/types';
@@ -26,21 +24,20 @@ interface RemovalButtonProps {
 function RemovalButton({ kind, id, name, mutation }: RemovalButtonProps): ReactElement {
   const { t } = useTranslation('account');
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('account');
+  const runAction = useConfirmedAction('account');
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t(`team.${kind}.title`, { name }),
-      message: t(`team.${kind}.message`),
-      confirmLabel: t(`team.${kind}.confirm`),
-      cancelLabel: t('team.keep'),
-      isDestructive: true,
+  function confirmRemoval(): void {
+    void runAction({
+      confirmation: {
+        title: t(`team.${kind}.title`, { name }),
+        message: t(`team.${kind}.message`),
+        confirmLabel: t(`team.${kind}.confirm`),
+        cancelLabel: t('team.keep'),
+        isDestructive: true,
+      },
+      sendRequest: () => mutation.mutateAsync(id),
+      successMessage: t(`team.${kind}.done`, { name }),
     });
-    if (!isConfirmed) return;
-    await mutation.mutateAsync(id).then(
-      () => showToast({ message: t(`team.${kind}.done`, { name }) }),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
   }
 
   return (

@@ -40,7 +40,7 @@ function AddressForm({ addressId, addresses, header }: AddressFormProps): ReactE
       try {
         await saveAddress.mutateAsync(toAddressInput(values));
         showToast({ message: t('form.saved') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
         setStatus(getErrorMessage(error));
       }

@@ -1,31 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../components/confirmAction';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/toast';
 import { useNetworkStatus } from '../../context/NetworkContext';
 import { useDeleteAddress, type Address } from '../../hooks/useAddresses';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 export function DeleteAddressButton({ address }: { address: Address }): ReactElement {
   const { t } = useTranslation('addresses');
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('addresses');
+  const runAction = useConfirmedAction('addresses');
   const deleteAddress = useDeleteAddress();
   const { id, label } = address;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('delete.title', { label }),
-      message: t('delete.message'),
-      confirmLabel: t('delete.confirm'),
-      isDestructive: true,
+  function confirmDeletion(): void {
+    void runAction({
+      confirmation: {
+        title: t('delete.title', { label }),
+        message: t('delete.message'),
+        confirmLabel: t('delete.confirm'),
+        isDestructive: true,
+      },
+      sendRequest: () => deleteAddress.mutateAsync(id),
+      successMessage: t('delete.done'),
     });
-    if (!isConfirmed) return;
-    await deleteAddress.mutateAsync(id).then(
-      () => showToast({ message: t('delete.done') }),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
   }
 
   return (

@@ -1,6 +1,6 @@
 import { CLAIM_REASONS, MAX_MESSAGE_LENGTH, type ClaimReason } from '@dhuri/domain';
 import { useFormik } from 'formik';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
@@ -14,6 +14,7 @@ import { spacing } from '../../constants/theme';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenClaim } from '../../hooks/useClaims';
+import { useDraftAutosave } from '../../hooks/useDraftAutosave';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePersistedDraft } from '../../hooks/usePersistedDraft';
 import { useUploads } from '../../hooks/useUploads';
@@ -53,7 +54,7 @@ export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps):
       try {
         const claim = await openClaim({ reason: reason as ClaimReason, description, photoIds: photos.fileIds });
         clearDraft();
-        navigation.replace('Claim', { claimId: claim.id });
+        if (navigation.isFocused()) navigation.replace('Claim', { claimId: claim.id });
         haptics.playSuccess();
         await photos.clearUploads();
       } catch (error) {
@@ -62,7 +63,7 @@ export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps):
     },
   });
 
-  useEffect(() => saveDraft(form.values), [form.values, saveDraft]);
+  useDraftAutosave(form.values, saveDraft);
 
   return (
     <FormScreen

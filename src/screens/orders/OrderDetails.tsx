@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
+import { formatAddress } from '../../utils/formatAddress';
 
 export function OrderDetails({ order }: { order: Schema<'Order'> }): ReactElement {
   const { t } = useTranslation('orders');
@@ -24,7 +25,7 @@ export function OrderDetails({ order }: { order: Schema<'Order'> }): ReactElemen
         <ListRow
           icon="location-outline"
           title={t('details.deliverTo', { label: address.label })}
-          subtitle={[`${address.line1}, ${address.city} ${address.pincode}`, contact].filter(Boolean).join('\n')}
+          subtitle={[formatAddress(address), contact].filter(Boolean).join('\n')}
         />
         <ListRow icon="receipt-outline" title={buyer.legalName} subtitle={`GSTIN ${buyer.gstin}`} />
         {placedBy && (

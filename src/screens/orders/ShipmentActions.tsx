@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { confirmAction } from '../../components/confirmAction';
-import { showToast } from '../../components/toast';
 import { useNetworkStatus } from '../../context/NetworkContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCancelSubOrder } from '../../hooks/useCancelSubOrder';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useShareInvoice } from '../../hooks/useInvoices';
 import type { Schema } from '../../services/api/types';
 
@@ -32,25 +30,24 @@ function InvoiceButton({ subOrderId, invoiceNo }: { subOrderId: string; invoiceN
 function CancelButton({ subOrder }: { subOrder: SubOrder }): ReactElement {
   const { t } = useTranslation('orders');
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('orders');
+  const runAction = useConfirmedAction('orders');
   const cancellation = useCancelSubOrder(subOrder.id);
 
-  async function cancelShipment(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('cancel.title'),
-      message: t('cancel.message', {
-        seller: getTradeName(subOrder.seller.legalName),
-        amount: formatRupees(subOrder.totalPaise),
-      }),
-      confirmLabel: t('cancel.confirm'),
-      cancelLabel: t('cancel.keep'),
-      isDestructive: true,
+  function cancelShipment(): void {
+    void runAction({
+      confirmation: {
+        title: t('cancel.title'),
+        message: t('cancel.message', {
+          seller: getTradeName(subOrder.seller.legalName),
+          amount: formatRupees(subOrder.totalPaise),
+        }),
+        confirmLabel: t('cancel.confirm'),
+        cancelLabel: t('cancel.keep'),
+        isDestructive: true,
+      },
+      sendRequest: () => cancellation.mutateAsync(),
+      successMessage: t('cancel.done'),
     });
-    if (!isConfirmed) return;
-    await cancellation.mutateAsync().then(
-      () => showToast({ message: t('cancel.done') }),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
   }
 
   return (

@@ -12,6 +12,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInvoiceMonths, usePurchases, useShareInvoice } from '../../hooks/useInvoices';
+import { useRefreshQueries } from '../../hooks/useRefreshQueries';
 import type { RouteProps } from '../../navigation/types';
 import type { Schema } from '../../services/api/types';
 import { ExportFooter } from './ExportFooter';
@@ -41,7 +42,7 @@ function PurchaseRow({ purchase }: { purchase: Schema<'Purchase'> }): ReactEleme
       // The key keeps a recycled row from showing the progress of another invoice's download.
       action={
         invoiceNo === null ? (
-          <Icon name="hourglass-outline" color="pending" />
+          <Icon name="time-outline" color="textSecondary" />
         ) : (
           <InvoiceButton key={id} subOrderId={id} invoiceNo={invoiceNo} />
         )
@@ -56,6 +57,7 @@ export function InvoiceMonthScreen({ route, navigation }: RouteProps<'InvoiceMon
   const { month } = route.params;
   const monthName = useFormatters().formatMonth(`${month}-01`);
   const query = usePurchases(month);
+  const refreshInvoices = useRefreshQueries(['invoices']);
   const totals = useInvoiceMonths().data?.find((item) => item.month === month);
 
   return (
@@ -66,6 +68,7 @@ export function InvoiceMonthScreen({ route, navigation }: RouteProps<'InvoiceMon
     >
       <PagedList
         query={query}
+        onRefresh={refreshInvoices}
         header={
           totals && (
             <>

@@ -2,10 +2,10 @@ import { formatRupeesExact, formatWholeNumber } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AmountCard } from '../../components/AmountCard';
 import { AppText } from '../../components/AppText';
-import { BrandGradient } from '../../components/BrandGradient';
 import { Notice } from '../../components/Notice';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { Schema } from '../../services/api/types';
 
 export type PeriodTotals = Omit<Schema<'InvoiceMonth'>, 'month'>;
@@ -15,19 +15,8 @@ export function PeriodSummary({ periodName, totals }: { periodName: string; tota
   const { invoiceCount, missingCount, totalPaise, taxPaise } = totals;
 
   return (
-    <View style={styles.container}>
-      <BrandGradient style={styles.card}>
-        <View style={styles.titleRow}>
-          <AppText variant="sectionLabel" color="textInverseSecondary">
-            {t('summary.tax')}
-          </AppText>
-          <AppText variant="smallStrong" color="textInverse">
-            {periodName}
-          </AppText>
-        </View>
-        <AppText variant="amount" color="textInverse">
-          {formatRupeesExact(taxPaise)}
-        </AppText>
+    <>
+      <AmountCard label={t('summary.tax')} qualifier={periodName} amount={formatRupeesExact(taxPaise)}>
         <AppText variant="small" color="textInverseSecondary">
           {t('summary.invoices', {
             count: invoiceCount,
@@ -35,20 +24,16 @@ export function PeriodSummary({ periodName, totals }: { periodName: string; tota
             amount: formatRupeesExact(totalPaise),
           })}
         </AppText>
-      </BrandGradient>
-      {missingCount > 0 && <Notice tone="pending" message={t('summary.missing', { count: missingCount })} />}
-    </View>
+      </AmountCard>
+      {missingCount > 0 && (
+        <View style={styles.notice}>
+          <Notice tone="pending" message={t('summary.missing', { count: missingCount })} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.md },
-  card: { padding: spacing.lg, gap: spacing.xs, borderRadius: radii.card },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { pressButton } from '../../../test/actions';
 import { createApiStub } from '../../../test/apiStub';
 import { ORDERED_AT } from '../../../test/fixtures/shipments';
@@ -60,4 +61,24 @@ test('a row opens its order', async () => {
   await pressButton(/DH-10482/);
 
   expect(getCurrentRoute()).toEqual({ name: 'SellerOrder', params: { subOrderId: 'sub-order-1' } });
+});
+
+test('pulling a list refreshes the counts above it', async () => {
+  const { api } = await renderInbox();
+  await screen.findByRole('button', { name: '0 To accept' });
+  api.get('/seller-order-counts', { toAccept: 2, toShip: 1, invoiceDue: 1, needingAction: 3 });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByRole('button', { name: '2 To accept' })).toBeOnTheScreen();
+});
+
+test('an empty list of quotes leads to the open RFQs', async () => {
+  const { api } = await renderInbox();
+  api.get('/seller/quotes', { items: [], nextCursor: null });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Quotes sent' }));
+
+  await pressButton('Show open RFQs');
+
+  expect(screen.getByRole('tab', { name: 'Open RFQs' })).toBeSelected();
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../constants/theme';
+import { useRefreshQueries } from '../../hooks/useRefreshQueries';
 import { useSellerOrderCounts, type SellerOrderFilter } from '../../hooks/useSellerOrders';
 import { useOpenRfqCount } from '../../hooks/useSellerRfqs';
 import { OpenRfqList } from '../rfqs/seller/OpenRfqList';
@@ -19,6 +20,7 @@ export function InboxScreen(): ReactElement {
   const [filter, setFilter] = useState<SellerOrderFilter>('all');
   const countsQuery = useSellerOrderCounts();
   const openRfqCount = useOpenRfqCount();
+  const refreshInbox = useRefreshQueries(['sellerOrders', 'sellerRfqs']);
 
   function createOption(value: InboxTab, count?: number): { value: InboxTab; label: string } {
     const name = t(`inbox.tabs.${value}`);
@@ -46,9 +48,9 @@ export function InboxScreen(): ReactElement {
           onChange={setTab}
         />
       </View>
-      {tab === 'rfqs' && <OpenRfqList />}
-      {tab === 'orders' && <SellerOrderList filter={filter} onFilterChange={setFilter} />}
-      {tab === 'quotes' && <SentQuoteList />}
+      {tab === 'rfqs' && <OpenRfqList onRefresh={refreshInbox} />}
+      {tab === 'orders' && <SellerOrderList filter={filter} onFilterChange={setFilter} onRefresh={refreshInbox} />}
+      {tab === 'quotes' && <SentQuoteList onShowOpenRfqs={() => setTab('rfqs')} onRefresh={refreshInbox} />}
     </Screen>
   );
 }

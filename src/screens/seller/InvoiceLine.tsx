@@ -11,6 +11,8 @@ import type { SellerOrder } from '../../hooks/useSellerOrders';
 import { CopyButton } from './CopyButton';
 import { getLineValues } from './invoiceValues';
 
+const COPY_ICON_SIZE = 11;
+
 /** A line with the values that its invoice row needs. A press copies each. */
 export function InvoiceLine({ line, order }: { line: OrderLine; order: SellerOrder }): ReactElement {
   const { t } = useTranslation('seller');
@@ -43,8 +45,6 @@ export function InvoiceLine({ line, order }: { line: OrderLine; order: SellerOrd
   );
 }
 
-const COPY_ICON_SIZE = 11;
-
 const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     minWidth: '33.3%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
     paddingVertical: spacing.xs,
   },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

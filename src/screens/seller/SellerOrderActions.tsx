@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { confirmAction } from '../../components/confirmAction';
-import { showToast } from '../../components/toast';
 import { useNetworkStatus } from '../../context/NetworkContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAcceptSubOrder, useDeliverSubOrder, type SellerOrder } from '../../hooks/useSellerOrders';
 import type { SellerOrderSheet } from './SellerOrderSheets';
 
@@ -18,24 +16,20 @@ interface SellerOrderActionsProps {
 export function SellerOrderActions({ order, onOpenSheet }: SellerOrderActionsProps): ReactElement {
   const { t } = useTranslation('seller');
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('seller');
+  const runAction = useConfirmedAction('seller');
   const acceptance = useAcceptSubOrder(order.id);
   const delivery = useDeliverSubOrder(order.id);
 
-  function reportResult(request: Promise<unknown>, successMessage: string): void {
-    request.then(
-      () => showToast({ message: successMessage }),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
+  function acceptOrder(): void {
+    void runAction({ sendRequest: () => acceptance.mutateAsync(), successMessage: t('accept.done') });
   }
 
-  async function markDelivered(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('deliver.title'),
-      message: t('deliver.message'),
-      confirmLabel: t('deliver.confirm'),
+  function markDelivered(): void {
+    void runAction({
+      confirmation: { title: t('deliver.title'), message: t('deliver.message'), confirmLabel: t('deliver.confirm') },
+      sendRequest: () => delivery.mutateAsync(),
+      successMessage: t('deliver.done'),
     });
-    if (isConfirmed) reportResult(delivery.mutateAsync(), t('deliver.done'));
   }
 
   if (order.status === 'placed') {
@@ -51,7 +45,7 @@ export function SellerOrderActions({ order, onOpenSheet }: SellerOrderActionsPro
           label={t('accept.action')}
           isDisabled={isOffline}
           isLoading={acceptance.isPending}
-          onPress={() => reportResult(acceptance.mutateAsync(), t('accept.done'))}
+          onPress={acceptOrder}
         />
       </ButtonRow>
     );

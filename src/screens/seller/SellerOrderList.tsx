@@ -13,9 +13,10 @@ const FILTERS: SellerOrderFilter[] = ['all', 'to_accept', 'to_ship', 'invoice_du
 interface SellerOrderListProps {
   filter: SellerOrderFilter;
   onFilterChange: (filter: SellerOrderFilter) => void;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function SellerOrderList({ filter, onFilterChange }: SellerOrderListProps): ReactElement {
+export function SellerOrderList({ filter, onFilterChange, onRefresh }: SellerOrderListProps): ReactElement {
   const { t } = useTranslation('seller');
   const query = useSellerOrders(filter);
   const showAllAction = { label: t('inbox.showAll'), onPress: () => onFilterChange('all') };
@@ -42,6 +43,7 @@ export function SellerOrderList({ filter, onFilterChange }: SellerOrderListProps
       <PagedList
         key={filter}
         query={query}
+        onRefresh={onRefresh}
         renderItem={({ item }) => <SellerOrderRow order={item} />}
         empty={
           <EmptyState

@@ -63,8 +63,10 @@ export function SellerOrderRow({ order }: { order: Schema<'SellerOrderSummary'> 
             {isSubOrderOpen(status) ? t('inbox.deliverBy', { destination, date: formatDate(order.eta) }) : destination}
           </AppText>
         </View>
-        {isInvoiceDue && <StatusPill tone="neutral" label={t('filters.invoice_due')} />}
-        {order.hasOpenClaim && <StatusPill tone="danger" label={t('inbox.problemReported')} />}
+        <View style={styles.pills}>
+          {isInvoiceDue && <StatusPill tone="neutral" label={t('filters.invoice_due')} />}
+          {order.hasOpenClaim && <StatusPill tone="danger" label={t('inbox.problemReported')} />}
+        </View>
       </View>
     </Touchable>
   );
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs / 2 },
   shrink: { flexShrink: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  pills: { flexDirection: 'row', gap: spacing.xs },
   destination: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

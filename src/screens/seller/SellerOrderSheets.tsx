@@ -98,7 +98,7 @@ function RejectSheet({ order, ...sheetProps }: ActionSheetProps): ReactElement {
       onSubmit={(values) => reject(values).then(() => showToast({ message: t('reject.done') }))}
     >
       <SuggestedTextField name="reason" label={t('reject.reason')} suggestions={suggestions} />
-      <SubmitButton label={t('reject.submit')} />
+      <SubmitButton variant="danger" label={t('reject.submit')} />
     </FormSheet>
   );
 }
@@ -108,7 +108,7 @@ function ShipSheet({ order, ...sheetProps }: ActionSheetProps): ReactElement {
   const { mutateAsync: ship } = useShipSubOrder(order.id);
   const { initialDraft: lastCourier = '', saveDraft: saveCourier } = usePersistedDraft<string>('courier');
 
-  async function submit(values: { courier: string; awb: string }): Promise<void> {
+  async function markShipped(values: { courier: string; awb: string }): Promise<void> {
     await ship(values);
     saveCourier(values.courier.trim());
     showToast({ message: t('ship.done') });
@@ -122,7 +122,7 @@ function ShipSheet({ order, ...sheetProps }: ActionSheetProps): ReactElement {
       initialValues={{ courier: lastCourier, awb: '' }}
       validationSchema={shipmentSchema}
       getErrorMessage={useErrorMessage('seller')}
-      onSubmit={submit}
+      onSubmit={markShipped}
     >
       <CourierFields />
       <SubmitButton label={t('ship.submit')} />

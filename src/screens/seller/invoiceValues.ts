@@ -19,7 +19,7 @@ function createAmountValue(label: string, paise: number): CopyableValue {
 }
 
 /** State names stay in English, as the GST portal lists them. */
-function formatAddress({ line1, city, pincode, stateCode }: Schema<'PostalAddress'>): string {
+function formatInvoiceAddress({ line1, city, pincode, stateCode }: Schema<'PostalAddress'>): string {
   return `${line1}, ${city}, ${STATE_NAMES[stateCode]} ${pincode}`;
 }
 
@@ -58,7 +58,7 @@ export function getBillingValues(
   return [
     { label: t('values.legalName'), text: buyer.legalName },
     { label: t('values.gstin'), text: buyer.gstin },
-    { label: t('values.billingAddress'), text: formatAddress(buyer.billingAddress) },
+    { label: t('values.billingAddress'), text: formatInvoiceAddress(buyer.billingAddress) },
     { label: t('values.placeOfSupply'), text: `${stateCode}-${STATE_NAMES[stateCode]}` },
     ...(poNumber ? [{ label: t('values.poNumber'), text: poNumber }] : []),
   ];
@@ -69,7 +69,7 @@ export function getDeliveryValues(
   { deliveryAddress, contactName, contactPhone }: SellerOrder,
 ): CopyableValue[] {
   return [
-    { label: t('values.deliveryAddress'), text: formatAddress(deliveryAddress) },
+    { label: t('values.deliveryAddress'), text: formatInvoiceAddress(deliveryAddress) },
     ...(contactName ? [{ label: t('values.contactName'), text: contactName }] : []),
     ...(contactPhone
       ? [{ label: t('values.contactPhone'), text: formatPhone(contactPhone), clipboardText: contactPhone }]

@@ -22,7 +22,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
   const { isOffline } = useNetworkStatus();
   const getErrorMessage = useErrorMessage('support');
   const send = useSendTicketMessage(ticketId);
-  const group = useUploads(`ticket:${ticketId}`);
+  const attachments = useUploads(`ticket:${ticketId}`);
   const { initialDraft, saveDraft, clearDraft } = usePersistedDraft<string>(`ticket:${ticketId}`);
   const [text, setText] = useState(initialDraft ?? '');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,29 +30,29 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
   useEffect(() => (text === '' ? clearDraft() : saveDraft(text)), [text, saveDraft, clearDraft]);
 
   const isTooLong = text.trim().length > MAX_MESSAGE_LENGTH;
-  const hasContent = text.trim() !== '' || group.uploads.length > 0;
+  const hasContent = text.trim() !== '' || attachments.uploads.length > 0;
   const sendError = send.error ? getErrorMessage(send.error) : undefined;
 
   // The draft is cleared here as well, because the user may leave the screen before the response arrives.
   async function removeSentContent(): Promise<void> {
     setText((current) => (current.startsWith(text) ? current.slice(text.length) : current));
     clearDraft();
-    await group.clearUploads();
+    await attachments.clearUploads();
   }
 
   const sendMessage = () =>
-    send.mutateAsync({ text, attachmentIds: group.fileIds }).then(removeSentContent, () => undefined);
+    send.mutateAsync({ text, attachmentIds: attachments.fileIds }).then(removeSentContent, () => undefined);
 
   return (
     <>
-      {group.uploads.length > 0 && (
+      {attachments.uploads.length > 0 && (
         <ScrollView
           style={styles.uploads}
           contentContainerStyle={styles.uploadList}
           keyboardShouldPersistTaps="handled"
         >
-          {group.uploads.map((upload) => (
-            <UploadCard key={upload.id} upload={upload} group={group} />
+          {attachments.uploads.map((upload) => (
+            <UploadCard key={upload.id} upload={upload} group={attachments} />
           ))}
         </ScrollView>
       )}
@@ -65,7 +65,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
           icon="attach"
           color="primary"
           label={t('thread.attach')}
-          isDisabled={group.uploads.length >= MAX_ATTACHMENT_COUNT}
+          isDisabled={attachments.uploads.length >= MAX_ATTACHMENT_COUNT}
           onPress={() => setIsSheetOpen(true)}
         />
         <BareTextInput
@@ -83,13 +83,13 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
             icon="send"
             color="primary"
             label={t('thread.send')}
-            isDisabled={isOffline || isTooLong || !hasContent || !group.isComplete}
+            isDisabled={isOffline || isTooLong || !hasContent || !attachments.isComplete}
             onPress={sendMessage}
           />
         )}
       </View>
       <AttachmentSourceSheet
-        group={group}
+        group={attachments}
         accepts="documents"
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -33,18 +33,18 @@ export function TicketCreateScreen({ navigation, route }: RouteProps<'TicketCrea
   const isBuyer = useSession().user?.role === 'buyer';
   const getErrorMessage = useErrorMessage('support');
   const createTicket = useCreateTicket();
-  const group = useUploads(getDraftKey(params));
+  const attachments = useUploads(getDraftKey(params));
   const { initialDraft, saveDraft, clearDraft } = usePersistedDraft<TicketValues>(getDraftKey(params));
 
   const form = useFormik({
     initialValues: initialDraft ?? createTicketValues(params),
     validationSchema: ticketSchema,
     onSubmit: async (values, { setStatus }) => {
-      if (!group.isComplete) return setStatus(t('create.uploadsPending'));
+      if (!attachments.isComplete) return setStatus(t('create.uploadsPending'));
       try {
-        const ticket = await createTicket.mutateAsync(toTicketInput(values, params, group.fileIds));
+        const ticket = await createTicket.mutateAsync(toTicketInput(values, params, attachments.fileIds));
         clearDraft();
-        await group.clearUploads();
+        await attachments.clearUploads();
         showToast({ message: t('create.sent') });
         if (navigation.isFocused()) navigation.replace('Ticket', { ticketId: ticket.id });
       } catch (error) {
@@ -108,7 +108,7 @@ export function TicketCreateScreen({ navigation, route }: RouteProps<'TicketCrea
           placeholder={t(`topics.${values.topic}.placeholder`)}
           multiline
         />
-        <AttachmentField label={t('create.attachments')} group={group} accepts="documents" />
+        <AttachmentField label={t('create.attachments')} group={attachments} accepts="documents" />
       </Group>
     </FormScreen>
   );

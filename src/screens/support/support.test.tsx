@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../test/apiStub';
 import { getLatestSocket } from '../../../test/mocks/socketIoClient';
 import { renderScreen } from '../../../test/render';
@@ -28,7 +29,6 @@ beforeEach(() => {
   api.post('/tickets', TICKET);
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const typeMessage = async (text) => userEvent.type(await screen.findByLabelText('Message'), text);
 
 test('the list marks a ticket that support has answered', async () => {

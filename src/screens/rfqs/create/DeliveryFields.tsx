@@ -1,9 +1,10 @@
 import { useField, useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../../components/form/FormFields';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
+import { useDeliveryPincode } from '../../../context/DeliveryPincodeContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePincodeDetails } from '../../../hooks/usePincode';
 import { useStateOptions } from '../../../hooks/useStateOptions';
@@ -35,6 +36,13 @@ export function DeliveryFields(): ReactElement {
   const { getStateName } = useFormatters();
   const { values, errors, touched, setValues, setFieldTouched } = useFormikContext<RfqValues>();
   const location = usePincodeDetails(values.pincode).data;
+  const defaultPincode = useDeliveryPincode().pincode;
+
+  // The default comes from the company's profile, which can load after the form has opened.
+  useEffect(() => {
+    if (!defaultPincode) return;
+    void setValues((current) => (current.pincode === '' ? { ...current, pincode: defaultPincode } : current));
+  }, [defaultPincode, setValues]);
 
   return (
     <>

@@ -1,5 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
+import { createMe } from '../../../../test/me';
 import { renderScreen } from '../../../../test/render';
 import { createItems, getDateAfterDays, REAMERS } from '../../../../test/fixtures/rfqs';
 import { RfqCreateScreen } from './RfqCreateScreen';
@@ -17,29 +19,26 @@ function renderForm(prefill?, options = {}) {
   return renderScreen(RfqCreateScreen, { api, params: { prefill }, routes: ['Rfq'], ...options });
 }
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const enterText = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
-
 async function fillDelivery(pincode = '110001') {
-  await press(/^Needed by/);
+  await pressButton(/^Needed by/);
   fireEvent.changeText(screen.getByTestId('date-picker'), getDateAfterDays(15));
-  await enterText('Delivery pin code', pincode);
+  await fillField('Delivery pin code', pincode);
 }
 
 async function reopenWithDraft(prefill?) {
   const { device } = await renderForm();
-  await enterText('Title', 'Taps for flanges');
-  await enterText('Description', 'Spiral tap M12');
+  await fillField('Title', 'Taps for flanges');
+  await fillField('Description', 'Spiral tap M12');
   screen.unmount();
   return renderForm(prefill, { device });
 }
 
 test('sends the request and opens it', async () => {
   const { api, getCurrentRoute } = await renderForm(PREFILL);
-  await enterText('Quantity', '1,200');
+  await fillField('Quantity', '1,200');
   await fillDelivery();
 
-  await press('Send request');
+  await pressButton('Send request');
 
   await waitFor(() => expect(getCurrentRoute()).toEqual({ name: 'Rfq', params: { rfqId: 'rfq-1' } }));
   expect(api.getRequests('POST', '/rfqs')[0].body).toEqual({
@@ -54,7 +53,7 @@ test('sends the request and opens it', async () => {
 test('a sent request leaves no draft', async () => {
   const { device } = await renderForm(PREFILL);
   await fillDelivery();
-  await press('Send request');
+  await pressButton('Send request');
   await screen.findByText('Request sent');
   screen.unmount();
 
@@ -79,7 +78,7 @@ test('a prefill leaves an existing draft unchanged and asks', async () => {
 test('a prefill can be added to the draft', async () => {
   await reopenWithDraft(PREFILL);
 
-  await press('Add to this request');
+  await pressButton('Add to this request');
 
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Spiral tap M12');
   expect(screen.getByRole('button', { name: /HSS reamer 12 mm/ })).toBeOnTheScreen();
@@ -88,8 +87,8 @@ test('a prefill can be added to the draft', async () => {
 test('a prefill replaces the draft after a confirmation', async () => {
   await reopenWithDraft(PREFILL);
 
-  await press('Start a new request');
-  await press('Discard');
+  await pressButton('Start a new request');
+  await pressButton('Discard');
 
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('HSS reamer 12 mm');
 });
@@ -106,7 +105,7 @@ test('an unedited prefill does not become a draft', async () => {
 test('adding an item collapses the previous one to its summary', async () => {
   await renderForm(PREFILL);
 
-  await press('Add another item');
+  await pressButton('Add another item');
 
   expect(screen.getByText('50 pieces · Straight shank')).toBeOnTheScreen();
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
@@ -115,9 +114,9 @@ test('adding an item collapses the previous one to its summary', async () => {
 test('removes an item after a confirmation', async () => {
   await renderForm({ ...PREFILL, items: createItems(2) });
 
-  await press(/Drill 1 mm/);
-  await press('Remove item');
-  await press('Remove');
+  await pressButton(/Drill 1 mm/);
+  await pressButton('Remove item');
+  await pressButton('Remove');
 
   expect(screen.queryByText('Drill 1 mm')).toBeNull();
   expect(screen.getByText('Drill 2 mm')).toBeOnTheScreen();
@@ -133,7 +132,7 @@ test('a list of 200 items renders only its start, and takes no more items', asyn
 test('submitting expands a hidden item that is invalid', async () => {
   await renderForm({ ...PREFILL, items: [...createItems(12), { ...REAMERS, qty: 0 }] });
 
-  await press('Send request');
+  await pressButton('Send request');
 
   expect(await screen.findByText(/^Enter a whole number from 1/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('HSS reamer 12 mm');
@@ -144,7 +143,7 @@ test('an unlisted pin code requires a state', async () => {
   await fillDelivery('999998');
   await screen.findByRole('button', { name: /^State/ });
 
-  await press('Send request');
+  await pressButton('Send request');
 
   expect(await screen.findByText('Choose one.')).toBeOnTheScreen();
   expect(api.getRequests('POST', '/rfqs')).toEqual([]);
@@ -155,4 +154,19 @@ test('sending is disabled offline', async () => {
 
   expect(await screen.findByRole('button', { name: 'Send request' })).toBeDisabled();
   expect(screen.getByText(/Your draft is saved/)).toBeOnTheScreen();
+});
+
+test('fills in the pin code when the profile loads after the form has opened', async () => {
+  const api = createApiStub();
+  const me = createMe();
+  let resolveProfile;
+  const profile = new Promise((resolve) => (resolveProfile = resolve));
+  api.get('/me', () => profile);
+  api.get('/pincodes/{pincode}', () => createErrorResponse(404, 'not_found'));
+  await renderScreen(RfqCreateScreen, { api });
+  expect(await screen.findByLabelText('Delivery pin code')).toHaveDisplayValue('');
+
+  resolveProfile(me);
+
+  expect(await screen.findByDisplayValue(me.company.billingAddress.pincode)).toBeOnTheScreen();
 });

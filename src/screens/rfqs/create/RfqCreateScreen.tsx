@@ -14,6 +14,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { showToast } from '../../../components/toast';
 import { useDeliveryPincode } from '../../../context/DeliveryPincodeContext';
+import { useDraftAutosave } from '../../../hooks/useDraftAutosave';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePersistedDraft } from '../../../hooks/usePersistedDraft';
@@ -21,7 +22,6 @@ import { useCreateRfq } from '../../../hooks/useRfqs';
 import { useUploads } from '../../../hooks/useUploads';
 import type { RouteProps } from '../../../navigation/types';
 import { createLineFormValidator } from '../lines/createLineFormValidator';
-import { useDraftAutosave } from '../useDraftAutosave';
 import { DeliveryFields } from './DeliveryFields';
 import { PrefillChoice } from './PrefillChoice';
 import {
@@ -51,7 +51,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
   const draft = initialDraft && (hasTypedText(initialDraft) || hasAttachments) ? initialDraft : undefined;
   const [pendingPrefill, setPendingPrefill] = useState(draft && prefill);
   const [validate] = useState(() => createLineFormValidator<RfqValues>(rfqSchema, rfqLineSchema));
-  /** Remounts the lines when the form starts over, which resets the expanded line. */
+  /** Remounts the lines when the draft is discarded, which resets the expanded line. */
   const [resetCount, setResetCount] = useState(0);
 
   const form = useFormik<RfqValues>({
@@ -64,7 +64,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
         clearDraft();
         await attachments.clearUploads();
         showToast({ message: t('create.sent') });
-        navigation.replace('Rfq', { rfqId: rfq.id });
+        if (navigation.isFocused()) navigation.replace('Rfq', { rfqId: rfq.id });
       } catch (error) {
         setStatus(getErrorMessage(error));
       }
@@ -77,7 +77,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
     if (hasAttachments) saveDraft(form.values);
   }, [hasAttachments, form.values, saveDraft]);
 
-  async function startOver(newPrefill?: RfqPrefill): Promise<void> {
+  async function discardDraft(newPrefill?: RfqPrefill): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('create.draft.discardTitle'),
       message: t('create.draft.discardMessage'),
@@ -92,7 +92,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
   }
 
   const discardButton = (hasTypedText(form.values) || hasAttachments) && (
-    <IconButton icon="trash-outline" label={t('create.draft.discard')} onPress={() => startOver(pendingPrefill)} />
+    <IconButton icon="trash-outline" label={t('create.draft.discard')} onPress={() => discardDraft(pendingPrefill)} />
   );
 
   return (
@@ -109,7 +109,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
           <PrefillChoice
             prefill={pendingPrefill}
             onAppended={() => setPendingPrefill(undefined)}
-            onStartNew={() => startOver(pendingPrefill)}
+            onStartNew={() => discardDraft(pendingPrefill)}
           />
           <GroupGap />
         </>

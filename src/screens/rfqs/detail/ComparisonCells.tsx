@@ -7,16 +7,9 @@ import { RadioMark } from '../../../components/RadioMark';
 import { StatusPill } from '../../../components/StatusPill';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing, type ColorName, type TextVariant, type Tone } from '../../../constants/theme';
-import type { Schema } from '../../../services/api/types';
+import type { Column } from './useComparisonColumns';
 
 const LABEL_TONES: Record<QuoteLabel, Tone> = { lowest_total: 'success', lowest_on_time: 'info', fastest: 'neutral' };
-
-export interface Column {
-  quote: Schema<'ComparedQuote'>;
-  width: number;
-  isSelected: boolean;
-  onSelect: () => void;
-}
 
 export interface CellContent {
   text: string;

@@ -1,52 +1,30 @@
-import { formatRupees } from '@dhuri/domain';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Group } from '../../../components/Group';
 import { colors, sizes, spacing } from '../../../constants/theme';
 import type { Schema } from '../../../services/api/types';
 import { RevealLinesButton } from '../lines/RevealLinesButton';
 import { useRevealedLines } from '../lines/useRevealedLines';
-import { SellerCell, ValueCell, type Column } from './ComparisonCells';
+import { SellerCell, ValueCell } from './ComparisonCells';
+import type { Column } from './useComparisonColumns';
 import { useComparisonRows, type ComparisonRow } from './useComparisonRows';
-
-/** The share of the next column that stays in view, which shows that the table scrolls. */
-const PEEK_FRACTION = 0.35;
-const MIN_COLUMN_WIDTH = 112;
-const AMOUNT_CHARACTER_WIDTH = 10;
-
-function calculateColumnWidth(quotes: Schema<'ComparedQuote'>[], windowWidth: number, fontScale: number): number {
-  const longestTotalLength = Math.max(...quotes.map(({ price }) => formatRupees(price?.totalPaise ?? 0).length));
-  const contentWidth = Math.max(MIN_COLUMN_WIDTH, longestTotalLength * AMOUNT_CHARACTER_WIDTH + spacing.sm) * fontScale;
-  if (quotes.length * contentWidth <= windowWidth) return windowWidth / quotes.length;
-
-  const wholeColumnCount = Math.max(1, Math.floor(windowWidth / contentWidth - PEEK_FRACTION));
-  return windowWidth / (wholeColumnCount + PEEK_FRACTION);
-}
 
 interface ComparisonTableProps {
   rfq: Schema<'Rfq'>;
-  selectedQuoteId: string;
-  onSelect: (quoteId: string) => void;
+  columns: Column[];
+  /** Receives the horizontal scroll offset. */
+  scrollX: SharedValue<number>;
 }
 
 /** One column per quote. The columns scroll sideways together, under row headings that stay in place. */
-export function ComparisonTable({ rfq, selectedQuoteId, onSelect }: ComparisonTableProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+export function ComparisonTable({ rfq, columns, scrollX }: ComparisonTableProps): ReactElement {
+  const { width: windowWidth } = useWindowDimensions();
   const { itemRows, termRows } = useComparisonRows(rfq);
   const lines = useRevealedLines(itemRows.length);
-  const scrollX = useSharedValue(0);
   const scrollHandler = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
-
-  const width = calculateColumnWidth(rfq.quotes, windowWidth, fontScale);
-  const columns = rfq.quotes.map((quote): Column => ({
-    quote,
-    width,
-    isSelected: quote.id === selectedQuoteId,
-    onSelect: () => onSelect(quote.id),
-  }));
 
   const renderPinnedRow = (content: ReactNode) => (
     <View role="row" style={styles.pinnedRow}>

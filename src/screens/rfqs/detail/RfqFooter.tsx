@@ -2,12 +2,12 @@ import { formatRupees, getTradeName } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/toast';
 import { useNetworkStatus } from '../../../context/NetworkContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigation, useOpenCart } from '../../../hooks/useAppNavigation';
 import { useRestoreQuote } from '../../../hooks/useCart';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAcceptQuote } from '../../../hooks/useRfqs';
@@ -17,14 +17,15 @@ type Rfq = Schema<'Rfq'>;
 type Quote = Schema<'ComparedQuote'>;
 
 /** The fewest leading words with at least 6 characters: "Ajikrupa", but "Shree Ganesh". */
-const SHORT_NAME = /^.{6,}?(?=\s|$)/;
+const SHORT_NAME_PATTERN = /^.{6,}?(?=\s|$)/;
 
 function AcceptQuoteAction({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactElement {
   const { t } = useTranslation('rfqs');
   const { formatWeekdayDate } = useFormatters();
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('rfqs');
+  const runAction = useConfirmedAction('rfqs');
   const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const acceptQuote = useAcceptQuote();
 
   if (quote.status === 'expired') return <Notice tone="neutral" message={t('errors.quote_expired')} />;
@@ -37,25 +38,21 @@ function AcceptQuoteAction({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactEle
   // `quote` is the version on screen at the press. The server refuses it if the seller has revised it since.
   async function confirmAndAccept(): Promise<void> {
     const consequence = t(rfq.quotes.length > 1 ? 'accept.consequenceWithOthers' : 'accept.consequence');
-    const isConfirmed = await confirmAction({
-      title: t('accept.title', { seller }),
-      message: `${t('accept.terms', { amount, date })} ${consequence}`,
-      confirmLabel: t('accept.confirm'),
+    const isAccepted = await runAction({
+      confirmation: {
+        title: t('accept.title', { seller }),
+        message: `${t('accept.terms', { amount, date })} ${consequence}`,
+        confirmLabel: t('accept.confirm'),
+      },
+      sendRequest: () => acceptQuote.mutateAsync({ id: quote.id, version: quote.version }),
+      successMessage: t('accept.done'),
     });
-    if (!isConfirmed) return;
-
-    try {
-      await acceptQuote.mutateAsync({ id: quote.id, version: quote.version });
-      showToast({ message: t('accept.done') });
-      navigation.navigate('Cart');
-    } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
-    }
+    if (isAccepted && navigation.isFocused()) openCart();
   }
 
   return (
     <Button
-      label={t('accept.action', { seller: SHORT_NAME.exec(seller)?.[0] ?? seller, amount })}
+      label={t('accept.action', { seller: SHORT_NAME_PATTERN.exec(seller)?.[0] ?? seller, amount })}
       isLoading={acceptQuote.isPending}
       isDisabled={isOffline}
       onPress={confirmAndAccept}
@@ -68,12 +65,12 @@ function OrderQuoteAction({ quoteId }: { quoteId: string }): ReactElement {
   const { t } = useTranslation('rfqs');
   const { isOffline } = useNetworkStatus();
   const getErrorMessage = useErrorMessage('rfqs');
-  const navigation = useAppNavigation();
+  const openCart = useOpenCart();
   const restoreQuote = useRestoreQuote();
 
-  function openCart(): void {
+  function orderQuote(): void {
     restoreQuote.mutate(quoteId, {
-      onSuccess: () => navigation.navigate('Cart'),
+      onSuccess: openCart,
       onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
     });
   }
@@ -84,7 +81,7 @@ function OrderQuoteAction({ quoteId }: { quoteId: string }): ReactElement {
       label={t('detail.orderQuote')}
       isLoading={restoreQuote.isPending}
       isDisabled={isOffline}
-      onPress={openCart}
+      onPress={orderQuote}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
 import { createQuote, createRfq, REAMERS } from '../../../../test/fixtures/rfqs';
@@ -21,8 +22,6 @@ function renderRfq(overrides = {}) {
   api.put('/cart/quotes/{id}');
   return renderScreen(RfqScreen, { api, params: { rfqId: 'rfq-1' }, routes: ['Cart', 'Order', 'RfqCreate'] });
 }
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('marks the lowest unit price of an item', async () => {
   await renderRfq();
@@ -54,8 +53,8 @@ test('selecting another column changes the quote to accept', async () => {
 test('accepting sends the version on screen and opens the cart', async () => {
   const { api, getCurrentRoute } = await renderRfq();
 
-  await press(/^Accept Ajikrupa/);
-  await press('Accept quote');
+  await pressButton(/^Accept Ajikrupa/);
+  await pressButton('Accept quote');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Cart'));
   expect(api.getRequests('POST', '/quotes/{id}/accept')).toMatchObject([{ body: { version: 2 } }]);
@@ -64,8 +63,8 @@ test('accepting sends the version on screen and opens the cart', async () => {
 test('cancelling the confirmation accepts nothing', async () => {
   const { api } = await renderRfq();
 
-  await press(/^Accept Ajikrupa/);
-  await press('Cancel');
+  await pressButton(/^Accept Ajikrupa/);
+  await pressButton('Cancel');
 
   expect(api.getRequests('POST', '/quotes/{id}/accept')).toEqual([]);
 });
@@ -74,8 +73,8 @@ test('explains a quote that was revised before it was accepted', async () => {
   const { api } = await renderRfq();
   api.post('/quotes/{id}/accept', () => createErrorResponse(409, 'quote_revised'));
 
-  await press(/^Accept Ajikrupa/);
-  await press('Accept quote');
+  await pressButton(/^Accept Ajikrupa/);
+  await pressButton('Accept quote');
 
   expect(await screen.findByText(/The seller has just revised this quote/)).toBeOnTheScreen();
 });
@@ -99,7 +98,7 @@ test('accepting is disabled offline', async () => {
 test('an accepted quote is put back in the cart before the cart opens', async () => {
   const { api, getCurrentRoute } = await renderRfq({ status: 'accepted', award: AWARD });
 
-  await press('Continue to cart');
+  await pressButton('Continue to cart');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Cart'));
   expect(api.getRequests('PUT', '/cart/quotes/{id}')).toMatchObject([{ params: { id: 'quote-1' } }]);
@@ -109,7 +108,7 @@ test('an ordered quote links to its order', async () => {
   const award = { ...AWARD, status: 'ordered', orderId: 'order-1' };
   const { getCurrentRoute } = await renderRfq({ status: 'accepted', award });
 
-  await press('View order');
+  await pressButton('View order');
 
   expect(getCurrentRoute()).toEqual({ name: 'Order', params: { orderId: 'order-1' } });
 });
@@ -117,7 +116,7 @@ test('an ordered quote links to its order', async () => {
 test('an expired RFQ prefills a new one', async () => {
   const { getCurrentRoute } = await renderRfq({ status: 'expired' });
 
-  await press('Request again');
+  await pressButton('Request again');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'RfqCreate', params: { prefill: { items: [REAMERS] } } });
 });
@@ -125,8 +124,8 @@ test('an expired RFQ prefills a new one', async () => {
 test('withdraws the RFQ after a confirmation', async () => {
   await renderRfq();
 
-  await press('Withdraw request');
-  await press('Withdraw');
+  await pressButton('Withdraw request');
+  await pressButton('Withdraw');
 
   expect(await screen.findByText('Request withdrawn')).toBeOnTheScreen();
 });

@@ -2,33 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import { showToast } from '../../../components/toast';
 import { spacing } from '../../../constants/theme';
 import { useNetworkStatus } from '../../../context/NetworkContext';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useWithdrawRfq } from '../../../hooks/useRfqs';
 
 export function WithdrawRfqButton({ rfqId }: { rfqId: string }): ReactElement {
   const { t } = useTranslation('rfqs');
   const { isOffline } = useNetworkStatus();
-  const getErrorMessage = useErrorMessage('rfqs');
+  const runAction = useConfirmedAction('rfqs');
   const withdrawRfq = useWithdrawRfq(rfqId);
 
-  async function confirmAndWithdraw(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('withdraw.title'),
-      message: t('withdraw.message'),
-      confirmLabel: t('withdraw.confirm'),
-      cancelLabel: t('withdraw.cancel'),
-      isDestructive: true,
+  function confirmAndWithdraw(): void {
+    void runAction({
+      confirmation: {
+        title: t('withdraw.title'),
+        message: t('withdraw.message'),
+        confirmLabel: t('withdraw.confirm'),
+        cancelLabel: t('withdraw.cancel'),
+        isDestructive: true,
+      },
+      sendRequest: () => withdrawRfq.mutateAsync(),
+      successMessage: t('withdraw.done'),
     });
-    if (!isConfirmed) return;
-
-    await withdrawRfq.mutateAsync().then(
-      () => showToast({ message: t('withdraw.done') }),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
   }
 
   return (

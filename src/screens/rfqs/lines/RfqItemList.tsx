@@ -1,11 +1,12 @@
+import { formatRupees, type Unit } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatRupees } from '@dhuri/domain';
 import { AppText } from '../../../components/AppText';
 import { Group } from '../../../components/Group';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schema } from '../../../services/api/types';
 import { RevealLinesButton } from './RevealLinesButton';
 import { useDescribeItem } from './useDescribeItem';
@@ -13,11 +14,13 @@ import { useRevealedLines } from './useRevealedLines';
 
 type QuoteLine = Schema<'Quote'>['lines'][number];
 
-function LinePrice({ line }: { line: QuoteLine }): ReactElement {
+function LinePrice({ line, unit }: { line: QuoteLine; unit: Unit }): ReactElement {
+  const { getUnitName } = useFormatters();
   return (
     <View style={styles.price}>
       <AppText variant="strong" isTabular>
         {formatRupees(line.unitPaise)}
+        <AppText variant="caption" color="textSecondary">{` / ${getUnitName(unit)}`}</AppText>
       </AppText>
       <AppText variant="caption" color="textSecondary">{`GST ${line.gstRatePct}%`}</AppText>
       <AppText variant="caption" color="textSecondary">{`HSN ${line.hsn}`}</AppText>
@@ -47,7 +50,7 @@ export function RfqItemList({ items, quoteLines }: RfqItemListProps): ReactEleme
               key={index}
               title={item.desc}
               subtitle={describeItem(item)}
-              trailing={line && <LinePrice line={line} />}
+              trailing={line && <LinePrice line={line} unit={item.unit} />}
             />
           );
         })}

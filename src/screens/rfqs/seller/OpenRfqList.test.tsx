@@ -8,7 +8,7 @@ import { OpenRfqList } from './OpenRfqList';
 function renderList(overrides?) {
   const api = createApiStub();
   api.get('/seller/rfqs', { items: [createRfq(overrides)], nextCursor: null, totalCount: 1 });
-  return renderComponent(<OpenRfqList />, { api, user: SELLER, routes: ['QuoteForm'] });
+  return renderComponent(<OpenRfqList onRefresh={jest.fn()} />, { api, user: SELLER, routes: ['QuoteForm'] });
 }
 
 test.each([

@@ -35,12 +35,14 @@ function OpenRfqRow({ rfq }: { rfq: Schema<'OpenRfq'> }): ReactElement {
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const flag = getFlag(rfq);
+  // No-break spaces make a narrow caption wrap between the destination and the date.
+  const neededBy = t('rfqs:neededBy', { date: formatDate(rfq.neededBy) }).replaceAll(' ', '\u00A0');
 
   return (
     <RfqRow
       rfq={rfq}
       status={flag && <StatusPill label={t(`open.flags.${flag}`)} tone={FLAG_TONES[flag]} />}
-      caption={`${formatDestination(rfq)} · ${t('rfqs:neededBy', { date: formatDate(rfq.neededBy) })}`}
+      caption={`${formatDestination(rfq)} · ${neededBy}`}
       captionIcon="location-outline"
       action={
         rfq.isDeliverable && (
@@ -58,15 +60,24 @@ function OpenRfqRow({ rfq }: { rfq: Schema<'OpenRfq'> }): ReactElement {
   );
 }
 
-export function OpenRfqList({ header }: { header?: ReactElement }): ReactElement {
+export function OpenRfqList({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation('quotes');
+  const navigation = useAppNavigation();
+
   return (
     <PagedList
       query={useOpenRfqs()}
-      header={header}
+      onRefresh={onRefresh}
       renderItem={({ item }) => <OpenRfqRow rfq={item} />}
       skeleton={<ListSkeleton imageSize={0} />}
-      empty={<EmptyState image="chuck" title={t('open.emptyTitle')} message={t('open.emptyMessage')} />}
+      empty={
+        <EmptyState
+          image="chuck"
+          title={t('open.emptyTitle')}
+          message={t('open.emptyMessage')}
+          action={{ variant: 'tinted', label: t('open.viewCategories'), onPress: () => navigation.navigate('Company') }}
+        />
+      }
     />
   );
 }

@@ -1,4 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { useNavigation } from '@react-navigation/native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
 import { createItems, createQuote, createRfq } from '../../../../test/fixtures/rfqs';
@@ -14,14 +16,11 @@ function renderForm(rfqOverrides = {}, options = {}) {
   return renderScreen(QuoteFormScreen, { api, user: SELLER, params: { rfqId: 'rfq-1' }, ...options });
 }
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const enterText = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
-
 async function sendQuote(unitPrice = '620') {
-  await enterText(/^Unit price/, unitPrice);
-  await enterText(/^HSN/, '8207 60 10');
-  await enterText('Lead time', '5');
-  await press('Send quote');
+  await fillField(/^Unit price/, unitPrice);
+  await fillField(/^HSN/, '8207 60 10');
+  await fillField('Lead time', '5');
+  await pressButton('Send quote');
 }
 
 test.each([
@@ -53,7 +52,7 @@ test('refuses a price with a decimal comma', async () => {
 test("the buyer's total follows the typed price", async () => {
   await renderForm();
 
-  await enterText(/^Unit price/, '620');
+  await fillField(/^Unit price/, '620');
 
   expect(screen.getByText("The buyer's total")).toBeOnTheScreen();
   expect(screen.getAllByText('₹36,580.00')).not.toHaveLength(0);
@@ -66,7 +65,7 @@ test.each([
 ])('a lead time of %s days shows the arrival as %s', async (leadDays, expectedText) => {
   await renderForm();
 
-  await enterText('Lead time', leadDays);
+  await fillField('Lead time', leadDays);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -89,7 +88,7 @@ test('sending is disabled offline', async () => {
 
 test('typed prices survive a restart', async () => {
   const { device } = await renderForm();
-  await enterText(/^Unit price/, '620');
+  await fillField(/^Unit price/, '620');
   screen.unmount();
 
   await renderForm({}, { device });
@@ -109,10 +108,32 @@ test('a refused quote shows the reason and keeps its prices', async () => {
 
 test('a long quote copies one HSN to the lines that have none', async () => {
   await renderForm({ items: createItems(200) });
-  await enterText('HSN, Drill 1 mm', '8207');
+  await fillField('HSN, Drill 1 mm', '8207');
 
-  await press('Use this GST and HSN for the rest');
-  await press('Next item');
+  await pressButton('Use this GST and HSN for the rest');
+  await pressButton('Next item');
 
   expect(screen.getByLabelText('HSN, Drill 2 mm')).toHaveDisplayValue('8207');
+});
+
+test('a response that arrives after the seller has left the form closes no other screen', async () => {
+  let navigation;
+  function FormWithNavigation(props) {
+    navigation = useNavigation();
+    return <QuoteFormScreen {...props} />;
+  }
+  const api = createApiStub();
+  let resolveResponse;
+  api.get('/seller/rfqs/{id}', createRfq());
+  api.post(QUOTE_PATH, () => new Promise((resolve) => (resolveResponse = resolve)));
+  const options = { api, user: SELLER, params: { rfqId: 'rfq-1' } };
+  const { getCurrentRoute } = await renderScreen(FormWithNavigation, { ...options, routes: ['SellerRfq'] });
+  await sendQuote();
+  await waitFor(() => expect(resolveResponse).toBeDefined());
+  act(() => navigation.replace('SellerRfq'));
+
+  resolveResponse({ id: 'quote-1', version: 1 });
+
+  await screen.findByText('Quote sent');
+  expect(getCurrentRoute().name).toBe('SellerRfq');
 });

@@ -7,17 +7,16 @@ import { Button } from '../../../components/Button';
 import { GroupGap } from '../../../components/Divider';
 import { FooterSummary } from '../../../components/FooterSummary';
 import { FormScreen } from '../../../components/form/FormScreen';
+import { PendingFormScreen } from '../../../components/form/PendingFormScreen';
 import { Group } from '../../../components/Group';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
-import { QueryContent } from '../../../components/QueryContent';
-import { Screen } from '../../../components/Screen';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { showToast } from '../../../components/toast';
 import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
 import { spacing } from '../../../constants/theme';
 import { useNetworkStatus } from '../../../context/NetworkContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDraftAutosave } from '../../../hooks/useDraftAutosave';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePersistedDraft } from '../../../hooks/usePersistedDraft';
@@ -26,7 +25,6 @@ import type { RouteProps } from '../../../navigation/types';
 import type { Schema } from '../../../services/api/types';
 import { formatDestination } from '../formatDestination';
 import { createLineFormValidator } from '../lines/createLineFormValidator';
-import { useDraftAutosave } from '../useDraftAutosave';
 import {
   createQuoteInput,
   createQuoteValues,
@@ -58,7 +56,7 @@ function QuoteForm({ rfq }: { rfq: Schema<'SellerRfq'> }): ReactElement {
         const { version } = await sendQuote.mutateAsync(createQuoteInput(values));
         clearDraft();
         showToast({ message: t(version === 1 ? 'form.sent' : 'form.revised') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
         setStatus(getErrorMessage(error));
       }
@@ -118,15 +116,8 @@ function QuoteForm({ rfq }: { rfq: Schema<'SellerRfq'> }): ReactElement {
 export function QuoteFormScreen({ route }: RouteProps<'QuoteForm'>): ReactElement {
   const { t } = useTranslation('quotes');
   const query = useSellerRfq(route.params.rfqId);
-  if (query.data) return <QuoteForm rfq={query.data} />;
-
-  return (
-    <Screen header={<Header title={t('send')} />}>
-      <QueryContent query={query} skeleton={<ListSkeleton imageSize={0} />}>
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  if (!query.data) return <PendingFormScreen query={query} header={<Header title={t('send')} />} />;
+  return <QuoteForm rfq={query.data} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { formatRupees, GST_RATES_PCT } from '@dhuri/domain';
 import { useFormikContext } from 'formik';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { GroupGap } from '../../../components/Divider';
@@ -18,6 +18,8 @@ import { parseUnitPrice, type QuoteLineValues, type QuoteValues } from './quoteF
 
 /** A longer quote shows the fields of one line at a time. */
 const MAX_EXPANDED_LINE_COUNT = 5;
+/** The window width, at the default font scale, from which a price, a GST rate and an HSN fit in one row. */
+const SINGLE_ROW_MIN_WIDTH = 375;
 const GST_OPTIONS = GST_RATES_PCT.map((ratePct) => ({ value: ratePct, label: `${ratePct}%` }));
 
 type Item = Schema<'RfqItem'>;
@@ -27,38 +29,56 @@ function formatLineAmount(item: Item, line: QuoteLineValues | undefined): string
   return unitPaise === null ? undefined : formatRupees(unitPaise * item.qty);
 }
 
-function PriceFields({ item, index, autoFocus }: { item: Item; index: number; autoFocus?: boolean }): ReactElement {
+interface PriceFieldsProps {
+  item: Item;
+  index: number;
+  /** Gives the unit price a row of its own. */
+  isStacked: boolean;
+  autoFocus?: boolean;
+}
+
+function PriceFields({ item, index, isStacked, autoFocus }: PriceFieldsProps): ReactElement {
   const { t } = useTranslation('quotes');
-  const name = `lines.${index}`;
+  const priceName = `lines.${index}.unitPrice`;
+  const hsnName = `lines.${index}.hsn`;
+
+  const priceField = (
+    <FormTextField
+      name={priceName}
+      label={t('form.unitPrice')}
+      aria-label={`${t('form.unitPrice')}, ${item.desc}`}
+      prefix="₹"
+      inputMode="decimal"
+      returnKeyType="next"
+      autoFocus={autoFocus}
+      style={!isStacked && styles.priceField}
+    />
+  );
 
   return (
-    <FormFieldRow names={[`${name}.unitPrice`, `${name}.hsn`]}>
-      <FormTextField
-        name={`${name}.unitPrice`}
-        label={t('form.unitPrice')}
-        aria-label={`${t('form.unitPrice')}, ${item.desc}`}
-        prefix="₹"
-        inputMode="decimal"
-        returnKeyType="next"
-        autoFocus={autoFocus}
-        style={styles.priceField}
-      />
-      <FormSelectField name={`${name}.gstRatePct`} label="GST" options={GST_OPTIONS} />
-      <FormTextField
-        name={`${name}.hsn`}
-        label="HSN"
-        aria-label={`HSN, ${item.desc}`}
-        inputMode="numeric"
-        returnKeyType="next"
-        style={styles.hsnField}
-      />
-    </FormFieldRow>
+    <>
+      {isStacked && priceField}
+      <FormFieldRow names={isStacked ? [hsnName] : [priceName, hsnName]}>
+        {!isStacked && priceField}
+        <FormSelectField name={`lines.${index}.gstRatePct`} label="GST" options={GST_OPTIONS} />
+        <FormTextField
+          name={hsnName}
+          label="HSN"
+          aria-label={`HSN, ${item.desc}`}
+          inputMode="numeric"
+          returnKeyType="next"
+          style={styles.hsnField}
+        />
+      </FormFieldRow>
+    </>
   );
 }
 
 function ExpandedLines({ items }: { items: Item[] }): ReactElement[] {
   const { values } = useFormikContext<QuoteValues>();
   const describeItem = useDescribeItem();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < SINGLE_ROW_MIN_WIDTH * fontScale;
 
   return items.map((item, index) => (
     <Fragment key={index}>
@@ -77,7 +97,7 @@ function ExpandedLines({ items }: { items: Item[] }): ReactElement[] {
             {describeItem(item)}
           </AppText>
         </View>
-        <PriceFields item={item} index={index} />
+        <PriceFields item={item} index={index} isStacked={isStacked} />
       </Group>
     </Fragment>
   ));
@@ -113,7 +133,7 @@ function CollapsibleLines({ items }: { items: Item[] }): ReactElement {
             />
             {isExpanded && line && (
               <View style={styles.fields}>
-                <PriceFields item={item} index={index} autoFocus={index > 0 && line.unitPrice === ''} />
+                <PriceFields item={item} index={index} isStacked autoFocus={index > 0 && line.unitPrice === ''} />
                 {index < items.length - 1 && (
                   <Button
                     variant="tinted"
@@ -148,7 +168,7 @@ export function QuoteLineFields({ items }: { items: Item[] }): ReactElement {
 const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', gap: spacing.md },
   title: { flex: 1 },
-  fields: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   priceField: { flex: 1.25 },
   hsnField: { flex: 1.35 },
 });

@@ -22,12 +22,12 @@ function ArrivalMessage({ rfq }: { rfq: Rfq }): ReactElement {
 
   const eta = calculateEta(rfq.shippingRule, new Date(), leadDays);
   const date = formatDate(eta);
-  const spareDays = countDaysBetween(eta, rfq.neededBy);
-  if (spareDays === 0) return <FieldMessage success={t('form.arrivesOnDate', { date })} />;
-  if (spareDays > 0) return <FieldMessage success={t('form.arrivesEarly', { date, count: spareDays })} />;
+  const marginDays = countDaysBetween(eta, rfq.neededBy);
+  if (marginDays === 0) return <FieldMessage success={t('form.arrivesOnDate', { date })} />;
+  if (marginDays > 0) return <FieldMessage success={t('form.arrivesEarly', { date, count: marginDays })} />;
   return (
     <AppText aria-live="polite" variant="smallStrong" color="pending">
-      {t('form.arrivesLate', { date, count: -spareDays })}
+      {t('form.arrivesLate', { date, count: -marginDays })}
     </AppText>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createApiStub } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
 import { createQuote, createRfq } from '../../../../test/fixtures/rfqs';
@@ -8,14 +9,25 @@ import { SellerRfqScreen } from './SellerRfqScreen';
 function renderRfq(overrides) {
   const api = createApiStub();
   api.get('/seller/rfqs/{id}', createRfq(overrides));
-  return renderScreen(SellerRfqScreen, { api, user: SELLER, params: { rfqId: 'rfq-1' } });
+  return renderScreen(SellerRfqScreen, { api, user: SELLER, params: { rfqId: 'rfq-1' }, routes: ['TicketCreate'] });
 }
 
-test('quoting is disabled, with the reason, where the seller does not deliver', async () => {
+test('explains why a seller that does not deliver to the pin code cannot quote', async () => {
   await renderRfq({ shippingRule: null });
 
   expect(await screen.findByText(/do not cover pin code 110001/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send quote' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Send quote' })).toBeNull();
+});
+
+test('a seller that does not deliver to the pin code can ask support to add it', async () => {
+  const { getCurrentRoute } = await renderRfq({ shippingRule: null });
+
+  await pressButton('Ask to extend your shipping zones');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'TicketCreate',
+    params: { message: expect.stringContaining('110001') },
+  });
 });
 
 test('a sent quote can be revised', async () => {

@@ -17,6 +17,7 @@ import { DetailSkeleton } from '../../../components/Skeleton';
 import { StatusPill } from '../../../components/StatusPill';
 import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
 import { spacing } from '../../../constants/theme';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSellerRfq } from '../../../hooks/useSellerRfqs';
 import type { RouteProps } from '../../../navigation/types';
@@ -98,24 +99,38 @@ function SellerRfqContent({ rfq }: { rfq: Rfq }): ReactElement {
   );
 }
 
-export function SellerRfqScreen({ route, navigation }: RouteProps<'SellerRfq'>): ReactElement {
-  const { t } = useTranslation(['quotes', 'rfqs']);
-  const { rfqId } = route.params;
-  const query = useSellerRfq(rfqId);
-  const rfq = query.data;
+/** Opens the quote form, or support when the seller's shipping rules, which an operator sets, exclude the pin code. */
+function NextStepButton({ rfq }: { rfq: Rfq }): ReactElement {
+  const { t } = useTranslation('quotes');
+  const navigation = useAppNavigation();
 
-  const footer = rfq && isRfqOpen(rfq.status) && (
+  if (!rfq.shippingRule) {
+    const message = t('view.shippingRequestMessage', { pincode: rfq.pincode, reference: rfq.reference });
+    return (
+      <Button
+        variant="outline"
+        label={t('view.requestShipping')}
+        onPress={() => navigation.navigate('TicketCreate', { topic: 'technical', message })}
+      />
+    );
+  }
+  return (
     <Button
       label={t(rfq.quote ? 'revise' : 'send')}
-      isDisabled={!rfq.shippingRule}
-      onPress={() => navigation.navigate('QuoteForm', { rfqId })}
+      onPress={() => navigation.navigate('QuoteForm', { rfqId: rfq.id })}
     />
   );
+}
+
+export function SellerRfqScreen({ route }: RouteProps<'SellerRfq'>): ReactElement {
+  const { t } = useTranslation(['quotes', 'rfqs']);
+  const query = useSellerRfq(route.params.rfqId);
+  const rfq = query.data;
 
   return (
     <Screen
       header={<Header title={t('rfqs:request', { reference: rfq?.reference ?? '' })} />}
-      footer={footer}
+      footer={rfq && isRfqOpen(rfq.status) && <NextStepButton rfq={rfq} />}
       dataUpdatedAt={query.dataUpdatedAt}
     >
       <QueryContent query={query} skeleton={<DetailSkeleton />}>

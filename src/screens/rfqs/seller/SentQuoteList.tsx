@@ -33,15 +33,27 @@ function SentQuoteRow({ quote }: { quote: Schema<'SentQuote'> }): ReactElement {
   );
 }
 
-export function SentQuoteList({ header }: { header?: ReactElement }): ReactElement {
+interface SentQuoteListProps {
+  onShowOpenRfqs: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function SentQuoteList({ onShowOpenRfqs, onRefresh }: SentQuoteListProps): ReactElement {
   const { t } = useTranslation('quotes');
   return (
     <PagedList
       query={useSentQuotes()}
-      header={header}
+      onRefresh={onRefresh}
       renderItem={({ item }) => <SentQuoteRow quote={item} />}
       skeleton={<ListSkeleton imageSize={0} />}
-      empty={<EmptyState image="caliper" title={t('sent.emptyTitle')} message={t('sent.emptyMessage')} />}
+      empty={
+        <EmptyState
+          image="caliper"
+          title={t('sent.emptyTitle')}
+          message={t('sent.emptyMessage')}
+          action={{ label: t('sent.showOpenRfqs'), onPress: onShowOpenRfqs }}
+        />
+      }
     />
   );
 }

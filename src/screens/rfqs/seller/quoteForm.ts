@@ -81,7 +81,7 @@ function parsePricedLines(values: QuoteValues): QuoteLine[] {
   });
 }
 
-export interface QuotePreview {
+interface QuotePreview {
   pricedLines: QuoteLine[];
   /** Null until a line has a price. */
   price: SellerGroupPrice | null;
