@@ -74,6 +74,21 @@ test('keeps the stored value of a column that the file lacks', async () => {
   expect(await listProducts()).toEqual([{ ...storedProduct, stock: 7 }]);
 });
 
+test.each([
+  ['520', [52_000, 45_000]],
+  ['400', [40_000]],
+])('a file without tier columns and a price of %s keeps the discounts below it', async (price, expectedPrices) => {
+  await importRows([
+    { ...ROW, price: '500', tier_2_min_qty: '10', tier_2_price: '450', tier_3_min_qty: '', tier_3_price: '' },
+  ]);
+  const shortRow = Object.entries(ROW).filter(([column]) => !column.startsWith('tier_'));
+
+  await importRows([{ ...Object.fromEntries(shortRow), price }]);
+
+  const [{ priceTiers }] = await listProducts();
+  expect(priceTiers.map((tier) => tier.unitPaise)).toEqual(expectedPrices);
+});
+
 test('imports nothing when one row is invalid', async () => {
   const result = await importRows([ROW, { ...ROW, sku: 'EM-8', price: 'on request' }]);
 

@@ -68,36 +68,35 @@ export function AttachmentSourceSheet({ group, accepts, isOpen, onClose }: Attac
   }
 
   return (
-    <>
-      <Sheet
-        isOpen={isOpen}
-        onClose={closeSheet}
-        isFullBleed
-        title={t(`add.${accepts}`)}
-        subtitle={t('limits', ATTACHMENT_LIMITS)}
-      >
-        {problem && (
-          <View style={styles.section}>
-            <Notice tone="pending" message={t(`unavailable.${problem}`)} />
-          </View>
-        )}
-        <ListRow title={t('sources.camera')} leading={<IconCircle icon="camera-outline" />} onPress={openCamera} />
-        <ListRow title={t('sources.photos')} leading={<IconCircle icon="images-outline" />} onPress={pickPhotos} />
-        <ListRow
-          title={t('sources.files')}
-          subtitle={t(`formats.${accepts}`)}
-          leading={<IconCircle icon="folder-open-outline" />}
-          onPress={pickFiles}
-        />
-        {problem && (
-          <View style={styles.section}>
-            {problem === 'cameraBlocked' && (
-              <Button variant="tinted" icon="settings-outline" label={t('openSettings')} onPress={openSettings} />
-            )}
-            <Button variant="plain" label={t('continueWithout')} onPress={closeSheet} />
-          </View>
-        )}
-      </Sheet>
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      isFullBleed
+      title={t(`add.${accepts}`)}
+      subtitle={t('limits', ATTACHMENT_LIMITS)}
+    >
+      {problem && (
+        <View style={styles.section}>
+          <Notice tone="pending" message={t(`unavailable.${problem}`)} />
+        </View>
+      )}
+      <ListRow title={t('sources.camera')} leading={<IconCircle icon="camera-outline" />} onPress={openCamera} />
+      <ListRow title={t('sources.photos')} leading={<IconCircle icon="images-outline" />} onPress={pickPhotos} />
+      <ListRow
+        title={t('sources.files')}
+        subtitle={t(`formats.${accepts}`)}
+        leading={<IconCircle icon="folder-open-outline" />}
+        onPress={pickFiles}
+      />
+      {problem && (
+        <View style={styles.section}>
+          {problem === 'cameraBlocked' && (
+            <Button variant="tinted" icon="settings-outline" label={t('openSettings')} onPress={openSettings} />
+          )}
+          <Button variant="plain" label={t('continueWithout')} onPress={closeSheet} />
+        </View>
+      )}
+      {/* Inside the sheet, because the screen behind an open sheet is hidden from screen readers. */}
       {isCameraOpen && (
         <CameraModal
           onPhoto={(photo) => attachFiles([photo])}
@@ -105,7 +104,7 @@ export function AttachmentSourceSheet({ group, accepts, isOpen, onClose }: Attac
           onError={handleCameraFailure}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { getTierUnitPaise, type PriceTier } from '@dhuri/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { products } from '../../../db/schema/catalog';
@@ -27,9 +28,16 @@ interface ComparedProduct {
   stored: ProductInput | undefined;
 }
 
-type OptionalFields = Pick<ProductInput, 'partNumber' | 'description' | 'specs' | 'images' | 'active'>;
+type OptionalFields = Pick<ProductInput, 'partNumber' | 'description' | 'specs' | 'images' | 'active' | 'priceTiers'>;
 
-const NEW_PRODUCT_FIELDS: OptionalFields = { partNumber: null, description: '', specs: [], images: [], active: true };
+const NEW_PRODUCT_FIELDS: OptionalFields = {
+  partNumber: null,
+  description: '',
+  specs: [],
+  images: [],
+  active: true,
+  priceTiers: [],
+};
 
 function rejectChangedFile(): never {
   throw createFileError('The file changed during the import. Nothing was imported');
@@ -37,6 +45,12 @@ function rejectChangedFile(): never {
 
 export function matchSkus(sellerId: string, skus: (string | undefined)[]): SQL | undefined {
   return and(eq(products.sellerId, sellerId), sql`${products.sku} = any(${sql.param(skus)})`);
+}
+
+/** A stored tier that is no cheaper than the new price is not a discount any more, and is dropped. */
+function keepDiscounts(newTiers: PriceTier[], storedTiers: PriceTier[]): PriceTier[] {
+  const unitPaise = getTierUnitPaise(newTiers, 1);
+  return [...newTiers, ...storedTiers.filter((tier) => tier.minQty > 1 && tier.unitPaise < unitPaise)];
 }
 
 /** A column that the file does not have keeps its stored value. */
@@ -48,6 +62,7 @@ function completeProduct(row: ProductRow, catalog: CheckedCatalog, stored = NEW_
   const hashes = hashesByName && imageNames?.map((name) => hashesByName.get(name) ?? rejectChangedFile());
   return {
     ...product,
+    priceTiers: row.hasTierColumns ? product.priceTiers : keepDiscounts(product.priceTiers, stored.priceTiers),
     partNumber: product.partNumber === undefined ? stored.partNumber : product.partNumber,
     description: product.description ?? stored.description,
     specs: product.specs ?? stored.specs,

@@ -31,6 +31,8 @@ export interface ProductRow {
   /** Set even when another cell is invalid, so that a duplicate is reported in the same run. */
   sku?: string;
   imageNames?: string[];
+  /** False when the file has no tier column. */
+  hasTierColumns?: boolean;
   /** Null when `problems` is not empty. */
   product: ImportedProduct | null;
   problems: ImportProblem[];
@@ -140,5 +142,6 @@ export function parseProductRow(header: Header, cells: Cell[], rowNumber: number
 
   const isValid = row.problems.length === 0 && hasEveryValue(requiredFields);
   const product = isValid ? { ...requiredFields, ...optionalFields } : null;
-  return { rowNumber, sku: requiredFields.sku, imageNames, product, problems: row.problems };
+  const hasTierColumns = TIER_COLUMNS.flat().some((column) => header.indexes.has(column));
+  return { rowNumber, sku: requiredFields.sku, imageNames, hasTierColumns, product, problems: row.problems };
 }
