@@ -5,8 +5,6 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
     restoreMocks: true,
-    // Each file has its own database and server, so files can share loaded modules, which halves the run time.
-    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     // Each file opens about 13 connections, and PostgreSQL allows 100 by default.

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { MAX_ATTACHMENT_COUNT, MAX_JSON_BYTES, MAX_LINE_COUNT, MAX_QUANTITY } from '@dhuri/domain';
 import { expect, onTestFinished, test } from 'vitest';
@@ -24,6 +24,20 @@ test.each([
   ['/files', 'file_too_large'],
 ])('POST %s refuses a declared 1 GB body before it arrives', async (path, expectedCode) => {
   expect((await sendUnfinishedBody(path, { 'content-length': 2 ** 30 }, '{')).code).toBe(expectedCode);
+});
+
+test('the connection of a refused body carries the next request', async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const [refusal] = await once(
+    request(`${url}/rfqs`, { method: 'POST', agent }).end(' '.repeat(MAX_JSON_BYTES + 1)),
+    'response',
+  );
+  await json(refusal);
+
+  const [response] = await once(request(`${url}/health`, { agent }).end(), 'response');
+
+  expect([refusal.statusCode, response.statusCode]).toEqual([413, 200]);
 });
 
 test('a chunked body is refused as soon as it passes the limit', async () => {
