@@ -56,7 +56,9 @@ test('acceptance 3: a quantity of 1 is accepted with no minimum warning', async 
   await expect(getCartQuantity(page, END_MILL)).toHaveValue('1');
   await expect(page.getByText(/minimum/i).filter({ visible: true })).toHaveCount(0);
   await openCheckout(page);
-  expect((await buyer.get('/cart')).groups).toMatchObject([{ lines: [{ qty: 1, issue: null }] }]);
+  await expect
+    .poll(async () => (await buyer.get('/cart')).groups)
+    .toMatchObject([{ lines: [{ qty: 1, issue: null }] }]);
 });
 
 test('acceptance 4: the Delhi group shows CGST and SGST, and the Maharashtra group IGST', async ({
@@ -153,11 +155,13 @@ test('an order on credit is placed with its PO number', async ({ page, server, o
   await page.getByRole('button', { name: /^Order on credit/ }).click();
 
   await expect(page.getByRole('heading', { name: /^Order DH-/ })).toBeVisible();
-  expect((await buyer.get('/orders')).items[0]).toMatchObject({
-    status: 'placed',
-    paymentMode: 'credit',
-    poNumber: '2027/014',
-  });
+  await expect
+    .poll(async () => (await buyer.get('/orders')).items[0])
+    .toMatchObject({
+      status: 'placed',
+      paymentMode: 'credit',
+      poNumber: '2027/014',
+    });
 });
 
 test('Retry pays an order whose first payment failed', async ({ page, server, openApp }) => {
@@ -171,7 +175,7 @@ test('Retry pays an order whose first payment failed', async ({ page, server, op
   await finishPayment(page, 'Pay successfully');
 
   await expect(page.getByText(/^Payment received/)).toBeVisible();
-  expect((await buyer.get('/orders')).items).toMatchObject([{ status: 'placed' }]);
+  await expect.poll(async () => (await buyer.get('/orders')).items).toMatchObject([{ status: 'placed' }]);
 });
 
 test('a restart during payment reopens the same order', async ({ page, server, openApp }) => {
@@ -183,7 +187,7 @@ test('a restart during payment reopens the same order', async ({ page, server, o
   await page.reload();
 
   await expect(page.getByText('We have not received your payment')).toBeVisible();
-  expect((await buyer.get('/orders')).items).toHaveLength(1);
+  await expect.poll(async () => (await buyer.get('/orders')).items).toHaveLength(1);
 });
 
 test('a restart after a lost checkout response resumes the same order', async ({ page, server, openApp }) => {
@@ -199,7 +203,7 @@ test('a restart after a lost checkout response resumes the same order', async ({
   await finishPayment(page, 'Pay successfully');
 
   await expect(page.getByText(/^Payment received/)).toBeVisible();
-  expect((await buyer.get('/orders')).items).toMatchObject([{ status: 'placed' }]);
+  await expect.poll(async () => (await buyer.get('/orders')).items).toMatchObject([{ status: 'placed' }]);
 });
 
 test('an offline quantity drops to the stock that is left on reconnect', async ({ page, server, openApp }) => {
@@ -213,5 +217,5 @@ test('an offline quantity drops to the stock that is left on reconnect', async (
   await page.context().setOffline(false);
 
   await expect(page.getByText('Only 4 in stock')).toBeVisible();
-  expect((await buyer.get('/cart')).groups).toMatchObject([{ lines: [{ qty: 4 }] }]);
+  await expect.poll(async () => (await buyer.get('/cart')).groups).toMatchObject([{ lines: [{ qty: 4 }] }]);
 });

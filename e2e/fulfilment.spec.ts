@@ -89,7 +89,9 @@ test('an invoice that is sent offline arrives after reconnecting', async ({ page
   await page.context().setOffline(false);
 
   await expect(getButton(page, 'Replace invoice')).toBeVisible();
-  expect((await buyer.get(`/orders/${order.id}`)).subOrders[0].invoice.invoiceNo).toBe('YT/2041');
+  await expect
+    .poll(async () => (await buyer.get(`/orders/${order.id}`)).subOrders[0].invoice.invoiceNo)
+    .toBe('YT/2041');
 });
 
 test('a claim with a photo reaches the seller, and its outcome reaches the buyer', async ({
