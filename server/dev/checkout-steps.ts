@@ -1,6 +1,6 @@
 import { getCartExpectation, type PaymentMode } from '@dhuri/domain';
+import type { Buyer } from '../src/actors';
 import { requireFound } from '../src/errors';
-import type { Buyer } from '../src/modules/auth/actors';
 import { getCart } from '../src/modules/cart/get-cart';
 import type { PlacedOrder } from '../src/modules/orders/checkout-schemas';
 import { placeOrder } from '../src/modules/orders/place-order';

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { CategoryId, ShippingZone } from '@dhuri/domain';
+import type { Buyer, Seller } from '../../src/actors';
 import type { PostalAddress } from '../../src/db/schema/companies';
-import type { Buyer, Seller } from '../../src/modules/auth/actors';
 import sellers from '../demo-catalog/sellers.json';
 
 export type DemoSellerSlug =

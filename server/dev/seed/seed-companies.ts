@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { calculateGstinCheckCharacter } from '@dhuri/domain';
+import type { CompanyActor, Seller } from '../../src/actors';
 import { getOnlyRow, runInTransaction } from '../../src/db/database';
 import { listAddresses } from '../../src/modules/addresses/list-addresses';
-import type { CompanyActor, Seller } from '../../src/modules/auth/actors';
 import { checkCatalog } from '../../src/modules/catalog/import/check-catalog';
 import { importCatalog } from '../../src/modules/catalog/import/import-catalog';
 import { createCompany } from '../../src/modules/companies/create-company';

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, type PaymentMode } from '@dhuri/domain';
 import { eq, inArray } from 'drizzle-orm';
+import type { Buyer, Seller } from '../../src/actors';
 import { runInTransaction } from '../../src/db/database';
 import { products } from '../../src/db/schema/catalog';
 import { refunds } from '../../src/db/schema/payments';
 import { requireFound } from '../../src/errors';
-import type { Buyer, Seller } from '../../src/modules/auth/actors';
 import { updateCart } from '../../src/modules/cart/update-cart';
 import { recordRepayment } from '../../src/modules/credit/record-repayment';
 import { setCreditLimit } from '../../src/modules/credit/set-credit-limit';

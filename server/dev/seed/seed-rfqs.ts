@@ -1,5 +1,5 @@
 import { addDays, addMilliseconds, DAY_MS, DEFAULT_GST_RATE_PCT, HOUR_MS, toIstDate } from '@dhuri/domain';
-import type { Buyer } from '../../src/modules/auth/actors';
+import type { Buyer } from '../../src/actors';
 import { removeFromCart } from '../../src/modules/cart/remove-from-cart';
 import { storeFile } from '../../src/modules/files/store-file';
 import { acceptQuote } from '../../src/modules/rfqs/accept-quote';

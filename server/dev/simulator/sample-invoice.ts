@@ -8,9 +8,9 @@ import {
   toIstDate,
 } from '@dhuri/domain';
 import PDFDocument from 'pdfkit';
+import type { Seller } from '../../src/actors';
 import type { Context } from '../../src/context';
 import type { PostalAddress } from '../../src/db/schema/companies';
-import type { Seller } from '../../src/modules/auth/actors';
 import { storeFile } from '../../src/modules/files/store-file';
 import { getSellerOrder } from '../../src/modules/fulfilment/get-seller-order';
 import type { InvoiceInput, SellerOrder } from '../../src/modules/fulfilment/schemas';

@@ -1,8 +1,8 @@
 import { OPEN_SUB_ORDER_STATUSES, type SubOrderStatus } from '@dhuri/domain';
 import { and, eq, inArray, isNotNull, max } from 'drizzle-orm';
+import type { Seller } from '../../src/actors';
 import type { Context } from '../../src/context';
 import { subOrders, trackingEvents } from '../../src/db/schema/orders';
-import type { Seller } from '../../src/modules/auth/actors';
 import {
   acceptSubOrder,
   addTrackingUpdate,

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { DEFAULT_GST_RATE_PCT, HOUR_MS, type CategoryId } from '@dhuri/domain';
 import { inArray } from 'drizzle-orm';
+import type { Seller } from '../../src/actors';
 import { products } from '../../src/db/schema/catalog';
-import type { Seller } from '../../src/modules/auth/actors';
 import { getSellerRfq } from '../../src/modules/rfqs/get-seller-rfq';
 import { listOpenRfqs } from '../../src/modules/rfqs/list-open-rfqs';
 import type { QuoteInput, SellerRfq } from '../../src/modules/rfqs/schemas';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
+import type { Seller } from '../../src/actors';
 import { companies, users } from '../../src/db/schema/companies';
-import type { Seller } from '../../src/modules/auth/actors';
 import type { DevContext } from '../dev-context';
 import { DEMO_SELLERS, TEST_SELLER_SLUG } from '../seed/demo-companies';
 import { simulateFulfilment } from './simulate-fulfilment';

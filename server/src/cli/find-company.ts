@@ -2,7 +2,7 @@ import { Argument, InvalidArgumentError } from 'commander';
 import type { Queryable } from '../db/database';
 import type { CompanyKind, VerificationStatus } from '../db/schema/companies';
 import { AppError } from '../errors';
-import { GstinSchema, IdSchema } from '../http/fields';
+import { GstinSchema, IdSchema } from '../fields';
 import { findCompanies, type CompanySummary } from '../modules/companies/find-companies';
 import { formatOptionalPhone, formatTable, formatTime } from './format';
 

@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
+import type { Buyer, Member, Seller, SignedInUser } from '../actors';
 import { AppError } from '../errors';
-import type { Buyer, Member, Seller, SignedInUser } from '../modules/auth/actors';
 import { authenticate } from '../modules/auth/authenticate';
 import type { ApiEnv } from './api';
 

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { IdSchema } from '../../http/fields';
+import { IdSchema } from '../../fields';
 import { listAuditRecords } from '../../modules/audit/audit-records';
 import { createLimitOption, createSchemaParser } from '../arguments';
 import { setHandler, type CliRuntime } from '../cli';

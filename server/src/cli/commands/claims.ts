@@ -1,6 +1,6 @@
 import { formatClaimReference, formatRupeesExact } from '@dhuri/domain';
 import { Argument, Option, type Command } from 'commander';
-import { MessageSchema } from '../../http/fields';
+import { MessageSchema } from '../../fields';
 import { rejectClaim, resolveClaim } from '../../modules/claims/decide-claim';
 import { getClaimByNumber } from '../../modules/claims/get-claim';
 import { listOpenClaims } from '../../modules/claims/list-claims';

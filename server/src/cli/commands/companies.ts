@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { GstinSchema, LineTextSchema } from '../../http/fields';
+import { GstinSchema, LineTextSchema } from '../../fields';
 import { correctCompany } from '../../modules/companies/correct-company';
 import { findCompanies } from '../../modules/companies/find-companies';
 import { createLimitOption, createSchemaParser, requireAnyOption } from '../arguments';

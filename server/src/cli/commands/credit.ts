@@ -1,7 +1,7 @@
 import { formatRupeesExact } from '@dhuri/domain';
 import type { Command } from 'commander';
 import { createValidationError } from '../../errors';
-import { NameSchema } from '../../http/fields';
+import { NameSchema } from '../../fields';
 import { listOverdueDues } from '../../modules/credit/dues';
 import { getCredit } from '../../modules/credit/get-credit';
 import { lockCreditAccount } from '../../modules/credit/ledger';

@@ -1,6 +1,6 @@
 import { formatRupeesExact } from '@dhuri/domain';
 import { Argument, type Command } from 'commander';
-import { IdSchema } from '../../http/fields';
+import { IdSchema } from '../../fields';
 import { listUnpaidRefunds, recordRefundTransfer, retryRefund } from '../../modules/payments/operator-refunds';
 import { createSchemaParser } from '../arguments';
 import { setHandler, type CliRuntime } from '../cli';

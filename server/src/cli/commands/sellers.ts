@@ -1,7 +1,7 @@
 import { CATEGORY_IDS, formatRupeesExact, type CategoryId, type DateRange } from '@dhuri/domain';
 import { Argument, type Command } from 'commander';
 import { createValidationError } from '../../errors';
-import { DateSchema, MessageSchema } from '../../http/fields';
+import { DateSchema, MessageSchema } from '../../fields';
 import { listPendingSellers } from '../../modules/companies/find-companies';
 import { rejectSeller, setSellerCategories, verifySeller } from '../../modules/sellers/review-seller';
 import { listSellerStatements } from '../../modules/fulfilment/seller-statement';

@@ -1,7 +1,7 @@
 import { formatRupeesExact, SHIPPING_ZONES, type ShippingRule, type ShippingZone } from '@dhuri/domain';
 import { Option, type Command } from 'commander';
 import type { Transaction } from '../../db/database';
-import { PincodeSchema } from '../../http/fields';
+import { PincodeSchema } from '../../fields';
 import { removeZones, setZoneTerms } from '../../modules/shipping/change-shipping-rules';
 import { listShippingRules } from '../../modules/shipping/shipping-rules';
 import { createIntegerParser, createSchemaParser, parseAmountPaise } from '../arguments';

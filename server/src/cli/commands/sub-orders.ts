@@ -1,7 +1,7 @@
 import { formatRupeesExact } from '@dhuri/domain';
 import { Option, type Command } from 'commander';
 import { AppError } from '../../errors';
-import { LineTextSchema } from '../../http/fields';
+import { LineTextSchema } from '../../fields';
 import { deliverSubOrderAsOperator } from '../../modules/fulfilment/advance-sub-order';
 import { cancelSubOrderAsOperator } from '../../modules/fulfilment/end-sub-order';
 import { getOrderForOperator } from '../../modules/orders/operator-orders';

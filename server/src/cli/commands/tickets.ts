@@ -1,7 +1,7 @@
 import { formatTicketReference } from '@dhuri/domain';
 import { Argument, Option, type Command } from 'commander';
 import { ticketStatus } from '../../db/schema/support';
-import { MessageSchema } from '../../http/fields';
+import { MessageSchema } from '../../fields';
 import { closeTicket, replyToTicket } from '../../modules/support/answer-ticket';
 import { getTicketByNumber } from '../../modules/support/get-ticket';
 import { listAllTickets } from '../../modules/support/list-tickets';

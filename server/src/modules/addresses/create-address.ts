@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { addresses } from '../../db/schema/addresses';
 import { AppError, requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { resolveAddressValues } from './address-values';
 import { ADDRESS_COLUMNS } from './list-addresses';
 import type { Address, AddressInput } from './schemas';

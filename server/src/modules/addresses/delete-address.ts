@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { addresses } from '../../db/schema/addresses';
 import { AppError, createNotFoundError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 
 /** A buyer keeps at least one address, because the cart is priced for one. */
 export async function deleteAddress(context: Context, buyer: Buyer, addressId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { addresses } from '../../db/schema/addresses';
-import type { Buyer } from '../auth/actors';
 import type { Address } from './schemas';
 
 const { number: numberColumn, companyId: companyIdColumn, ...publicColumns } = getTableColumns(addresses);

@@ -1,9 +1,9 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
-import { IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { createAddress } from './create-address';
 import { deleteAddress } from './delete-address';

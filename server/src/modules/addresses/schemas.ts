@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { LineTextSchema, NameSchema, PhoneSchema, PincodeSchema, StateCodeSchema } from '../../http/fields';
+import { LineTextSchema, NameSchema, PhoneSchema, PincodeSchema, StateCodeSchema } from '../../fields';
 
 export const PostalAddressSchema = z
   .object({ line1: z.string(), city: z.string(), pincode: z.string(), stateCode: z.string() })

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { addresses } from '../../db/schema/addresses';
 import { requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { resolveAddressValues } from './address-values';
 import { ADDRESS_COLUMNS } from './list-addresses';
 import type { Address, AddressInput } from './schemas';

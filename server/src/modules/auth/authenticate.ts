@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
+import type { SignedInUser } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { sessions } from '../../db/schema/auth';
 import { companies, users } from '../../db/schema/companies';
 import { AppError } from '../../errors';
 import { readSessionId } from './access-token';
-import type { SignedInUser } from './actors';
 
 const getSessionUserQuery = definePreparedQuery((db) =>
   db

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
+import type { SignedInUser } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { sessions } from '../../db/schema/auth';
 import { enqueueJob, type Job } from '../../jobs/job';
-import type { SignedInUser } from './actors';
 
 export const registerPushTokenJob: Job<{ sessionId: string }> = {
   name: 'register_push_token',

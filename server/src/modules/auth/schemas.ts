@@ -1,6 +1,6 @@
 import { removeSeparators } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, PhoneSchema } from '../../http/fields';
+import { createTextSchema, PhoneSchema } from '../../fields';
 
 export const OtpRequestSchema = z.object({ phone: PhoneSchema });
 

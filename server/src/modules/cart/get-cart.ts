@@ -1,5 +1,5 @@
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
-import type { Buyer } from '../auth/actors';
 import { loadCart } from './load-cart';
 import { formatCart, priceCartData } from './price-cart-data';
 import type { Cart, CartQuery } from './schemas';

@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { selectJsonArray } from '../../db/json';
 import { addresses } from '../../db/schema/addresses';
@@ -8,7 +9,6 @@ import { companies } from '../../db/schema/companies';
 import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
 import { createNotFoundError, requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { selectShippingRules } from '../shipping/shipping-rules';
 
 const userId = sql.placeholder('userId');

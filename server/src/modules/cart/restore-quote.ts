@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
 import { AppError, requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { addQuoteToCart } from './add-quote-to-cart';
 import { lockCart } from './lock-cart';
 import { getQuoteIssue } from './price-cart-data';

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
-import { IdParamsSchema } from '../../http/fields';
 import { getCart } from './get-cart';
 import { removeFromCart } from './remove-from-cart';
 import { restoreQuote } from './restore-quote';

@@ -1,6 +1,6 @@
 import { CART_LINE_ISSUES, MAX_LINE_COUNT, MAX_QUANTITY, PLACE_OF_SUPPLY_WARNINGS, TAX_SPLITS } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { DateSchema, IdSchema, InstantSchema, UnitSchema } from '../../http/fields';
+import { DateSchema, IdSchema, InstantSchema, UnitSchema } from '../../fields';
 import { PostalAddressSchema } from '../addresses/schemas';
 import { ShippingRuleSchema } from '../shipping/schemas';
 

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/database';
 import { cartLines } from '../../db/schema/cart';
 import { AppError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { assertLineCountAllowed, assertTotalAllowed, createInsufficientStockError } from './cart-errors';
 import { loadCart, type CartData } from './load-cart';
 import { selectCartLock } from './lock-cart';

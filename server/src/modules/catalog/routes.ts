@@ -1,9 +1,9 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { USER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeError, describeJson } from '../../http/describe';
-import { IdParamsSchema } from '../../http/fields';
 import { estimateShipping, getProduct } from './get-product';
 import { registerProductImageRoute } from './image-route';
 import { registerListRoutes } from './list/routes';

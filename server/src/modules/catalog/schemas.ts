@@ -10,7 +10,7 @@ import {
   LineTextSchema,
   PincodeSchema,
   UnitSchema,
-} from '../../http/fields';
+} from '../../fields';
 import { ShippingRuleSchema } from '../shipping/schemas';
 
 const MAX_FILTER_VALUE_COUNT = 30;

@@ -1,11 +1,11 @@
 import { formatClaimReference } from '@dhuri/domain';
 import { and, eq, or } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { claims } from '../../db/schema/claims';
 import { orders, subOrders } from '../../db/schema/orders';
 import { createNotFoundError, requireFound } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import type { Download } from '../files/download';
 import { downloadFile, listAttachments } from '../files/stored-files';
 import { listClaims, type ClaimRecord } from './list-claims';

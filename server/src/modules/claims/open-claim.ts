@@ -1,11 +1,11 @@
 import { getClaimEligibility, type ClaimReason, type ClaimRefusal } from '@dhuri/domain';
 import { and, eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { claims } from '../../db/schema/claims';
 import { AppError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { attachFiles } from '../files/stored-files';
 import { announceToParties } from '../fulfilment/announce-to-parties';
 import { lockOrderAndSubOrder, type LockedSubOrder } from '../orders/lock-order';

@@ -1,10 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS, MEMBER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeDownload, describeError, describeJson } from '../../http/describe';
 import { createDownloadResponse } from '../../http/download';
-import { IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { AttachmentParamsSchema } from '../files/schemas';
 import { downloadClaimPhoto, getClaim } from './get-claim';

@@ -1,6 +1,6 @@
 import { CLAIM_REASONS } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { AttachmentIdsSchema, MessageSchema } from '../../http/fields';
+import { AttachmentIdsSchema, MessageSchema } from '../../fields';
 import { AttachmentSchema } from '../files/schemas';
 import { PaymentModeSchema } from '../orders/checkout-schemas';
 import { ClaimSummarySchema } from '../orders/sub-order-schemas';

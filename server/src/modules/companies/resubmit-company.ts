@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+import type { Member } from '../../actors';
 import type { Context } from '../../context';
 import { companies } from '../../db/schema/companies';
 import { AppError } from '../../errors';
-import type { Member } from '../auth/actors';
 import { resolveCompanyDetails } from './company-details';
 import type { CompanyDetails } from './schemas';
 

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { companyKind, language, verificationStatus } from '../../db/schema/companies';
-import { CategoryIdSchema, GstinSchema, LineTextSchema, NameSchema } from '../../http/fields';
+import { CategoryIdSchema, GstinSchema, LineTextSchema, NameSchema } from '../../fields';
 import { PostalAddressInputSchema, PostalAddressSchema } from '../addresses/schemas';
 
 const CompanyKindSchema = z.enum(companyKind.enumValues).openapi('CompanyKind');

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema, CursorQuerySchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeJson } from '../../http/describe';
-import { createPageSchema, CursorQuerySchema } from '../../http/fields';
 import { getCredit } from './get-credit';
 import { listCreditEntries } from './list-credit-entries';
 import { CreditEntrySchema, CreditSchema } from './schemas';

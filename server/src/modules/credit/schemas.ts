@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { creditEntryKind } from '../../db/schema/credit';
-import { DateSchema, InstantSchema } from '../../http/fields';
+import { DateSchema, InstantSchema } from '../../fields';
 
 const CreditDueSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { fileKind } from '../../db/schema/files';
-import { IdParamsSchema, IdSchema } from '../../http/fields';
+import { IdParamsSchema, IdSchema } from '../../fields';
 
 export const StoredFileSchema = z
   .object({

@@ -1,7 +1,7 @@
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
-import type { Seller } from '../auth/actors';
 import { lockOrderAndSubOrder } from '../orders/lock-order';
 import { changeStatus, type StatusChange } from './change-status';
 import type { ShipmentInput, TrackingUpdateInput } from './schemas';

@@ -1,9 +1,9 @@
 import { getInvoiceFileName } from '@dhuri/domain';
 import { and, eq, or } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { invoices } from '../../db/schema/invoices';
 import { requireFound } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import type { Download } from '../files/download';
 import { downloadFile } from '../files/stored-files';
 

@@ -1,6 +1,6 @@
+import type { Buyer, Seller } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
-import type { Buyer, Seller } from '../auth/actors';
 import { releaseStock } from '../catalog/stock';
 import { lockOrderAndSubOrder, type LockedSubOrder } from '../orders/lock-order';
 import { refundOrReleaseCredit } from '../orders/refund-or-release-credit';

@@ -1,11 +1,11 @@
 import { formatOrderReference } from '@dhuri/domain';
 import { and, desc, eq } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Queryable } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders } from '../../db/schema/orders';
 import { requireFound } from '../../errors';
-import type { Seller } from '../auth/actors';
 import { listSubOrders } from '../orders/list-sub-orders';
 import { isVisibleToSeller } from './list-seller-orders';
 import type { InvoiceVersion, SellerOrder } from './schemas';

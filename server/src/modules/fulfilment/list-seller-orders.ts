@@ -1,11 +1,11 @@
 import { formatOrderReference } from '@dhuri/domain';
 import { and, count, desc, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/database';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { claims } from '../../db/schema/claims';
 import { BUYER_NAME, isInvoiceDue, orders, subOrders, type OrderLine } from '../../db/schema/orders';
-import type { Seller } from '../auth/actors';
 import { getThumbnailUrl } from '../catalog/image-urls';
 import type { SellerOrderCounts, SellerOrderFilter, SellerOrderQuery, SellerOrderSummary } from './schemas';
 

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeError } from '../../http/describe';
-import { IdParamsSchema } from '../../http/fields';
 import { cancelSubOrder } from './end-sub-order';
 import { registerInvoiceRoutes } from './invoice-routes';
 import { registerSellerActionRoutes } from './seller-action-routes';

@@ -9,7 +9,7 @@ import {
   LineTextSchema,
   NameSchema,
   UnitSchema,
-} from '../../http/fields';
+} from '../../fields';
 import { PostalAddressSchema } from '../addresses/schemas';
 import { PaymentModeSchema } from '../orders/checkout-schemas';
 import { SubOrderSchema, SubOrderStatusSchema } from '../orders/sub-order-schemas';

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { IdParamsSchema } from '../../fields';
 import { SELLER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
-import { IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { acceptSubOrder, addTrackingUpdate, deliverSubOrder, shipSubOrder } from './advance-sub-order';
 import { rejectSubOrder } from './end-sub-order';

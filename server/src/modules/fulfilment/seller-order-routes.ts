@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema, IdParamsSchema } from '../../fields';
 import { SELLER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeJson } from '../../http/describe';
-import { createPageSchema, IdParamsSchema } from '../../http/fields';
 import { getSellerOrder } from './get-seller-order';
 import { countSellerOrders, listSellerOrders } from './list-seller-orders';
 import {

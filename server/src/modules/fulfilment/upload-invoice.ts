@@ -1,11 +1,11 @@
 import { getFinancialYear, getInvoiceNumberKey, INVOICEABLE_STATUSES, toIstDate, type IsoDate } from '@dhuri/domain';
 import { and, eq } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { isUniqueViolation, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { invoices } from '../../db/schema/invoices';
 import { AppError } from '../../errors';
-import type { Seller } from '../auth/actors';
 import { attachFiles } from '../files/stored-files';
 import { lockOrderAndSubOrder, type LockedSubOrder } from '../orders/lock-order';
 import { markInvoiced } from '../orders/mark-invoiced';

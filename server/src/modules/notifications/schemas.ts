@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { language } from '../../db/schema/companies';
-import { createPageSchema, CursorQuerySchema, IdSchema, InstantSchema } from '../../http/fields';
+import { createPageSchema, CursorQuerySchema, IdSchema, InstantSchema } from '../../fields';
 import { NOTIFICATION_TARGET_KINDS, NOTIFICATION_TYPES } from './notification-content';
 
 const NotificationSchema = z

@@ -1,6 +1,6 @@
+import type { SignedInUser } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
-import type { SignedInUser } from '../auth/actors';
 import type { Tokens } from '../auth/schemas';
 import { issueTokens } from '../auth/sessions';
 import { createCompany } from '../companies/create-company';

@@ -1,10 +1,10 @@
 import { formatOrderReference } from '@dhuri/domain';
 import { eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import { orderedQuotes, orders, subOrders, trackingEvents, type OrderRow } from '../../db/schema/orders';
 import { AppError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { releaseStock } from '../catalog/stock';
 import { notify } from '../notifications/notify';
 import { lockOrder } from './lock-order';

@@ -1,6 +1,6 @@
 import { MAX_LINE_COUNT, MAX_PO_NUMBER_LENGTH, ORDER_STATUSES, PAYMENT_MODES } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, IdSchema, InstantSchema, PaiseSchema, QuantitySchema } from '../../http/fields';
+import { createTextSchema, IdSchema, InstantSchema, PaiseSchema, QuantitySchema } from '../../fields';
 import { CartSchema } from '../cart/schemas';
 import { SubOrderStatusSchema } from './sub-order-schemas';
 

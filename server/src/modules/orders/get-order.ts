@@ -1,5 +1,6 @@
 import { sumOrderTotals } from '@dhuri/domain';
 import { eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { selectJsonArray } from '../../db/json';
@@ -7,7 +8,6 @@ import { users } from '../../db/schema/companies';
 import { orders, subOrders } from '../../db/schema/orders';
 import { payments, refunds } from '../../db/schema/payments';
 import { requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { REFUND_COLUMNS } from '../payments/schemas';
 import { formatSubOrder, selectSubOrders } from './list-sub-orders';
 import { commonOrderJson, formatCommonOrderFields } from './order-fields';

@@ -1,11 +1,11 @@
 import { addMilliseconds, PAYMENT_TIMEOUT_MS } from '@dhuri/domain';
 import { sql, type Column, type SQL } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import { definePreparedQuery, getOnlyRow, type Transaction } from '../../db/database';
 import { createParameter } from '../../db/parameter';
 import { users } from '../../db/schema/companies';
 import { orders, subOrders, type OrderRow } from '../../db/schema/orders';
 import { requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import type { CartData } from '../cart/load-cart';
 import type { CheckoutInput, PlacedOrder } from './checkout-schemas';
 import { createOrderPreview, type SubOrderSnapshot } from './order-snapshot';

@@ -1,13 +1,13 @@
 import { isSubOrderActive, sumValues } from '@dhuri/domain';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/database';
 import { buildJsonObject, selectJsonArray, type SqlValue } from '../../db/json';
 import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { orders, subOrders } from '../../db/schema/orders';
 import { refunds } from '../../db/schema/payments';
-import type { Buyer } from '../auth/actors';
 import { getThumbnailUrl } from '../catalog/image-urls';
 import { commonOrderJson, formatCommonOrderFields } from './order-fields';
 import type { OrderListQuery, OrderSummary } from './order-schemas';

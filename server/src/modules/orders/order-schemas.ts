@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { unpaidCancellationReason } from '../../db/schema/orders';
 import { paymentStatus } from '../../db/schema/payments';
-import { CursorQuerySchema, DateSchema, InstantSchema } from '../../http/fields';
+import { CursorQuerySchema, DateSchema, InstantSchema } from '../../fields';
 import { PostalAddressSchema } from '../addresses/schemas';
 import { TOTALS_FIELDS } from '../cart/schemas';
 import { RefundSchema } from '../payments/schemas';

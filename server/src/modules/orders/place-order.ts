@@ -1,11 +1,11 @@
 import { formatOrderReference } from '@dhuri/domain';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { orderedQuotes } from '../../db/schema/orders';
 import { AppError } from '../../errors';
-import { IdSchema } from '../../http/fields';
-import type { Buyer } from '../auth/actors';
+import { IdSchema } from '../../fields';
 import { loadCart } from '../cart/load-cart';
 import { lockCart } from '../cart/lock-cart';
 import { formatCart, priceCartData } from '../cart/price-cart-data';

@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { orders, type OrderRow } from '../../db/schema/orders';
 import { requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 
 const getBuyerOrderQuery = definePreparedQuery((db) =>
   db

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema, IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
-import { createPageSchema, IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, RequiredIdempotencyHeadersSchema } from '../../http/idempotency';
 import { cancelOrderAsBuyer } from './cancel-unpaid-order';
 import { CheckoutInputSchema, PlacedOrderSchema, PriceChangeSchema } from './checkout-schemas';

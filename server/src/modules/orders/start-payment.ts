@@ -1,8 +1,8 @@
 import { formatOrderReference } from '@dhuri/domain';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { AppError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { createPaymentAttempt } from '../payments/payment-attempts';
 import { assertOrderUnpaid } from './cancel-unpaid-order';
 import type { PaymentAttempt } from './checkout-schemas';

@@ -1,6 +1,6 @@
 import { CLAIM_REASONS, CLAIM_STATUSES, SUB_ORDER_STATUSES } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { DateSchema, InstantSchema, UnitSchema } from '../../http/fields';
+import { DateSchema, InstantSchema, UnitSchema } from '../../fields';
 import { PostalAddressSchema } from '../addresses/schemas';
 import { TaxSplitSchema, TOTALS_FIELDS } from '../cart/schemas';
 import { RefundSchema } from '../payments/schemas';

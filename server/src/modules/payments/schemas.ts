@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { refundReason, refunds, refundStatus } from '../../db/schema/payments';
-import { InstantSchema } from '../../http/fields';
+import { InstantSchema } from '../../fields';
 
 export const REFUND_COLUMNS = {
   id: refunds.id,

@@ -1,10 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
+import { PincodeSchema } from '../../fields';
 import { USER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeError, describeJson } from '../../http/describe';
-import { PincodeSchema } from '../../http/fields';
 import { findNearestPincode, findPincode } from './find-pincode';
 import { CoordinatesQuerySchema, PincodeLocationSchema } from './schemas';
 

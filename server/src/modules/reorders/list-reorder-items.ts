@@ -1,9 +1,9 @@
 import { MAX_LINE_COUNT } from '@dhuri/domain';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { orders, subOrders, type OrderLine } from '../../db/schema/orders';
 import { createNotFoundError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { getThumbnailUrl } from '../catalog/image-urls';
 import { listProductSummaries } from '../catalog/product-summaries';
 import type { ReorderItem, ReorderList, ReorderQuery } from './schemas';

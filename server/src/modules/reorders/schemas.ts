@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { IdSchema, InstantSchema, UnitSchema } from '../../http/fields';
+import { IdSchema, InstantSchema, UnitSchema } from '../../fields';
 import { PincodeQuerySchema, ProductSummarySchema } from '../catalog/schemas';
 
 export const ReorderQuerySchema = PincodeQuerySchema.extend({

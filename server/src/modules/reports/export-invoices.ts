@@ -8,9 +8,9 @@ import {
   type ExportPeriod,
 } from '@dhuri/domain';
 import { ZipFile } from 'yazl';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { createValidationError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import type { Download } from '../files/download';
 import { readFileContent } from '../files/stored-files';
 import { createPurchaseRegister } from './purchase-register';

@@ -1,8 +1,8 @@
 import { and, count, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders } from '../../db/schema/orders';
-import type { Buyer } from '../auth/actors';
 import { isPurchaseOf, orderDate } from './purchase-conditions';
 import type { InvoiceMonth } from './schemas';
 

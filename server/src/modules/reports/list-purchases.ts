@@ -1,13 +1,13 @@
 import { formatOrderReference, getIstDayEnd, getIstDayStart, getMonthRange, type DateRange } from '@dhuri/domain';
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders } from '../../db/schema/orders';
-import { DateSchema, IdSchema } from '../../http/fields';
-import type { Buyer } from '../auth/actors';
+import { DateSchema, IdSchema } from '../../fields';
 import { isInvoiceInRange, isPurchaseOf, orderDate } from './purchase-conditions';
 import type { InvoiceListQuery, Purchase } from './schemas';
 

@@ -1,8 +1,8 @@
 import type { DateRange } from '@dhuri/domain';
 import { and, between, eq, isNotNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders } from '../../db/schema/orders';
-import type { Buyer } from '../auth/actors';
 
 const isActiveSubOrder = notInArray(subOrders.status, ['rejected', 'cancelled']);
 

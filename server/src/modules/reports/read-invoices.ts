@@ -1,9 +1,9 @@
 import type { DateRange, IsoDate } from '@dhuri/domain';
 import { and, eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Queryable } from '../../db/database';
 import { invoices } from '../../db/schema/invoices';
 import { orders, subOrders, type OrderLine, type PartySnapshot } from '../../db/schema/orders';
-import type { Buyer } from '../auth/actors';
 import { isInvoiceInRange } from './purchase-conditions';
 
 export const BATCH_SIZE = 100;

@@ -1,10 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeDownload, describeJson } from '../../http/describe';
 import { createDownloadResponse } from '../../http/download';
-import { createPageSchema } from '../../http/fields';
 import { exportInvoices } from './export-invoices';
 import { listInvoiceMonths } from './list-invoice-months';
 import { listPurchases } from './list-purchases';

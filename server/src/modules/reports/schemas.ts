@@ -1,6 +1,6 @@
 import { getFinancialYear, getFinancialYearRange } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { CursorQuerySchema } from '../../http/fields';
+import { CursorQuerySchema } from '../../fields';
 
 const MonthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be a month as YYYY-MM');
 const FinancialYearSchema = z

@@ -1,11 +1,11 @@
 import { calculateOrderDeadline, getCurrentQuoteStatus, toIstDate } from '@dhuri/domain';
 import { and, eq, ne } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, runInTransaction, type Transaction } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { quotes, rfqs, type QuoteRow, type RfqRow } from '../../db/schema/rfqs';
 import { AppError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { addQuoteToCart } from '../cart/add-quote-to-cart';
 import { lockCart } from '../cart/lock-cart';
 import { assertQuoteOrderable } from '../cart/restore-quote';

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema, IdParamsSchema } from '../../fields';
 import { BUYER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeDownload, describeError, describeJson } from '../../http/describe';
 import { createDownloadResponse } from '../../http/download';
-import { createPageSchema, IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { acceptQuote } from './accept-quote';
 import { createComparisonWorkbook } from './comparison-workbook';

@@ -1,5 +1,6 @@
 import { addDays, formatRfqReference, MAX_RFQ_OPEN_DAYS, toIstDate, type IsoDate } from '@dhuri/domain';
 import { and, arrayContains, eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
@@ -7,7 +8,6 @@ import { addresses } from '../../db/schema/addresses';
 import { companies } from '../../db/schema/companies';
 import { rfqs } from '../../db/schema/rfqs';
 import { AppError, createValidationError } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { attachFiles } from '../files/stored-files';
 import { notify } from '../notifications/notify';
 import { findPincode } from '../pincodes/find-pincode';

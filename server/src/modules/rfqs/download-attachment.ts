@@ -1,9 +1,9 @@
 import { toIstDate } from '@dhuri/domain';
 import { and, arrayContains, eq } from 'drizzle-orm';
+import type { Member } from '../../actors';
 import type { Context } from '../../context';
 import { rfqs } from '../../db/schema/rfqs';
 import { createNotFoundError } from '../../errors';
-import type { Member } from '../auth/actors';
 import type { Download } from '../files/download';
 import { downloadFile } from '../files/stored-files';
 import { isVisibleToSeller } from './rfq-access';

@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
 import { requireFound } from '../../errors';
-import type { Buyer } from '../auth/actors';
 import { createAward } from './award';
 import { compareQuotes } from './compare-quotes';
 import { createQuoteView } from './price-quote';

@@ -1,11 +1,11 @@
 import { findShippingRule, toIstDate } from '@dhuri/domain';
 import { and, eq, sql } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/database';
 import { companies } from '../../db/schema/companies';
 import { quotes, rfqs } from '../../db/schema/rfqs';
 import { requireFound } from '../../errors';
-import type { Seller } from '../auth/actors';
 import { createQuoteView } from './price-quote';
 import { loadQuotingSeller } from './quoting-seller';
 import { isVisibleToSeller } from './rfq-access';

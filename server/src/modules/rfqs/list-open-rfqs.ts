@@ -1,9 +1,9 @@
 import { findShippingRule, toIstDate } from '@dhuri/domain';
 import { and, desc, not } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { rfqs } from '../../db/schema/rfqs';
-import type { Seller } from '../auth/actors';
 import { loadQuotingSeller } from './quoting-seller';
 import { hasQuoteFrom, isInSellerCategories, isOpenOn } from './rfq-access';
 import { createRfqSummary, RFQ_SUMMARY_COLUMNS } from './rfq-views';

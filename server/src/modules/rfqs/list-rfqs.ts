@@ -1,11 +1,11 @@
 import { toIstDate, type IsoDate } from '@dhuri/domain';
 import { and, desc, eq, ne, not, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
-import type { Buyer } from '../auth/actors';
 import { createAward } from './award';
 import { isOpenOn } from './rfq-access';
 import { createRfqSummary, RFQ_SUMMARY_COLUMNS } from './rfq-views';

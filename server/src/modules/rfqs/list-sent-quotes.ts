@@ -1,8 +1,8 @@
 import { and, desc, eq } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { quotes, rfqs } from '../../db/schema/rfqs';
-import type { Seller } from '../auth/actors';
 import { createQuoteView } from './price-quote';
 import { loadQuotingSeller } from './quoting-seller';
 import { createRfqSummary, RFQ_SUMMARY_COLUMNS } from './rfq-views';

@@ -24,7 +24,7 @@ import {
   QuantitySchema,
   StateCodeSchema,
   UnitSchema,
-} from '../../http/fields';
+} from '../../fields';
 import { TOTALS_FIELDS } from '../cart/schemas';
 import { AttachmentSchema } from '../files/schemas';
 import { ShippingRuleSchema } from '../shipping/schemas';

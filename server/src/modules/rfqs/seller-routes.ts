@@ -1,9 +1,9 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from '../../context';
+import { createPageSchema, CursorQuerySchema, IdParamsSchema } from '../../fields';
 import { SELLER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
-import { createPageSchema, CursorQuerySchema, IdParamsSchema } from '../../http/fields';
 import { getIdempotentRequest, IdempotencyHeadersSchema } from '../../http/idempotency';
 import { getSellerRfq } from './get-seller-rfq';
 import { listOpenRfqs } from './list-open-rfqs';

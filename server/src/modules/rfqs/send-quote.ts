@@ -1,11 +1,11 @@
 import { addDays, calculateSubtotal, joinQuoteLines, toIstDate } from '@dhuri/domain';
 import { eq, sql } from 'drizzle-orm';
+import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
 import { quotes, rfqs, type QuoteLine } from '../../db/schema/rfqs';
 import { AppError, createValidationError } from '../../errors';
-import type { Seller } from '../auth/actors';
 import { assertTotalAllowed } from '../cart/cart-errors';
 import { notify } from '../notifications/notify';
 import { announceToBuyer, announceToSeller } from './announcements';

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+import type { Buyer } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { quotes, rfqs } from '../../db/schema/rfqs';
-import type { Buyer } from '../auth/actors';
 import { notify } from '../notifications/notify';
 import { announceToBuyer, announceToSeller } from './announcements';
 import { assertRfqOpen, lockRfq } from './rfq-access';

@@ -1,5 +1,6 @@
 import { toIstDate } from '@dhuri/domain';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
@@ -7,7 +8,6 @@ import { products } from '../../db/schema/catalog';
 import { orders, subOrders } from '../../db/schema/orders';
 import { tickets, type ScheduledDelivery } from '../../db/schema/support';
 import { createValidationError, requireFound } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import { insertUserMessage } from './insert-user-message';
 import type { TicketInput } from './schemas';
 

@@ -11,7 +11,7 @@ import {
   MessageSchema,
   QuantitySchema,
   UnitSchema,
-} from '../../http/fields';
+} from '../../fields';
 import { AttachmentSchema } from '../files/schemas';
 
 const TopicSchema = z.enum(TICKET_TOPICS);

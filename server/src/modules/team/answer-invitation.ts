@@ -1,10 +1,10 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { SignedInUser } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import { users } from '../../db/schema/companies';
 import { invitations } from '../../db/schema/team';
 import { createNotFoundError, requireFound } from '../../errors';
-import type { SignedInUser } from '../auth/actors';
 import type { Tokens } from '../auth/schemas';
 import { issueTokens } from '../auth/sessions';
 import { lockCart } from '../cart/lock-cart';

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { invitations } from '../../db/schema/team';
 import { createNotFoundError } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import { lockManagedTeam } from './lock-managed-team';
 
 export async function cancelInvitation(context: Context, manager: CompanyActor, invitationId: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/companies';
 import { invitations } from '../../db/schema/team';
-import type { CompanyActor } from '../auth/actors';
 import type { Invitation, Team } from './schemas';
 
 function toInvitation({ id, phone, expiresAt }: typeof invitations.$inferSelect): Invitation {

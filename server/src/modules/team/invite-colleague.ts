@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@dhuri/domain';
 import { and, eq, gt } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { getOnlyRow, type Transaction } from '../../db/database';
 import { runIdempotently, type IdempotentRequest } from '../../db/idempotency';
@@ -7,7 +8,6 @@ import { users } from '../../db/schema/companies';
 import { invitations, invitationSends } from '../../db/schema/team';
 import { AppError } from '../../errors';
 import { enqueueJob } from '../../jobs/job';
-import type { CompanyActor } from '../auth/actors';
 import { lockManagedTeam } from './lock-managed-team';
 import { sendInvitationJob } from './send-invitation';
 

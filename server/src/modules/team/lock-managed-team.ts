@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Transaction } from '../../db/database';
 import { users } from '../../db/schema/companies';
 import { AppError } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import { lockCompany } from '../companies/lock-company';
 
 /** Locks the actor's company, and throws unless the actor manages its team. */

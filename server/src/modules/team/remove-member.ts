@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
+import type { CompanyActor } from '../../actors';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { deleteUserIdempotencyKeys } from '../../db/idempotency';
 import { users } from '../../db/schema/companies';
 import { AppError, createNotFoundError } from '../../errors';
-import type { CompanyActor } from '../auth/actors';
 import { revokeUserSessions } from '../auth/revoke-sessions';
 import { clearCart } from '../cart/clear-cart';
 import { lockCart } from '../cart/lock-cart';

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { InstantSchema, NameSchema, PhoneSchema } from '../../http/fields';
+import { InstantSchema, NameSchema, PhoneSchema } from '../../fields';
 
 const InvitationSchema = z.object({ id: z.uuid(), phone: z.string(), expiresAt: InstantSchema }).openapi('Invitation');
 

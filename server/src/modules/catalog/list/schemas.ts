@@ -1,6 +1,6 @@
 import { MAX_LIST_TEXT_LENGTH } from '@dhuri/domain';
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, PincodeSchema, UnitSchema } from '../../../http/fields';
+import { createTextSchema, PincodeSchema, UnitSchema } from '../../../fields';
 import { ProductSummarySchema } from '../schemas';
 
 export const ListInputSchema = z.object({

@@ -1,4 +1,4 @@
-import type { CompanyKind, VerificationStatus } from '../../db/schema/companies';
+import type { CompanyKind, VerificationStatus } from './db/schema/companies';
 
 /** A user acting for its company. */
 export interface CompanyActor {
