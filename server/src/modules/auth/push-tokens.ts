@@ -25,7 +25,3 @@ export async function setPushToken(context: Context, { sessionId }: SignedInUser
     await enqueueJob(tx, registerPushTokenJob, { sessionId });
   });
 }
-
-export async function removePushToken({ db }: Context, { sessionId }: SignedInUser): Promise<void> {
-  await db.update(sessions).set({ pushToken: null }).where(eq(sessions.id, sessionId));
-}

@@ -4,7 +4,7 @@ import { USER_ACCESS } from '../../http/access';
 import type { Api } from '../../http/api';
 import { describeBody, describeError, describeJson } from '../../http/describe';
 import { limitByIpAddress } from '../../http/rate-limit';
-import { removePushToken, setPushToken } from './push-tokens';
+import { setPushToken } from './push-tokens';
 import { requestOtp } from './request-otp';
 import {
   OtpRequestSchema,
@@ -89,20 +89,6 @@ export function registerAuthRoutes(api: Api, context: Context): void {
     }),
     async (c) => {
       await setPushToken(context, c.var.actor, c.req.valid('json').token);
-      return c.body(null, 204);
-    },
-  );
-
-  api.openapi(
-    createRoute({
-      operationId: 'removePushToken',
-      method: 'delete',
-      path: '/me/push-token',
-      ...USER_ACCESS,
-      responses: { 204: { description: 'The device no longer receives pushes.' } },
-    }),
-    async (c) => {
-      await removePushToken(context, c.var.actor);
       return c.body(null, 204);
     },
   );

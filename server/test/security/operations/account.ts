@@ -43,7 +43,6 @@ export const ACCOUNT_OPERATIONS = {
   signOut: [PUBLIC, ({ buyer }) => ({ body: { refreshToken: buyer.refreshToken } })],
 
   setPushToken: [ANY_USER, () => ({ body: { token: 'device-token' } })],
-  removePushToken: [ANY_USER, () => ({})],
   getMe: [ANY_USER, ({ buyer }) => ({ privateText: buyer.gstin })],
   updateMe: [ANY_USER, ({ buyer }) => ({ body: { name: 'Meera', language: 'hi' }, privateText: buyer.gstin })],
   requestDeletion: [ANY_USER, () => ({})],
