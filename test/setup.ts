@@ -5,6 +5,8 @@ import 'react-native-worklets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Component } from 'react';
+import { VirtualizedList } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,12 +32,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   loadAsync: async () => undefined,
 }));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
 
 // @react-navigation/stack causes this deprecation warning on import, in every test file.
 const { warn } = console;
@@ -49,8 +45,11 @@ function runInAct(update: () => void) {
   else update();
 }
 
-// React Query, FlashList and the stack navigator update state from their own schedulers, which a test cannot wrap in `act`.
+// React Query, FlatList and the stack navigator update state from their own schedulers, which a test cannot wrap in `act`.
 notifyManager.setNotifyFunction(runInAct);
+VirtualizedList.prototype.setState = function (...args) {
+  runInAct(() => Component.prototype.setState.apply(this, args));
+};
 const { requestAnimationFrame } = globalThis;
 globalThis.requestAnimationFrame = (callback) => requestAnimationFrame((timeMs) => runInAct(() => callback(timeMs)));
 

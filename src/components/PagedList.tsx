@@ -1,17 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { QueryContent } from './QueryContent';
 import { ScrollContent } from './ScrollContent';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListHeaderComponent' | 'onRefresh'> {
+interface PagedListProps<Item> extends Omit<VirtualListProps<Item>, 'data' | 'ListHeaderComponent' | 'onRefresh'> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   /** Shown when the first page has no items. */
   empty: ReactNode;
@@ -33,7 +32,6 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const refreshProps = usePullToRefresh(onRefresh);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   if (items.length === 0) {
@@ -52,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Divider}
@@ -67,11 +65,8 @@ export function PagedList<Item extends { id: string }>({
       }
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
-      // The default keeps the old first row in view, which hides a record that was just added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      {...refreshProps}
+      onRefresh={onRefresh}
       {...listProps}
     />
   );

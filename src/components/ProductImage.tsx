@@ -26,7 +26,6 @@ export function ProductImage({ url, size = sizes.thumbnail, label, style }: Prod
       {url && url !== failedUrl ? (
         <Image
           source={{ uri: resolveApiUrl(url) }}
-          recyclingKey={url}
           contentFit="contain"
           cachePolicy="memory-disk"
           accessible={label !== undefined}

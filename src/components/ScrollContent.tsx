@@ -11,7 +11,7 @@ const FIELD_CLEARANCE = 40;
 
 type KeyboardScrollViewProps = ComponentProps<typeof KeyboardAwareScrollView>;
 
-/** Keeps the focused input above the keyboard and the screen's footer. Also fits FlashList's `renderScrollComponent`. */
+/** Keeps the focused input above the keyboard and the screen's footer. */
 export function KeyboardScrollView(scrollProps: KeyboardScrollViewProps): ReactElement {
   const footerHeight = use(FooterHeightContext);
   return (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,8 +6,8 @@ import { Header } from '../../components/Header';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { useAddresses } from '../../hooks/useAddresses';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RouteProps } from '../../navigation/types';
 import { AddressCard } from './AddressCard';
 
@@ -16,7 +15,6 @@ import { AddressCard } from './AddressCard';
 export function AddressesScreen({ navigation }: RouteProps<'Addresses'>): ReactElement {
   const { t } = useTranslation('addresses');
   const query = useAddresses();
-  const refreshProps = usePullToRefresh(query.refetch);
 
   return (
     <Screen
@@ -26,7 +24,7 @@ export function AddressesScreen({ navigation }: RouteProps<'Addresses'>): ReactE
     >
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} imageSize={0} />}>
         {(addresses) => (
-          <FlashList
+          <VirtualList
             data={addresses}
             keyExtractor={(address) => address.id}
             renderItem={({ item, index }) => (
@@ -35,8 +33,7 @@ export function AddressesScreen({ navigation }: RouteProps<'Addresses'>): ReactE
             ListHeaderComponent={GroupGap}
             ItemSeparatorComponent={GroupGap}
             ListFooterComponent={GroupGap}
-            maintainVisibleContentPosition={{ disabled: true }}
-            {...refreshProps}
+            onRefresh={query.refetch}
           />
         )}
       </QueryContent>

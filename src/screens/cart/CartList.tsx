@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupGap } from '../../components/Divider';
 import { Group } from '../../components/Group';
-import { KeyboardScrollView } from '../../components/ScrollContent';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { VirtualList } from '../../components/VirtualList';
 import type { CartView } from '../../services/offline/cartView';
 import { GroupHeader, SellerHeader, SellerTotals } from './CartGroupRows';
 import { CartLineRow } from './CartLineRow';
@@ -37,11 +35,10 @@ export function CartList({ cart, onRefresh }: { cart: CartView; onRefresh: () =>
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
       ListHeaderComponent={SyncNotices}
       ListFooterComponent={
         <>
@@ -53,11 +50,7 @@ export function CartList({ cart, onRefresh }: { cart: CartView; onRefresh: () =>
           <GroupGap />
         </>
       }
-      // The default keeps the old first row in view, which hides a notice that appears above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderScrollComponent={KeyboardScrollView}
-      keyboardShouldPersistTaps="handled"
-      {...usePullToRefresh(onRefresh)}
+      onRefresh={onRefresh}
     />
   );
 }

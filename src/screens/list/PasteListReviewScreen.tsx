@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +5,11 @@ import { GroupGap } from '../../components/Divider';
 import { Header } from '../../components/Header';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { KeyboardScrollView } from '../../components/ScrollContent';
 import { Sheet } from '../../components/Sheet';
 import { ListSkeleton } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { useDeliveryPincode } from '../../context/DeliveryPincodeContext';
 import { useListMatch } from '../../hooks/useListMatch';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RouteProps } from '../../navigation/types';
 import { LineOptions } from './LineOptions';
 import { OFFER_IMAGE_SIZE } from './OfferSummary';
@@ -24,7 +22,6 @@ export function PasteListReviewScreen({ route }: RouteProps<'PasteListReview'>):
   const { t } = useTranslation('list');
   const { pincode } = useDeliveryPincode();
   const query = useListMatch(route.params.text, pincode);
-  const refreshProps = usePullToRefresh(query.refetch);
   const [edits, setEdits] = useState<Record<number, LineEdit>>({});
   // The index outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState({ isOpen: false, index: 0 });
@@ -45,7 +42,7 @@ export function PasteListReviewScreen({ route }: RouteProps<'PasteListReview'>):
     >
       <QueryContent query={{ ...query, data: lines }} skeleton={<ListSkeleton imageSize={OFFER_IMAGE_SIZE} />}>
         {(reviewLines) => (
-          <FlashList
+          <VirtualList
             data={sortForReview(reviewLines)}
             keyExtractor={({ index }) => String(index)}
             renderItem={({ item }) => (
@@ -58,8 +55,7 @@ export function PasteListReviewScreen({ route }: RouteProps<'PasteListReview'>):
             ListHeaderComponent={GroupGap}
             ItemSeparatorComponent={GroupGap}
             ListFooterComponent={GroupGap}
-            renderScrollComponent={KeyboardScrollView}
-            {...refreshProps}
+            onRefresh={query.refetch}
           />
         )}
       </QueryContent>

@@ -39,12 +39,11 @@ function PurchaseRow({ purchase }: { purchase: Schema<'Purchase'> }): ReactEleme
       amount={formatRupeesExact(purchase.totalPaise)}
       amountCaption={t('tax', { amount: formatRupeesExact(purchase.taxPaise) })}
       warning={invoiceNo === null ? t('missing') : undefined}
-      // The key keeps a recycled row from showing the progress of another invoice's download.
       action={
         invoiceNo === null ? (
           <Icon name="time-outline" color="textSecondary" />
         ) : (
-          <InvoiceButton key={id} subOrderId={id} invoiceNo={invoiceNo} />
+          <InvoiceButton subOrderId={id} invoiceNo={invoiceNo} />
         )
       }
       onPress={() => navigation.navigate('Order', { orderId })}

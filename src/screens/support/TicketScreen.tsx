@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
@@ -9,16 +8,17 @@ import { Header } from '../../components/Header';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTicket, type Ticket } from '../../hooks/useTickets';
 import type { RouteProps } from '../../navigation/types';
 import { MessageBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
 import { TicketStatusPill } from './TicketStatusPill';
 import { TicketSummary } from './TicketSummary';
+import { useScrollToLatest } from './useScrollToLatest';
 
 /** Lifts the latest messages above the keyboard. */
 function ThreadScrollView(scrollProps: ComponentProps<typeof KeyboardChatScrollView>): ReactElement {
@@ -28,26 +28,19 @@ function ThreadScrollView(scrollProps: ComponentProps<typeof KeyboardChatScrollV
 function Thread({ ticket, onRefresh }: { ticket: Ticket; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation('support');
   const { formatDateTime } = useFormatters();
-  const refreshProps = usePullToRefresh(onRefresh);
-  const listRef = useRef<FlashListRef<Ticket['messages'][number]>>(null);
   const { status, messages } = ticket;
   const lastSender = messages.at(-1)?.from;
   const isWaiting = status === 'open' && lastSender === 'user';
-
-  useEffect(() => {
-    listRef.current?.scrollToEnd({ animated: true });
-  }, [messages.length]);
+  const scrollProps = useScrollToLatest<Ticket['messages'][number]>(messages.length);
 
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      {...scrollProps}
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => <MessageBubble message={item} />}
-      renderScrollComponent={ThreadScrollView}
-      onLoad={() => listRef.current?.scrollToEnd({ animated: false })}
+      renderScrollComponent={(props) => <ThreadScrollView {...props} />}
       keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
           <DetailHeader
@@ -64,7 +57,7 @@ function Thread({ ticket, onRefresh }: { ticket: Ticket; onRefresh: () => Promis
           {status === 'closed' && t('thread.closed')}
         </AppText>
       }
-      {...refreshProps}
+      onRefresh={onRefresh}
     />
   );
 }

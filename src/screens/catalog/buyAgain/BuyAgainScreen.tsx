@@ -1,5 +1,4 @@
 import { formatRupees, getTierUnitPaise, sumValues } from '@dhuri/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +10,10 @@ import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
-import { KeyboardScrollView } from '../../../components/ScrollContent';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useOpenTab } from '../../../hooks/useAppNavigation';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useReorderItems } from '../../../hooks/useReorderItems';
 import type { RouteProps } from '../../../navigation/types';
 import type { Schema } from '../../../services/api/types';
@@ -29,7 +27,6 @@ export function BuyAgainScreen({ navigation, route }: RouteProps<'BuyAgain'>): R
   const openTab = useOpenTab();
   const orderId = route.params?.orderId;
   const query = useReorderItems(orderId);
-  const refreshProps = usePullToRefresh(query.refetch);
   const { addOnTopOfCart } = useCartActions();
   const [chosenQuantities, setChosenQuantities] = useState<Record<string, number>>({});
 
@@ -79,7 +76,7 @@ export function BuyAgainScreen({ navigation, route }: RouteProps<'BuyAgain'>): R
           items.length === 0 ? (
             emptyState
           ) : (
-            <FlashList
+            <VirtualList
               data={items}
               extraData={chosenQuantities}
               keyExtractor={(item) => item.productId}
@@ -90,7 +87,6 @@ export function BuyAgainScreen({ navigation, route }: RouteProps<'BuyAgain'>): R
                   onChangeQty={(qty) => setChosenQuantities({ ...chosenQuantities, [item.productId]: qty })}
                 />
               )}
-              renderScrollComponent={KeyboardScrollView}
               ItemSeparatorComponent={Divider}
               ListHeaderComponent={
                 quotedLineCount > 0 ? (
@@ -99,7 +95,7 @@ export function BuyAgainScreen({ navigation, route }: RouteProps<'BuyAgain'>): R
                   </View>
                 ) : null
               }
-              {...refreshProps}
+              onRefresh={query.refetch}
             />
           )
         }

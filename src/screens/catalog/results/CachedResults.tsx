@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
-import { KeyboardScrollView } from '../../../components/ScrollContent';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useCachedProducts } from '../../../hooks/useCachedProducts';
@@ -31,11 +30,10 @@ export function CachedResults({ criteria, onRetry }: { criteria: ProductCriteria
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={products}
       keyExtractor={(product) => product.id}
       renderItem={({ item }) => <ProductRow product={item} />}
-      renderScrollComponent={KeyboardScrollView}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <View style={styles.notice}>

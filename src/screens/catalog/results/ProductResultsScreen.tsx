@@ -7,7 +7,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { KeyboardScrollView } from '../../../components/ScrollContent';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useNetworkStatus } from '../../../context/NetworkContext';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -109,7 +108,6 @@ export function ProductResultsScreen({ navigation, route }: RouteProps<'ProductR
               firstPage && totalCount > 0 ? <QueryNotice page={firstPage} onRequestQuote={requestQuote} /> : undefined
             }
             renderItem={({ item }) => <ProductRow product={item} />}
-            renderScrollComponent={KeyboardScrollView}
             skeleton={<ListSkeleton imageSize={ROW_IMAGE_SIZE} lineCount={4} />}
             empty={emptyState}
           />
