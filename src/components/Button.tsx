@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, opacities, radii, sizes, spacing, type ColorName } from '../constants/theme';
 import { AppText } from './AppText';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 
 interface VariantColors {
@@ -46,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { text, fill, pressedFill, border }: VariantColors = VARIANTS[variant];
+  const isInRow = use(IsInButtonRowContext);
 
   return (
     <Pressable
@@ -54,13 +56,14 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+      style={[styles.target, isInRow && styles.targetInRow, isDisabled && styles.disabled, style]}
     >
       {({ pressed }) => (
         <View
           style={[
             styles.body,
             styles[size],
+            isInRow && styles.bodyInRow,
             { backgroundColor: pressed ? colors[pressedFill] : fill && colors[fill] },
             border && { borderWidth: sizes.border, borderColor: colors[border] },
           ]}
@@ -80,6 +83,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  targetInRow: { flex: 1 },
+  bodyInRow: { flexGrow: 1 },
   body: { justifyContent: 'center', paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
   regular: { minHeight: sizes.control, borderRadius: radii.card },
   small: { minHeight: SMALL_HEIGHT, borderRadius: radii.input },

@@ -1,17 +1,18 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 
-/** Places buttons side by side at equal widths. */
+export const IsInButtonRowContext = createContext(false);
+
+/** Places buttons side by side at equal widths and heights. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      <IsInButtonRowContext value>{children}</IsInButtonRowContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
 });
