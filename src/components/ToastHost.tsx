@@ -1,23 +1,31 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useDeviceServices } from '../context/DeviceServicesContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useHasOpenSheet } from './openSheets';
 import { TextButton } from './TextButton';
 import { hideToast, useToastStore } from './toast';
+import { useToastAnchorStore } from './toastAnchor';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 const TONE_ICONS = { success: 'checkmark-circle', danger: 'alert-circle', info: 'information-circle' } as const;
 
-/** Renders the toast that `showToast` requests, under the header, where neither a footer nor the keyboard covers it. */
+/**
+ * Renders the toast that `showToast` requests, above the footer, the tab bar and the keyboard. An open sheet has its
+ * buttons there, so the toast then appears at the top, over the backdrop.
+ */
 export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { haptics } = useDeviceServices();
   const toast = useToastStore((state) => state.toast);
+  const { footerHeight, tabBarHeight } = useToastAnchorStore((state) => state.anchor);
+  const hasOpenSheet = useHasOpenSheet();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -34,6 +42,10 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  const position = hasOpenSheet
+    ? { top: insets.top + spacing.xs }
+    : { bottom: bottomInset + footerHeight + spacing.md };
 
   function pressAction(): void {
     hideToast();
@@ -41,9 +53,9 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.container, { top: insets.top + sizes.header + spacing.sm }]}>
+    <KeyboardStickyView enabled={!hasOpenSheet} offset={{ opened: bottomInset }} style={[styles.container, position]}>
       <Animated.View
-        entering={FadeInUp}
+        entering={FadeIn}
         role="status"
         style={[styles.toast, tone === 'danger' && styles.danger, !action && styles.passive]}
       >
@@ -53,7 +65,7 @@ export function ToastHost(): ReactElement | null {
         </AppText>
         {action && <TextButton label={action.label} color="accent" onPress={pressAction} />}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
