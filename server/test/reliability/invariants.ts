@@ -40,6 +40,16 @@ const INVARIANT_QUERIES = {
          from sub_orders s
          where s.order_id = o.id and o.confirmed_at is not null and s.status not in ('rejected', 'cancelled'))`,
 
+  'the monthly invoice totals equal the current invoices of active sub-orders': `
+    select buyer_company_id from (
+      select buyer_company_id, month, invoice_count, total_paise, tax_paise from invoice_totals
+      union all
+      select i.buyer_company_id, to_char(i.invoice_date, 'YYYY-MM'), -1, -s.total_paise, -s.tax_paise
+      from invoices i join sub_orders s on s.id = i.sub_order_id
+      where i.is_current and s.status not in ('rejected', 'cancelled')) entries
+    group by buyer_company_id, month
+    having sum(invoice_count) <> 0 or sum(total_paise) <> 0 or sum(tax_paise) <> 0`,
+
   'at most one quote of an RFQ is accepted': `
     select rfq_id from quotes where status = 'accepted' group by rfq_id having count(*) > 1`,
 

@@ -13,6 +13,7 @@ import { requestDeletion } from '../../src/modules/privacy/request-deletion';
 import { acceptQuote } from '../../src/modules/rfqs/accept-quote';
 import { withdrawRfq } from '../../src/modules/rfqs/withdraw-rfq';
 import { createClaim, declineClaim, upholdClaim } from '../support/claims';
+import { addInvoice } from '../support/fulfilment';
 import { fillCart } from '../support/orders';
 import { createOpenRfq, createQuote } from '../support/rfqs';
 
@@ -116,6 +117,9 @@ export const OPERATIONS = {
     shipSubOrder(context, seller, { subOrderId, courier: 'Road freight', awb: '1' }),
   ),
   deliver: defineSellerOperation(4, ['shipped'], deliverSubOrder),
+  uploadInvoice: defineSellerOperation(4, ['accepted', 'shipped', 'delivered'], (context, seller, subOrderId) =>
+    addInvoice(context, { seller, subOrderId }, subOrderId.slice(0, 8)),
+  ),
   cancelAsOperator: defineSellerOperation(1, ['placed', 'accepted'], (context, _seller, subOrderId) =>
     runInTransaction(context.db, (tx) => cancelSubOrderAsOperator(context, tx, { subOrderId, reason: 'Requested' })),
   ),

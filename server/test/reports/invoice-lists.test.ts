@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { runInTransaction } from '../../src/db/database';
 import { PAGE_SIZE } from '../../src/db/paging';
+import { cancelSubOrderAsOperator } from '../../src/modules/fulfilment/end-sub-order';
 import { createBuyer, createSeller } from '../support/companies';
 import { addInvoice, createSale } from '../support/fulfilment';
 import { createUnpaidOrder } from '../support/orders';
@@ -35,6 +37,36 @@ test('counts a replaced invoice once', async () => {
   await addInvoice(context, sale, 'INV/2');
 
   expect(await listMonths(sale.buyer)).toMatchObject([{ invoiceCount: 1, totalPaise: 118_000 }]);
+});
+
+test('moves a purchase to the month of the invoice that replaces its first', async () => {
+  const sale = await createSale(context, 'accepted');
+  await addInvoice(context, sale, 'INV/1');
+  context.clock.set('2027-02-03T06:00:00Z');
+
+  await addInvoice(context, sale, 'INV/2');
+
+  expect(await listMonths(sale.buyer)).toMatchObject([{ month: '2027-02', invoiceCount: 1, totalPaise: 118_000 }]);
+});
+
+test('has one entry for a month with both invoiced and missing purchases', async () => {
+  const invoiced = await createSale(context, 'accepted');
+  await createSale(context, 'placed', { buyer: invoiced.buyer });
+
+  await addInvoice(context, invoiced, 'INV/1');
+
+  expect(await listMonths(invoiced.buyer)).toMatchObject([{ invoiceCount: 1, missingCount: 1, totalPaise: 118_000 }]);
+});
+
+test('leaves out an invoice once its sub-order is cancelled', async () => {
+  const sale = await createSale(context, 'accepted');
+  await addInvoice(context, sale, 'INV/1');
+
+  await runInTransaction(context.db, (tx) =>
+    cancelSubOrderAsOperator(context, tx, { subOrderId: sale.subOrderId, reason: 'Requested' }),
+  );
+
+  expect(await listMonths(sale.buyer)).toEqual([]);
 });
 
 test('leaves out unpaid and cancelled sub-orders', async () => {

@@ -76,6 +76,8 @@ export const listings = pgTable(
     unitPaise: paise().notNull(),
     /** Equal for the offers of several sellers or brands that have the same name and decisive specs. */
     variantHash: bigint({ mode: 'number' }).notNull(),
+    /** Equal for the products of one type that have the same decisive specs, in any order. */
+    specHash: uuid().notNull(),
     categoryId: categoryId().notNull(),
     /** Of equally good matches, the one with fewer other words ranks first. */
     wordCount: smallint().notNull(),
@@ -90,6 +92,8 @@ export const listings = pgTable(
     index().on(table.categoryId, table.unitPaise, table.productId),
     index().on(table.productType, table.unitPaise, table.productId),
     index().on(table.sellerId, table.unitPaise, table.productId),
+    index().on(table.specHash, table.unitPaise, table.productId),
+    index().on(table.sellerId, table.productType, table.brandKey),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns';
+import { boolean, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, paise, primaryId } from '../columns';
 import { companies } from './companies';
 import { files } from './files';
 import { subOrders } from './orders';
@@ -44,4 +44,20 @@ export const invoices = pgTable(
       .on(table.sellerId, table.numberKey)
       .where(sql`${table.isCurrent}`),
   ],
+);
+
+/** The sums of a buyer's current invoices by month, without those of cancelled sub-orders, so that no report adds them up. */
+export const invoiceTotals = pgTable(
+  'invoice_totals',
+  {
+    buyerCompanyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    /** YYYY-MM of the invoice date. */
+    month: text().notNull(),
+    invoiceCount: integer().notNull(),
+    totalPaise: paise().notNull(),
+    taxPaise: paise().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.buyerCompanyId, table.month] })],
 );

@@ -70,6 +70,7 @@ export const orders = pgTable(
   },
   (table) => [
     index().on(table.buyerCompanyId, table.number),
+    index().on(table.status, table.number),
     index().on(table.placedBy),
     index().on(table.contactPhone),
     index('orders_active')
@@ -86,6 +87,12 @@ export function isInvoiceDue({ status, hasInvoice }: { status: Column; hasInvoic
   return sql`(not ${hasInvoice} and ${status} in ('accepted', 'shipped', 'in_transit', 'delivered'))`;
 }
 
+/** A paid or credit sub-order that goes ahead and has no invoice. It is an index condition too. */
+export function isInvoiceMissing(columns: { status: Column; hasInvoice: Column; confirmedAt: Column }): SQL {
+  const { status, hasInvoice, confirmedAt } = columns;
+  return sql`(not ${hasInvoice} and ${confirmedAt} is not null and ${status} not in ('rejected', 'cancelled'))`;
+}
+
 export const subOrders = pgTable(
   'sub_orders',
   {
@@ -97,6 +104,8 @@ export const subOrders = pgTable(
     sellerId: uuid()
       .notNull()
       .references(() => companies.id),
+    /** A copy of the order's, so that an index finds a buyer's sub-orders without an invoice. */
+    buyerCompanyId: uuid().notNull(),
     seller: jsonb().$type<PartySnapshot>().notNull(),
     lines: jsonb().$type<OrderLine[]>().notNull(),
     taxSplit: taxSplit().notNull(),
@@ -119,8 +128,10 @@ export const subOrders = pgTable(
     index().on(table.sellerId, table.number),
     index().on(table.sellerId, table.status, table.number),
     index('sub_orders_invoice_due').on(table.sellerId, table.number).where(isInvoiceDue(table)),
+    index('sub_orders_invoice_missing').on(table.buyerCompanyId).where(isInvoiceMissing(table)),
+    // The last two columns let a seller statement read only this index.
     index('sub_orders_delivered')
-      .on(table.deliveredAt)
+      .on(table.deliveredAt, table.sellerId, table.totalPaise)
       .where(sql`${table.deliveredAt} is not null`),
     check(
       'sub_orders_total',

@@ -1,9 +1,9 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { definePreparedQuery } from '../../db/database';
 import { listings, products, type ProductSpec } from '../../db/schema/catalog';
 import { getProduct } from './get-product';
-import { getDecisiveSpecs } from './listings/facet-keys';
-import { createListingCondition } from './listings/listing-filter';
+import { createBrandKey, createSpecKey, getDecisiveSpecs } from './listings/facet-keys';
 import { listProductSummaries } from './product-summaries';
 import type { ProductSummary, RelatedProducts } from './schemas';
 import { sortBySpecValue } from './spec-order';
@@ -27,15 +27,8 @@ function countDifferences(left: Sibling, right: Sibling): number {
   );
 }
 
-/** Siblings are of the same seller, brand and type, and agree in the decisive specs that are not numbers. */
-function listSiblings({ db }: Context, product: ProductSummary): Promise<Sibling[]> {
-  const condition = createListingCondition({
-    productType: product.productType,
-    sellerId: product.seller.id,
-    brands: [product.brand],
-    specs: getDecisiveSpecs(product.specs).filter((spec) => !isNumeric(spec)),
-  });
-  return db
+const getSiblingsQuery = definePreparedQuery((db) =>
+  db
     .select({
       id: products.id,
       name: products.name,
@@ -45,8 +38,28 @@ function listSiblings({ db }: Context, product: ProductSummary): Promise<Sibling
     })
     .from(listings)
     .innerJoin(products, eq(products.id, listings.productId))
-    .where(condition)
-    .limit(MAX_SIBLING_COUNT);
+    .where(
+      and(
+        eq(listings.sellerId, sql.placeholder('sellerId')),
+        eq(listings.productType, sql.placeholder('productType')),
+        eq(listings.brandKey, sql.placeholder('brandKey')),
+        sql`${listings.specKeys} @> ${sql.placeholder('specKeys')}`,
+      ),
+    )
+    .limit(MAX_SIBLING_COUNT)
+    .prepare('list_sibling_products'),
+);
+
+/** Siblings are of the same seller, brand and type, and agree in the decisive specs that are not numbers. */
+function listSiblings({ db }: Context, product: ProductSummary): Promise<Sibling[]> {
+  return getSiblingsQuery(db).execute({
+    sellerId: product.seller.id,
+    productType: product.productType,
+    brandKey: createBrandKey(product.brand),
+    specKeys: getDecisiveSpecs(product.specs)
+      .filter((spec) => !isNumeric(spec))
+      .map(createSpecKey),
+  });
 }
 
 /** The size is the first decisive spec in which a sibling differs. Each size links to the most similar sibling. */
@@ -70,19 +83,23 @@ function createSizes(product: ProductSummary, siblings: Sibling[]): RelatedProdu
   return { specName: sizeSpec.name, options: sortBySpecValue(options) };
 }
 
-async function listOtherSellerProductIds({ db }: Context, product: ProductSummary): Promise<string[]> {
-  if (product.specs.length === 0) return [];
-  const condition = createListingCondition({
-    productType: product.productType,
-    brands: [],
-    specs: getDecisiveSpecs(product.specs),
-  });
-  const rows = await db
+const getOtherOffersQuery = definePreparedQuery((db) => {
+  const specHash = db
+    .select({ specHash: listings.specHash })
+    .from(listings)
+    .where(eq(listings.productId, sql.placeholder('productId')));
+  return db
     .select({ productId: listings.productId })
     .from(listings)
-    .where(and(condition, ne(listings.sellerId, product.seller.id)))
+    .where(and(eq(listings.specHash, specHash), ne(listings.sellerId, sql.placeholder('sellerId'))))
     .orderBy(listings.unitPaise, listings.productId)
-    .limit(MAX_OTHER_SELLER_COUNT);
+    .limit(MAX_OTHER_SELLER_COUNT)
+    .prepare('list_other_offers');
+});
+
+async function listOtherSellerProductIds({ db }: Context, product: ProductSummary): Promise<string[]> {
+  if (product.specs.length === 0) return [];
+  const rows = await getOtherOffersQuery(db).execute({ productId: product.id, sellerId: product.seller.id });
   return rows.map(({ productId }) => productId);
 }
 

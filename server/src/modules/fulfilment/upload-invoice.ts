@@ -9,6 +9,7 @@ import { AppError } from '../../errors';
 import { attachFiles } from '../files/stored-files';
 import { lockOrderAndSubOrder, type LockedSubOrder } from '../orders/lock-order';
 import { markInvoiced } from '../orders/mark-invoiced';
+import { addToInvoiceTotals } from '../reports/invoice-totals';
 import { announceToParties } from './announce-to-parties';
 import type { InvoiceInput, InvoiceVersion } from './schemas';
 
@@ -29,18 +30,18 @@ function assertCanInvoice({ order, subOrder }: LockedSubOrder, invoiceDate: IsoD
   }
 }
 
-/** Returns the number of the new version. */
+/** Returns the number of the new version, and the date of the version that it replaces. */
 async function insertVersion(
   tx: Transaction,
   { order, subOrder }: LockedSubOrder,
   input: InvoiceInput,
   now: Date,
-): Promise<number> {
+): Promise<{ version: number; replacedDate?: IsoDate }> {
   const [previous] = await tx
     .update(invoices)
     .set({ isCurrent: false })
     .where(and(eq(invoices.subOrderId, subOrder.id), eq(invoices.isCurrent, true)))
-    .returning({ version: invoices.version });
+    .returning({ version: invoices.version, invoiceDate: invoices.invoiceDate });
   const version = (previous?.version ?? 0) + 1;
 
   const { invoiceNo, invoiceDate } = input;
@@ -61,7 +62,7 @@ async function insertVersion(
     const message = `invoiceNo ${invoiceNo} is already used by another sub-order in financial year ${financialYear}`;
     throw new AppError(409, 'invoice_number_taken', message, { invoiceNo, financialYear });
   }
-  return version;
+  return { version, replacedDate: previous?.invoiceDate };
 }
 
 /** Makes an uploaded PDF the sub-order's current invoice. Earlier versions stay. */
@@ -77,7 +78,8 @@ export function uploadInvoice(
     assertCanInvoice(locked, input.invoiceDate, now);
 
     await attachFiles(tx, { userId: seller.userId, fileIds: [input.fileId], allowedKinds: ['pdf'] });
-    const version = await insertVersion(tx, locked, input, now);
+    const { version, replacedDate } = await insertVersion(tx, locked, input, now);
+    await addToInvoiceTotals(tx, locked.subOrder, { invoiceDate: input.invoiceDate, replacedDate });
     await markInvoiced(tx, subOrderId);
     await announceToParties(tx, locked, { type: 'invoice.uploaded', actor: 'seller', at: now });
     return { version, invoiceNo: input.invoiceNo, invoiceDate: input.invoiceDate, uploadedAt: now.toISOString() };

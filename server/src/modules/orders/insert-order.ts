@@ -51,8 +51,9 @@ const getInsertOrderQuery = definePreparedQuery((db) =>
 const getInsertSubOrdersQuery = definePreparedQuery((db) => {
   const inserted = db.$with('inserted', {}).as(sql`
     insert into ${subOrders}
-      (order_id, status, seller_id, seller, lines, tax_split, subtotal_paise, shipping_paise, tax_paise, total_paise, eta)
-    select ${createParameter('orderId')}::uuid, 'placed', snapshot.*
+      (order_id, buyer_company_id, status,
+       seller_id, seller, lines, tax_split, subtotal_paise, shipping_paise, tax_paise, total_paise, eta)
+    select ${createParameter('orderId')}::uuid, ${createParameter('companyId')}::uuid, 'placed', snapshot.*
     from json_to_recordset(${createParameter('snapshotsJson')}::json) as snapshot(
       "sellerId" uuid, seller jsonb, lines jsonb, "taxSplit" tax_split,
       "subtotalPaise" bigint, "shippingPaise" bigint, "taxPaise" bigint, "totalPaise" bigint, eta date)
@@ -94,6 +95,10 @@ export async function insertOrder(
     now,
   });
   const order = getOnlyRow(rows);
-  const snapshotsJson = JSON.stringify(snapshots);
-  return { order, subOrders: await getInsertSubOrdersQuery(tx).execute({ orderId: order.id, snapshotsJson }) };
+  const insertedSubOrders = await getInsertSubOrdersQuery(tx).execute({
+    orderId: order.id,
+    companyId: buyer.companyId,
+    snapshotsJson: JSON.stringify(snapshots),
+  });
+  return { order, subOrders: insertedSubOrders };
 }

@@ -3,7 +3,7 @@ import type { OrderLine, OrderPreview, subOrders } from '../../db/schema/orders'
 import type { PricedCartData } from '../cart/price-cart-data';
 
 type CartGroup = PricedCartData['groups'][number];
-export type SubOrderSnapshot = Omit<typeof subOrders.$inferInsert, 'orderId' | 'status'>;
+export type SubOrderSnapshot = Omit<typeof subOrders.$inferInsert, 'orderId' | 'buyerCompanyId' | 'status'>;
 
 const PREVIEW_LINE_COUNT = 3;
 

@@ -1,7 +1,8 @@
-import { deriveOrderStatus, type SubOrderStatus } from '@dhuri/domain';
+import { deriveOrderStatus, isSubOrderActive, type SubOrderStatus } from '@dhuri/domain';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { orders, subOrders, trackingEvents } from '../../db/schema/orders';
+import { removeFromInvoiceTotals } from '../reports/invoice-totals';
 import type { LockedSubOrder } from './lock-order';
 
 export interface SubOrderTransition {
@@ -21,6 +22,7 @@ export async function transitionSubOrder(
   const deliveredAt = status === 'delivered' ? at : undefined;
   await tx.update(subOrders).set({ status, courier, awb, deliveredAt }).where(eq(subOrders.id, subOrder.id));
   await tx.insert(trackingEvents).values({ subOrderId: subOrder.id, status, note, at });
+  if (subOrder.hasInvoice && !isSubOrderActive(status)) await removeFromInvoiceTotals(tx, subOrder);
 
   const siblings = await tx.select({ status: subOrders.status }).from(subOrders).where(eq(subOrders.orderId, order.id));
   const orderStatus = deriveOrderStatus(siblings.map((sibling) => sibling.status));

@@ -6,9 +6,9 @@ import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../db/paging';
 import { invoices } from '../../db/schema/invoices';
-import { orders, subOrders } from '../../db/schema/orders';
+import { orders, SELLER_NAME, subOrders } from '../../db/schema/orders';
 import { DateSchema, IdSchema } from '../../fields';
-import { isInvoiceInRange, isPurchaseOf, orderDate } from './purchase-conditions';
+import { isInvoiceInRange, isPurchaseWithoutInvoice, orderDate } from './purchase-conditions';
 import type { InvoiceListQuery, Purchase } from './schemas';
 
 const PositionSchema = z.object({ hasInvoice: z.boolean(), date: DateSchema, id: IdSchema });
@@ -17,7 +17,7 @@ const COMMON_COLUMNS = {
   id: subOrders.id,
   orderId: orders.id,
   orderNumber: orders.number,
-  sellerName: sql<string>`${subOrders.seller} ->> 'legalName'`,
+  sellerName: SELLER_NAME,
   totalPaise: subOrders.totalPaise,
   taxPaise: subOrders.taxPaise,
 };
@@ -32,8 +32,7 @@ function listWithoutInvoice(db: Queryable, buyer: Buyer, range: DateRange, after
     .innerJoin(subOrders, eq(subOrders.orderId, orders.id))
     .where(
       and(
-        isPurchaseOf(buyer),
-        eq(subOrders.hasInvoice, false),
+        isPurchaseWithoutInvoice(buyer),
         gte(orders.createdAt, getIstDayStart(range.from)),
         lt(orders.createdAt, getIstDayEnd(range.to)),
         after && sql`(${orderDate}, ${subOrders.id}) < (${after.date}, ${after.id})`,

@@ -1,16 +1,14 @@
 import type { DateRange } from '@dhuri/domain';
-import { and, between, eq, isNotNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Buyer } from '../../actors';
 import { invoices } from '../../db/schema/invoices';
-import { orders, subOrders } from '../../db/schema/orders';
-
-const isActiveSubOrder = notInArray(subOrders.status, ['rejected', 'cancelled']);
+import { isInvoiceMissing, orders, subOrders } from '../../db/schema/orders';
 
 export const orderDate = sql<string>`(${orders.createdAt} at time zone 'Asia/Kolkata')::date`;
 
 /** A purchase is a paid or credit sub-order that was neither rejected nor cancelled. */
-export function isPurchaseOf(buyer: Buyer): SQL | undefined {
-  return and(eq(orders.buyerCompanyId, buyer.companyId), isNotNull(orders.confirmedAt), isActiveSubOrder);
+export function isPurchaseWithoutInvoice(buyer: Buyer): SQL | undefined {
+  return and(eq(subOrders.buyerCompanyId, buyer.companyId), isInvoiceMissing(subOrders));
 }
 
 /** Matches the current invoices of the buyer's purchases that are dated in `range`. */
@@ -19,6 +17,6 @@ export function isInvoiceInRange(buyer: Buyer, range: DateRange): SQL | undefine
     eq(invoices.buyerCompanyId, buyer.companyId),
     eq(invoices.isCurrent, true),
     between(invoices.invoiceDate, range.from, range.to),
-    isActiveSubOrder,
+    notInArray(subOrders.status, ['rejected', 'cancelled']),
   );
 }

@@ -15,7 +15,7 @@ import { createBrandKey, createSpecKey, getDecisiveSpecs } from './facet-keys';
 
 export type ListedProduct = Omit<Product, 'sellerId'>;
 
-type NewListing = Omit<typeof listings.$inferInsert, 'sellerId' | 'terms'> & { terms: string[] };
+type NewListing = Omit<typeof listings.$inferInsert, 'sellerId' | 'specHash' | 'terms'> & { terms: string[] };
 
 interface ListingWithWords {
   listing: NewListing;

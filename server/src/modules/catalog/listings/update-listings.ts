@@ -43,10 +43,13 @@ export async function updateListings(
   const newListings = createListings(sellerProducts.filter((product) => product.active));
   await tx.execute(sql`
     insert into ${listings} (
-      product_id, seller_id, category_id, product_type, brand_key, spec_keys, unit_paise, word_count, variant_hash, terms
+      product_id, seller_id, category_id, product_type, brand_key, spec_keys, unit_paise, word_count, variant_hash,
+      spec_hash, terms
     )
     select "productId", ${sellerId}, "categoryId", "productType", "brandKey", "specKeys", "unitPaise", "wordCount",
-      "variantHash", array_to_tsvector(terms)
+      "variantHash",
+      md5(("productType" || array(select unnest("specKeys") collate "C" order by 1))::text)::uuid,
+      array_to_tsvector(terms)
     from json_to_recordset(${JSON.stringify(newListings.map(({ listing }) => listing))}) listing (
       "productId" uuid, "categoryId" category_id, "productType" text, "brandKey" text, "specKeys" text[],
       "unitPaise" bigint, "wordCount" smallint, "variantHash" bigint, terms text[]
