@@ -7,6 +7,7 @@ export default defineConfig({
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
     // Each file opens about 13 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
   },

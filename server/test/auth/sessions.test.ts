@@ -50,7 +50,7 @@ test('sign-out disconnects the socket', async () => {
   await signOut(user);
   await server.runJobs();
 
-  await expect.poll(() => socket.connected, { timeout: 10_000 }).toBe(false);
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 test('a revoked session cannot open a socket', async () => {

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { runInTransaction } from '../../src/db/database';
 import { correctCompany } from '../../src/modules/companies/correct-company';
 import { findCompanies, listPendingSellers } from '../../src/modules/companies/find-companies';
@@ -32,7 +32,7 @@ test("verification reaches the seller's socket", async () => {
   await runAsOperator(verifySeller, seller);
   await runJobs();
 
-  await vi.waitFor(() => expect(events).toContainEqual({ name: 'account.updated', data: {} }));
+  await expect.poll(() => events).toContainEqual({ name: 'account.updated', data: {} });
 });
 
 test('a GSTIN has only one verified seller', async () => {

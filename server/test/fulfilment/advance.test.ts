@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { createBuyer, createSeller } from '../support/companies';
 import { advanceToStatus, createSale } from '../support/fulfilment';
 import { createPaidOrder, createUnpaidOrder } from '../support/orders';
@@ -128,7 +128,7 @@ test('sends suborder.status to the buyer and the seller', async () => {
     name: 'suborder.status',
     data: { orderId: sale.order.id, subOrderId: sale.subOrderId, status: 'shipped' },
   };
-  for (const { events } of connections) await vi.waitFor(() => expect(events).toContainEqual(expectedEvent));
+  for (const { events } of connections) await expect.poll(() => events).toContainEqual(expectedEvent);
 });
 
 test('notifies the buyer of an acceptance, and not the seller that made it', async () => {

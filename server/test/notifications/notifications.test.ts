@@ -121,5 +121,5 @@ test("a socket receives only its own company's events", async () => {
   await notifyCompany(buyer, { event: EVENT });
   await runJobs();
 
-  await expect.poll(() => events, { timeout: 10_000 }).toEqual([EVENT]);
+  await expect.poll(() => events).toEqual([EVENT]);
 });

@@ -21,14 +21,12 @@ beforeEach(async () => {
 const readRefund = async () => (await callAs(buyer).get(`/orders/${order.id}`)).body.subOrders[0].refunds[0];
 
 /** The worker unlocks a failed job after it returns, so one pass can miss it. */
-function retryUntilStatus(status) {
-  return vi.waitFor(
-    async () => {
-      await retryFailedJobs();
-      expect((await readRefund()).status).toBe(status);
-    },
-    { timeout: 10_000, interval: 1 },
-  );
+async function retryUntilStatus(status) {
+  const retryAndReadStatus = async () => {
+    await retryFailedJobs();
+    return (await readRefund()).status;
+  };
+  await expect.poll(retryAndReadStatus).toBe(status);
 }
 
 async function exhaustRefundAttempts() {

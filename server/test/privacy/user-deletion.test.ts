@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getStorageKey } from '../../src/modules/files/stored-files';
 import { acceptSubOrder, deliverSubOrder, shipSubOrder } from '../../src/modules/fulfilment/advance-sub-order';
 import { createBuyer, createColleague, createPhone, createSeller, createUser, PUNE } from '../support/companies';
@@ -127,7 +127,7 @@ test('the socket is disconnected', async () => {
 
   await deleteUser(server, person);
 
-  await vi.waitFor(() => expect(socket.connected).toBe(false));
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 test('the old token cannot connect a socket', async () => {

@@ -19,9 +19,9 @@ test('the worker runs jobs again after it failed to record an outcome', async ()
       insert into job_references select id from graphile_worker.jobs`);
   });
   await client.put('/me/push-token', { token: 'first' });
-  await expect.poll(() => logError.mock.calls.length, { timeout: 20_000 }).toBeGreaterThan(0);
+  await expect.poll(() => logError.mock.calls.length).toBeGreaterThan(0);
 
   await client.put('/me/push-token', { token: 'second' });
 
-  await expect.poll(() => context.push.registeredTokens, { timeout: 30_000 }).toContain('second');
+  await expect.poll(() => context.push.registeredTokens).toContain('second');
 });

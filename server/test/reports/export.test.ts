@@ -189,6 +189,6 @@ test('closes the open PDF and reads no other when the client disconnects', async
   await reader.cancel();
 
   const pdfStream = await readSpy.mock.results[0].value;
-  await vi.waitFor(() => expect(pdfStream.destroyed).toBe(true));
+  await expect.poll(() => pdfStream.destroyed).toBe(true);
   expect(readSpy).toHaveBeenCalledOnce();
 });

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { simulateRfqs } from '../../dev/simulator/simulate-rfqs';
 import { createBuyer, createSeller, PUNE } from '../support/companies';
 import { createOpenRfq, createQuoteInput } from '../support/rfqs';
@@ -43,7 +43,7 @@ test("a quote reaches the buyer's socket", async () => {
   await postQuote();
   await server.runJobs();
 
-  await vi.waitFor(() => expect(events).toContainEqual({ name: 'rfq.quote', data: { rfqId: rfq.id } }));
+  await expect.poll(() => events).toContainEqual({ name: 'rfq.quote', data: { rfqId: rfq.id } });
 });
 
 test("quoting moves the RFQ from the seller's open list to its sent quotes", async () => {

@@ -23,9 +23,7 @@ export async function forceRace(context, { lockQuery, contenders, blockedCount =
     await holder.query(lockQuery);
     for (const startContender of contenders) {
       results.push(startContender());
-      await expect
-        .poll(countBlockedConnections, { interval: 10, timeout: 20_000 })
-        .toBe(Math.min(results.length, blockedCount));
+      await expect.poll(countBlockedConnections, { interval: 10 }).toBe(Math.min(results.length, blockedCount));
     }
     await holder.query('commit');
   } finally {

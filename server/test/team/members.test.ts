@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createBuyer, createColleague, createSeller, createUser } from '../support/companies';
 import { createPaidOrder, fillCart } from '../support/orders';
 import { createProduct } from '../support/products';
@@ -31,7 +31,7 @@ test("removal disconnects the member's socket", async () => {
   await removeMember(colleague);
   await runJobs();
 
-  await vi.waitFor(() => expect(socket.connected).toBe(false));
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 test('a removed member signs in again without a company', async () => {

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { simulateSupport } from '../../dev/simulator/simulate-support';
 import { runInTransaction } from '../../src/db/database';
 import { closeTicket, replyToTicket } from '../../src/modules/support/answer-ticket';
@@ -49,7 +49,7 @@ test('a reply emits ticket.message', async () => {
   await runAsOperator(replyToTicket, ticket, 'A spiral flute tap.');
   await runJobs();
 
-  await vi.waitFor(() => expect(events).toContainEqual({ name: 'ticket.message', data: { ticketId: ticket.id } }));
+  await expect.poll(() => events).toContainEqual({ name: 'ticket.message', data: { ticketId: ticket.id } });
 });
 
 test('a reply leaves a notification that opens the ticket', async () => {
