@@ -2,8 +2,8 @@ import { parsePhone } from '@dhuri/domain';
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { runPeriodicJobs } from '../src/jobs/worker';
 import type { DevContext } from './dev-context';
+import { runPeriodicJobs } from './run-periodic-jobs';
 import { TEST_LOGINS } from './test-logins';
 
 export interface DevEnv {

@@ -1,39 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { run, runOnce, type Runner, type RunnerOptions, type Task, type TaskList } from 'graphile-worker';
-import type { Context } from '../context';
+import { run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { createPool } from '../db/database';
-import { redactError } from '../logger';
 import type { JobContext } from './job';
-import { PERIODIC_JOBS, QUEUED_JOBS } from './registry';
-import { createWorkerLogger } from './worker-logger';
+import { PERIODIC_JOBS } from './registry';
+import { createRunnerOptions } from './runner-options';
 
 const WORKER_CONCURRENCY = 4;
 const OUTCOME_BATCH_DELAY_MS = 50;
 const RESTART_DELAY_MS = 2000;
 const EVERY_MINUTE = '* * * * *';
-
-/** The worker logs a failed job's error and stores its message, so the error is redacted first. */
-function redactTaskErrors(task: Task): Task {
-  return async (payload, helpers) => {
-    try {
-      await task(payload, helpers);
-    } catch (error) {
-      throw Object.assign(new Error(), redactError(error));
-    }
-  };
-}
-
-function createRunnerOptions(context: JobContext): RunnerOptions {
-  const taskList: TaskList = {};
-  for (const job of QUEUED_JOBS) {
-    taskList[job.name] = redactTaskErrors((payload, { job: { attempts, max_attempts } }) =>
-      job.run(context, payload as never, { isLastAttempt: attempts >= max_attempts }),
-    );
-  }
-  for (const job of PERIODIC_JOBS) taskList[job.name] = redactTaskErrors(() => job.run(context));
-
-  return { taskList, noHandleSignals: true, logger: createWorkerLogger(context.logger) };
-}
 
 export async function startWorker(context: JobContext): Promise<{ stop(): Promise<void> }> {
   // The queue has its own connections, so that its listener and its polling never wait behind requests.
@@ -73,13 +48,4 @@ export async function startWorker(context: JobContext): Promise<{ stop(): Promis
       await pgPool.end();
     },
   };
-}
-
-/** Runs the queued jobs that are due, until none is left. */
-export async function runQueuedJobs(context: JobContext): Promise<void> {
-  await runOnce({ ...createRunnerOptions(context), pgPool: context.db.$client });
-}
-
-export async function runPeriodicJobs(context: Context): Promise<void> {
-  for (const job of PERIODIC_JOBS) await job.run(context);
 }

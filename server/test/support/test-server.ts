@@ -2,12 +2,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { createDevContext } from '../../dev/dev-context';
+import { runPeriodicJobs } from '../../dev/run-periodic-jobs';
 import { createApp } from '../../src/app';
 import { closeContext } from '../../src/context';
-import { runPeriodicJobs, runQueuedJobs } from '../../src/jobs/worker';
+import { createRunnerOptions } from '../../src/jobs/runner-options';
 import { createLogger } from '../../src/logger';
 import { startHttpServer } from '../../src/server';
 import { createApiClient } from './api-client';
@@ -50,7 +52,8 @@ export async function startTestServer(environment = {}) {
     await rm(storageDirectory, { recursive: true });
   });
 
-  const runJobs = () => runQueuedJobs(server.jobContext);
+  /** Runs the queued jobs that are due, until none is left. */
+  const runJobs = () => runOnce({ ...createRunnerOptions(server.jobContext), pgPool: context.db.$client });
   return {
     context,
     url,
