@@ -37,6 +37,7 @@ async function runDevServer(): Promise<void> {
     onSms: printSms,
   });
   await prepareDatabase(context.config.databaseUrl);
+  console.log('Preparing the database. The first start also loads the demo data, which can take a minute.');
   await migrateDevDatabase(context);
   await seedDatabase(context);
 
