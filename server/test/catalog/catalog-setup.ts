@@ -6,6 +6,7 @@ import { checkCatalog } from '../../src/modules/catalog/import/check-catalog';
 import { importCatalog } from '../../src/modules/catalog/import/import-catalog';
 import { saveProducts } from '../../src/modules/catalog/save-products';
 import { createSeller } from '../support/companies';
+import { createProductValues } from '../support/products';
 
 /** Imports the demo products without their images. */
 export async function importDemoCatalog(context) {
@@ -20,25 +21,23 @@ export async function importDemoCatalog(context) {
 
 /** Saves searchable products. Each is a set of overrides, with `unitPaise` for one tier and `specs` as an object. */
 export function listProducts(context, seller, products) {
-  const batch = products.map(({ unitPaise = 50_000, specs = {}, ...overrides }) => ({
-    sku: randomUUID(),
-    categoryId: 'cutting-tools',
-    productType: 'End mills',
+  const batch = products.map(({ unitPaise, specs = {}, ...overrides }) => ({
+    ...createProductValues(unitPaise),
     name: 'Carbide End Mill',
-    brand: 'Karvex',
-    partNumber: null,
-    description: '',
     specs: Object.entries(specs).map(([name, value]) => ({ name, value })),
-    hsn: '82077010',
-    gstRatePct: 18,
-    unit: 'piece',
-    priceTiers: [{ minQty: 1, unitPaise }],
-    stock: 100,
-    weightGrams: 24,
-    countryOfOrigin: 'India',
-    images: [],
-    active: true,
     ...overrides,
   }));
   return runInTransaction(context.db, (tx) => saveProducts(tx, seller.companyId, batch));
+}
+
+/** Lists the products under a product type of their own, which keeps the tests of one file apart. */
+export async function createProductType(context, products, sellerOptions?) {
+  const productType = `Type ${randomUUID()}`;
+  const seller = await createSeller(context, sellerOptions);
+  const saved = await listProducts(
+    context,
+    seller,
+    products.map((product) => ({ productType, ...product })),
+  );
+  return { productType, seller, saved, product: saved[0], key: { sellerId: seller.companyId, sku: saved[0].sku } };
 }

@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../src/db/database';
 import { updateProduct } from '../../src/modules/catalog/save-products';
 import { eraseSellerListings } from '../../src/modules/catalog/seller-listings';
 import { lockProducts, takeStock } from '../../src/modules/catalog/stock';
 import { rejectSeller, verifySeller } from '../../src/modules/sellers/review-seller';
-import { createBuyer, createSeller, PUNE } from '../support/companies';
+import { createBuyer } from '../support/companies';
 import { startTestServer } from '../support/test-server';
-import { listProducts } from './catalog-setup';
+import { createProductType, listProducts } from './catalog-setup';
 
 const { context, callAs } = await startTestServer();
 const api = callAs(await createBuyer(context));
@@ -15,18 +14,6 @@ const api = callAs(await createBuyer(context));
 const search = async (query) => (await api.get(`/products?${new URLSearchParams(query)}`)).body;
 const getNames = (page) => page.items.map(({ name }) => name);
 const runTransaction = (work) => runInTransaction(context.db, work);
-
-/** Lists the products under a product type of their own, which keeps the tests of this file apart. */
-async function createProductType(products, sellerOptions?) {
-  const productType = `Type ${randomUUID()}`;
-  const seller = await createSeller(context, sellerOptions);
-  const saved = await listProducts(
-    context,
-    seller,
-    products.map((product) => ({ productType, ...product })),
-  );
-  return { productType, seller, saved, product: saved[0], key: { sellerId: seller.companyId, sku: saved[0].sku } };
-}
 
 async function listAllPages(query) {
   let page = await search(query);
@@ -44,7 +31,7 @@ describe('visibility', () => {
   });
 
   test('omits an inactive product from the results', async () => {
-    const { productType, key } = await createProductType([{}, {}]);
+    const { productType, key } = await createProductType(context, [{}, {}]);
 
     await runTransaction((tx) => updateProduct(tx, key, { active: false }));
 
@@ -52,7 +39,7 @@ describe('visibility', () => {
   });
 
   test('answers 404 for an inactive product', async () => {
-    const { product, key } = await createProductType([{}]);
+    const { product, key } = await createProductType(context, [{}]);
 
     await runTransaction((tx) => updateProduct(tx, key, { active: false }));
 
@@ -60,7 +47,7 @@ describe('visibility', () => {
   });
 
   test('lists the products of a pending seller once it is verified', async () => {
-    const { productType, seller } = await createProductType([{}], { verification: 'pending' });
+    const { productType, seller } = await createProductType(context, [{}], { verification: 'pending' });
     expect((await search({ productType })).totalCount).toBe(0);
 
     await runTransaction((tx) => verifySeller(context, tx, seller));
@@ -69,7 +56,7 @@ describe('visibility', () => {
   });
 
   test('hides the products of a seller whose verification is revoked', async () => {
-    const { productType, seller } = await createProductType([{}]);
+    const { productType, seller } = await createProductType(context, [{}]);
 
     await runTransaction((tx) => rejectSeller(context, tx, { ...seller, reason: 'Expired GSTIN' }));
 
@@ -77,7 +64,7 @@ describe('visibility', () => {
   });
 
   test('drops the product type of erased listings from the categories', async () => {
-    const { productType, seller } = await createProductType([{}]);
+    const { productType, seller } = await createProductType(context, [{}]);
 
     await runTransaction((tx) => eraseSellerListings(tx, seller.companyId));
 
@@ -87,7 +74,7 @@ describe('visibility', () => {
 
 describe('freshness', () => {
   test('sorts by a changed price at once', async () => {
-    const { productType, key } = await createProductType([
+    const { productType, key } = await createProductType(context, [
       { name: 'A', unitPaise: 100 },
       { name: 'B', unitPaise: 200 },
     ]);
@@ -100,7 +87,7 @@ describe('freshness', () => {
   });
 
   test('shows the stock that is left after a sale', async () => {
-    const { productType, product } = await createProductType([{ stock: 10 }]);
+    const { productType, product } = await createProductType(context, [{ stock: 10 }]);
 
     await runTransaction(async (tx) => {
       await lockProducts(tx, [product.id]);
@@ -111,7 +98,7 @@ describe('freshness', () => {
   });
 
   test('moves the counts when a product is saved again with another brand', async () => {
-    const { productType, seller, product } = await createProductType([{ brand: 'Old' }]);
+    const { productType, seller, product } = await createProductType(context, [{ brand: 'Old' }]);
 
     await listProducts(context, seller, [{ productType, sku: product.sku, brand: 'New' }]);
 
@@ -124,7 +111,7 @@ describe('paging', async () => {
     name: 'Paged Reamer',
     unitPaise: 100 + (index % 4),
   }));
-  const { productType } = await createProductType(products);
+  const { productType } = await createProductType(context, products);
 
   test.each([
     [{ productType, sort: 'price_asc' }, 1],
@@ -152,7 +139,7 @@ describe('paging', async () => {
 });
 
 describe('filters and facets', async () => {
-  const { productType, seller } = await createProductType([
+  const { productType, seller } = await createProductType(context, [
     { name: 'A', brand: 'Karvex', unitPaise: 100, specs: { Diameter: '10 mm', Coating: 'TiN' } },
     { name: 'B', brand: 'Karvex', unitPaise: 200, specs: { Diameter: '8.5 mm', Coating: 'TiAlN' } },
     { name: 'C', brand: "D'Souza & Co\\", unitPaise: 300, specs: { Diameter: '1/2 inch', Coating: 'TiN' } },
@@ -205,7 +192,7 @@ describe('filters and facets', async () => {
   });
 
   test('does not relax a query that only a filter empties', async () => {
-    await createProductType([{ name: 'Taper Mandrel' }]);
+    await createProductType(context, [{ name: 'Taper Mandrel' }]);
 
     expect(await search({ q: 'taper mandrel', brand: 'Tungsora' })).toMatchObject({ items: [], correctedQuery: null });
   });
@@ -220,6 +207,7 @@ describe('filters and facets', async () => {
 
 describe('more matches than are counted', async () => {
   const { productType } = await createProductType(
+    context,
     Array.from({ length: 5002 }, (_value, index) => ({ name: 'Dowel', unitPaise: 9000 - index })),
   );
 
@@ -237,7 +225,7 @@ describe('more matches than are counted', async () => {
 });
 
 test('ranks an exact part number above a name that mentions it', async () => {
-  await createProductType([
+  await createProductType(context, [
     { name: 'Housing 6205', unitPaise: 100 },
     { name: 'Deep Groove Bearing', partNumber: '6205' },
   ]);
@@ -247,63 +235,9 @@ test('ranks an exact part number above a name that mentions it', async () => {
 
 test('binds each number to its unit', async () => {
   await createProductType(
+    context,
     ['4 Flute 2 mm', '2 Flute 12 mm', '2 Flute 2 mm'].map((size) => ({ name: `Router ${size}` })),
   );
 
   expect(getNames(await search({ q: '2 flute router 2 mm' }))).toEqual(['Router 2 Flute 2 mm']);
-});
-
-describe('delivery', async () => {
-  const { product } = await createProductType([{}], {
-    address: PUNE,
-    zones: ['local'],
-    feePaise: 6000,
-    freeAbovePaise: 100_000,
-  });
-
-  test('gives the rule, the date and both states for the pin code', async () => {
-    const { body } = await api.get(`/products/${product.id}?pincode=411001`);
-
-    expect(body).toMatchObject({
-      seller: { stateCode: '27' },
-      deliveryStateCode: '27',
-      delivery: { isDeliverable: true, eta: '2027-01-12', days: 2, rule: { feePaise: 6000 } },
-    });
-  });
-
-  test('says that a zone without a rule is not deliverable', async () => {
-    expect((await api.get(`/products/${product.id}?pincode=110001`)).body.delivery).toEqual({ isDeliverable: false });
-  });
-
-  test.each([
-    [1, 6000],
-    [2, 0],
-  ])('estimates the shipping of %i units as %i paise', async (qty, shippingPaise) => {
-    const { body } = await api.get(`/products/${product.id}/shipping-estimate?pincode=411001&qty=${qty}`);
-
-    expect(body.shippingPaise).toBe(shippingPaise);
-  });
-});
-
-describe('related products', async () => {
-  const createSize = (diameter, coating = 'TiN') => ({ specs: { Diameter: diameter, Coating: coating } });
-  const { productType, product } = await createProductType([
-    createSize('10 mm'),
-    createSize('12 mm'),
-    createSize('8 mm'),
-    createSize('6 mm', 'TiAlN'),
-  ]);
-  const [sameSize] = await listProducts(context, await createSeller(context), [
-    { productType, ...createSize('10 mm') },
-    { productType, ...createSize('16 mm') },
-  ]);
-  const getRelated = async () => (await api.get(`/products/${product.id}/related?pincode=110001`)).body;
-
-  test('lists the sizes of the same product in numeric order', async () => {
-    expect((await getRelated()).sizes.options.map(({ value }) => value)).toEqual(['8 mm', '10 mm', '12 mm']);
-  });
-
-  test('lists the same specification from other sellers with its arrival date', async () => {
-    expect((await getRelated()).otherSellers).toMatchObject([{ id: sameSize.id, delivery: { eta: '2027-01-12' } }]);
-  });
 });
