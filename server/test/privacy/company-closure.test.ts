@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PAYMENT_TIMEOUT_MS } from '@dhuri/domain';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { payOrder } from '../../dev/checkout-steps';
@@ -55,6 +56,36 @@ test.each([
   await deleteUser(server, parties[role]);
 
   expect(await findTablesContaining(context, legalName)).toEqual([]);
+});
+
+test('a buyer with only an unpaid order leaves no legal name, GSTIN or address', async () => {
+  const legalName = `Proprietor ${randomUUID()}`;
+  const address = { line1: '9, Tambat Ali', city: 'Pune', pincode: '411026', stateCode: '27' };
+  const proprietor = await createBuyer(context, { legalName, address });
+  await createUnpaidOrder(context, proprietor, [product]);
+
+  await deleteUser(server, proprietor);
+
+  for (const text of [legalName, proprietor.gstin, address.line1])
+    expect(await findTablesContaining(context, text)).toEqual([]);
+});
+
+test('a seller with only an unpaid order leaves no GSTIN once that order expires', async () => {
+  await createUnpaidOrder(context, buyer, [product]);
+  await deleteUser(server, seller);
+
+  context.clock.advance(PAYMENT_TIMEOUT_MS);
+  await runDueJobs();
+
+  expect(await findTablesContaining(context, seller.gstin)).toEqual([]);
+});
+
+test('a confirmed order keeps the GSTIN of its closed buyer', async () => {
+  const order = await createCreditOrder(context, buyer, [product]);
+
+  await deleteUser(server, buyer);
+
+  expect((await getOrder(context, buyer, order.id)).buyer.gstin).toBe(buyer.gstin);
 });
 
 test('notifications about another seller with the same legal name remain', async () => {

@@ -7,6 +7,12 @@ import type { CompanyRow } from './lock-company';
 import { updateCompany } from './update-company';
 import { leaveCompany } from './users';
 
+export const ANONYMOUS_COMPANY = {
+  legalName: 'Deleted company',
+  gstin: '',
+  billingAddress: { line1: '', city: '', pincode: '', stateCode: '' },
+};
+
 /** The row remains, because orders refer to it. The number is free to sign up again. */
 export async function anonymiseUser(tx: Transaction, userId: string, now: Date): Promise<void> {
   await leaveCompany(tx, userId);
@@ -46,9 +52,5 @@ export async function reassignManagerOrCloseCompany(
 
 /** For a closed company that no tax record names. A proprietor's legal name, GSTIN and address are personal data. */
 export async function anonymiseCompany(tx: Transaction, companyId: string): Promise<void> {
-  const billingAddress = { line1: '', city: '', pincode: '', stateCode: '' };
-  await tx
-    .update(companies)
-    .set({ legalName: 'Deleted company', gstin: '', billingAddress })
-    .where(eq(companies.id, companyId));
+  await tx.update(companies).set(ANONYMOUS_COMPANY).where(eq(companies.id, companyId));
 }

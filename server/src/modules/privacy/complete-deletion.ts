@@ -5,6 +5,7 @@ import { deletionRequests } from '../../db/schema/privacy';
 import { eraseClaimEvidence } from '../claims/erase-claim-evidence';
 import { cancelUnpaidPurchases, cancelUnshippedSales } from './cancel-company-orders';
 import { eraseEndedOrderContacts } from './contact-erasure';
+import { eraseCompanyIdentity } from './erase-company-identity';
 
 type DeletionRequest = typeof deletionRequests.$inferSelect;
 
@@ -12,6 +13,7 @@ type DeletionRequest = typeof deletionRequests.$inferSelect;
 async function settleClosedCompany(context: Context, companyId: string): Promise<number> {
   await cancelUnpaidPurchases(context, companyId);
   const unpaidSaleCount = await cancelUnshippedSales(context, companyId);
+  await runInTransaction(context.db, (tx) => eraseCompanyIdentity(tx, companyId));
   const openClaimCount = await runInTransaction(context.db, (tx) => eraseClaimEvidence(tx, companyId));
   return unpaidSaleCount + openClaimCount;
 }

@@ -2,10 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import { creditAccounts } from '../../db/schema/credit';
-import { orders, subOrders } from '../../db/schema/orders';
 import { deleteCompanyAddresses } from '../addresses/erase-addresses';
 import { eraseSellerListings } from '../catalog/seller-listings';
-import { anonymiseCompany } from '../companies/erase-identity';
 import { setCreditLimit } from '../credit/set-credit-limit';
 import { eraseCompanyRfqs } from '../rfqs/erase-rfqs';
 import { deleteCompanyInvitations } from '../team/delete-invitations';
@@ -16,11 +14,6 @@ async function closeCreditAccount(context: Context, tx: Transaction, companyId: 
   if (account) await setCreditLimit(context, tx, { companyId, limitPaise: 0, creditDays: account.creditDays });
 }
 
-async function hasOrders(tx: Transaction, companyId: string): Promise<boolean> {
-  const purchaseCount = await tx.$count(orders, eq(orders.buyerCompanyId, companyId));
-  return purchaseCount > 0 || (await tx.$count(subOrders, eq(subOrders.sellerId, companyId))) > 0;
-}
-
 export async function eraseClosedCompany(context: Context, companyId: string): Promise<void> {
   await runInTransaction(context.db, async (tx) => {
     await deleteCompanyInvitations(tx, companyId);
@@ -28,6 +21,5 @@ export async function eraseClosedCompany(context: Context, companyId: string): P
     await eraseCompanyRfqs(tx, companyId, context.clock.now());
     await eraseSellerListings(tx, companyId);
     await closeCreditAccount(context, tx, companyId);
-    if (!(await hasOrders(tx, companyId))) await anonymiseCompany(tx, companyId);
   });
 }
