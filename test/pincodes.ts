@@ -1,6 +1,6 @@
 import { createErrorResponse, type ApiStub } from './apiStub';
 
-export const DELHI = { pincode: '110001', district: 'New Delhi', stateCode: '07', lat: 28.63, lng: 77.22 };
+const DELHI = { pincode: '110001', district: 'New Delhi', stateCode: '07', lat: 28.63, lng: 77.22 };
 export const PUNE = { pincode: '411026', district: 'Pune', stateCode: '27', lat: 18.63, lng: 73.84 };
 
 export function stubPincodes(api: ApiStub) {

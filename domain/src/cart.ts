@@ -9,7 +9,7 @@ import { getTierUnitPaise, type PriceTier } from './tiers';
 export const CART_LINE_ISSUES = ['unavailable', 'insufficient_stock', 'quote_expired', 'quote_ordered'] as const;
 export type CartLineIssue = (typeof CART_LINE_ISSUES)[number];
 
-export interface UnpricedCartLine {
+interface UnpricedCartLine {
   qty: number;
   gstRatePct: number;
   priceTiers: PriceTier[];
@@ -19,22 +19,21 @@ export interface UnpricedCartLine {
   issue: CartLineIssue | null;
 }
 
-export interface UnpricedCartGroup<Seller, Line> {
+interface UnpricedCartGroup<Seller, Line> {
   seller: Seller;
   /** Null when the seller does not deliver to the address. */
   shippingRule: ShippingRule | null;
   lines: Line[];
 }
 
-export interface OrderTotals extends TaxAmounts {
+interface OrderTotals extends TaxAmounts {
   subtotalPaise: number;
   shippingPaise: number;
   taxPaise: number;
   totalPaise: number;
 }
 
-export interface PricedCartGroup<Seller, Line>
-  extends UnpricedCartGroup<Seller, Line & { unitPaise: number }>, OrderTotals {
+interface PricedCartGroup<Seller, Line> extends UnpricedCartGroup<Seller, Line & { unitPaise: number }>, OrderTotals {
   taxSplit: TaxSplit;
   /** Null when no line of the group can be ordered. */
   eta: IsoDate | null;
@@ -122,7 +121,7 @@ export function priceCart<Seller extends { stateCode: string }, Line extends Unp
   };
 }
 
-export interface CartExpectation {
+interface CartExpectation {
   expectedLines: { id: string; qty: number; unitPaise: number }[];
   expectedShippingPaise: number;
   expectedTaxPaise: number;

@@ -8,9 +8,9 @@ const CLAIM_PERIOD_MS = 168 * HOUR_MS;
 export type ClaimReason = (typeof CLAIM_REASONS)[number];
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 export type ClaimRefusal = 'claim_not_applicable' | 'claim_already_open' | 'claim_too_early' | 'claim_period_over';
-export type ClaimEligibility = { ok: true; reasons: readonly ClaimReason[] } | { ok: false; refusal: ClaimRefusal };
+type ClaimEligibility = { ok: true; reasons: readonly ClaimReason[] } | { ok: false; refusal: ClaimRefusal };
 
-export interface ClaimSubject {
+interface ClaimSubject {
   status: SubOrderStatus;
   eta: IsoDate;
   deliveredAt: Date | null;

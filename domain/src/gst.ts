@@ -25,7 +25,7 @@ export interface LineTax extends TaxAmounts {
   taxablePaise: number;
 }
 
-export interface TotalsInput {
+interface TotalsInput {
   taxSplit: TaxSplit;
   shippingPaise: number;
   lines: readonly TaxableLine[];

@@ -1,8 +1,8 @@
 import { isStateCode } from './states';
 import { removeSeparators } from './text';
 
-export type GstinErrorReason = 'length' | 'format' | 'state_code' | 'check_character';
-export type GstinResult = { ok: true; gstin: string; stateCode: string } | { ok: false; reason: GstinErrorReason };
+type GstinErrorReason = 'length' | 'format' | 'state_code' | 'check_character';
+type GstinResult = { ok: true; gstin: string; stateCode: string } | { ok: false; reason: GstinErrorReason };
 
 const GSTIN_LENGTH = 15;
 const GSTIN_FORMAT = /^\d{2}[A-Z]{5}\d{4}[A-Z][1-9A-Z]Z[\dA-Z]$/;

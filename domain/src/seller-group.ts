@@ -2,7 +2,7 @@ import type { IsoDate } from './dates';
 import { calculateSubtotal, calculateTotals, getTaxSplit, type TaxableLine, type TaxSplit, type Totals } from './gst';
 import { calculateEta, calculateShippingFee, type ShippingRule } from './shipping';
 
-export interface SellerGroupInput {
+interface SellerGroupInput {
   sellerStateCode: string;
   deliveryStateCode: string;
   shippingRule: ShippingRule;

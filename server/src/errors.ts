@@ -1,4 +1,4 @@
-export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 502 | 503;
+type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 502 | 503;
 
 /** An expected failure of a use case. The app maps `code` to the user's words; `message` is technical English. */
 export class AppError extends Error {
@@ -12,7 +12,7 @@ export class AppError extends Error {
   }
 }
 
-export interface FieldError {
+interface FieldError {
   /** Dotted path of the field, such as `billingAddress.pincode` or `lines.0.qty`. */
   path: string;
   message: string;

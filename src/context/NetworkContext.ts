@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export interface NetworkStatus {
+interface NetworkStatus {
   /** There is no network, or the server is unreachable. */
   isOffline: boolean;
   /** A request has been pending for several seconds. Never true while offline. */

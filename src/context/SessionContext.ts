@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import type { IssuedTokens, SessionUser } from '../services/session/tokens';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface SessionContextValue {
+interface SessionContextValue {
   /** Null while signed out. The stored session is restored before the first render. */
   user: SessionUser | null;
   /** The server ended the last session, rather than the user. */

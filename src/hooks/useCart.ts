@@ -17,7 +17,7 @@ import { createCartView, type CartView } from '../services/offline/cartView';
 import { useApi } from './useApi';
 import { CART_QUERY_KEY, requestForSelectedAddress, useCartQueue } from './useCartQueue';
 
-export interface CartEditOutcome {
+interface CartEditOutcome {
   /** The edits are saved on the phone, and will be sent when the server can be reached. */
   isPending: boolean;
   refusals: CartRefusal[];

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-export class FakeSocket extends EventEmitter {
+class FakeSocket extends EventEmitter {
   active = true;
   connect = jest.fn();
   disconnect = jest.fn();

@@ -6,7 +6,7 @@ import { createSignatureHeaders, hasValidSignature } from '../../src/gateways/si
 
 const STATUS_BY_OUTCOME = { success: 'captured', failure: 'failed', cancel: 'cancelled' } as const;
 
-export type PaymentOutcome = keyof typeof STATUS_BY_OUTCOME;
+type PaymentOutcome = keyof typeof STATUS_BY_OUTCOME;
 
 export interface FakePaymentGateway extends PaymentGateway {
   payments: Map<string, PaymentResult>;

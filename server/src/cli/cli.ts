@@ -28,7 +28,7 @@ export interface AuditedChange extends CommandOutput {
   details?: AuditDetails;
 }
 
-export interface Invocation<Input> {
+interface Invocation<Input> {
   context: Context;
   /** The command's options and, under their names, its arguments. */
   input: Input;

@@ -13,7 +13,7 @@ export const PaymentResultSchema = z.object({
 
 export type PaymentResult = z.infer<typeof PaymentResultSchema>;
 
-export interface PaymentRequest {
+interface PaymentRequest {
   /** Identifies one attempt, and is the idempotency key. */
   paymentId: string;
   orderReference: string;

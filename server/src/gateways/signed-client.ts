@@ -6,7 +6,7 @@ import { createSignatureHeaders } from './signature';
  * Resolves to the text of a 2xx response, and rejects otherwise.
  * The error never quotes a request or response body, which can hold a phone number or a code.
  */
-export type SignedPost = (path: string, payload: object, idempotencyKey: string) => Promise<string>;
+type SignedPost = (path: string, payload: object, idempotencyKey: string) => Promise<string>;
 
 function getNetworkCause(error: unknown): string {
   const { message, cause } = error as Error;

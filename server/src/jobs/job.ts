@@ -7,7 +7,7 @@ export interface JobContext extends Context {
   realtime: Realtime;
 }
 
-export interface JobAttempt {
+interface JobAttempt {
   isLastAttempt: boolean;
 }
 
@@ -20,7 +20,7 @@ export interface Job<Payload = never> {
 }
 
 /** Work that is due by the injected clock. One instance runs it every minute. */
-export interface PeriodicJob {
+interface PeriodicJob {
   name: string;
   run(context: Context): Promise<void>;
 }

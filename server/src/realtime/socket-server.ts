@@ -8,7 +8,7 @@ import { AppError } from '../errors';
 import { authenticate } from '../modules/auth/authenticate';
 import type { Realtime } from './events';
 
-export interface SocketServer extends Realtime {
+interface SocketServer extends Realtime {
   /** Also closes the HTTP server, and resolves when its requests have ended. */
   close(): Promise<void>;
 }

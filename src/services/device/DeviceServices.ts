@@ -4,7 +4,7 @@ import type { StyleProp, TextInput, TextInputProps, ViewStyle } from 'react-nati
 /** `blocked` means that the system no longer prompts, so only the system settings can grant the permission. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
-export interface Coordinates {
+interface Coordinates {
   latitude: number;
   longitude: number;
 }
@@ -42,7 +42,7 @@ export interface FileUploadRequest {
 
 export type DownloadedFile = Omit<LocalFile, 'sizeBytes'>;
 
-export interface DownloadWriter {
+interface DownloadWriter {
   append(chunk: Uint8Array<ArrayBuffer>): void;
   /** Call after the last chunk. */
   getUri(): string;

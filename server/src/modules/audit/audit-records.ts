@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database';
 import { auditRecords } from '../../db/schema/audit';
 
-export type AuditRecord = typeof auditRecords.$inferSelect;
+type AuditRecord = typeof auditRecords.$inferSelect;
 
 /** Takes the transaction of the change, so that neither exists without the other. */
 export async function insertAuditRecord(tx: Transaction, record: Omit<AuditRecord, 'number'>): Promise<void> {

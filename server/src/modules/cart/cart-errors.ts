@@ -1,7 +1,7 @@
 import { MAX_LINE_COUNT, MAX_TOTAL_PAISE } from '@dhuri/domain';
 import { AppError } from '../../errors';
 
-export interface StockShortage {
+interface StockShortage {
   productId: string;
   availableQty: number;
 }

@@ -7,9 +7,9 @@ import { requireFound } from '../../errors';
 import { lockListings, updateListings } from './listings/update-listings';
 
 export type ProductInput = Omit<Product, 'id' | 'sellerId'>;
-export type ProductChanges = Partial<Pick<Product, 'stock' | 'priceTiers' | 'active'>>;
+type ProductChanges = Partial<Pick<Product, 'stock' | 'priceTiers' | 'active'>>;
 
-export type SavedProduct = Pick<Product, 'id' | 'sku'>;
+type SavedProduct = Pick<Product, 'id' | 'sku'>;
 
 const INPUT_FIELDS = Object.keys(getTableColumns(products)).filter((field) => !['id', 'sellerId'].includes(field));
 const INPUT_COLUMNS = INPUT_FIELDS.map(toSnakeCase);

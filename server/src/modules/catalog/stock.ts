@@ -3,7 +3,7 @@ import { definePreparedQuery, type Transaction } from '../../db/database';
 import { products } from '../../db/schema/catalog';
 
 /** A quoted line has no product, and therefore no stock. */
-export interface StockLine {
+interface StockLine {
   productId: string | null;
   qty: number;
 }

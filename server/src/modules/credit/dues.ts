@@ -7,7 +7,7 @@ import { invoices } from '../../db/schema/invoices';
 import { BUYER_NAME, orders, SELLER_NAME, subOrders } from '../../db/schema/orders';
 import type { CreditDue } from './schemas';
 
-export interface CompanyDue extends CreditDue {
+interface CompanyDue extends CreditDue {
   companyId: string;
   buyerName: string;
 }

@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { FileKind } from '../../db/schema/files';
 import { AppError } from '../../errors';
 
-export interface InspectedUpload {
+interface InspectedUpload {
   kind: FileKind;
   contentType: string;
   extension: string;

@@ -5,7 +5,7 @@ import { claims } from '../../db/schema/claims';
 import { companies } from '../../db/schema/companies';
 import { subOrders } from '../../db/schema/orders';
 
-export interface SellerStatement {
+interface SellerStatement {
   sellerId: string;
   legalName: string;
   gstin: string;

@@ -6,7 +6,7 @@ import { requireFound } from '../../errors';
 import { findOrder } from './get-order';
 import type { Order } from './order-schemas';
 
-export interface OperatorOrderRow extends Pick<OrderRow, 'status' | 'paymentMode' | 'totalPaise' | 'createdAt'> {
+interface OperatorOrderRow extends Pick<OrderRow, 'status' | 'paymentMode' | 'totalPaise' | 'createdAt'> {
   reference: string;
   buyerName: string;
 }

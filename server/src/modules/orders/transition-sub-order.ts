@@ -5,7 +5,7 @@ import { orders, subOrders, trackingEvents } from '../../db/schema/orders';
 import { removeFromInvoiceTotals } from '../reports/invoice-totals';
 import type { LockedSubOrder } from './lock-order';
 
-export interface SubOrderTransition {
+interface SubOrderTransition {
   status: SubOrderStatus;
   at: Date;
   note?: string | null;

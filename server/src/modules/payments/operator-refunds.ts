@@ -9,7 +9,7 @@ import { enqueueJob } from '../../jobs/job';
 import { markRefundPaid, payRefundJob } from './refunds';
 import { REFUND_COLUMNS } from './schemas';
 
-export interface UnpaidRefund extends Pick<typeof refunds.$inferSelect, keyof typeof REFUND_COLUMNS> {
+interface UnpaidRefund extends Pick<typeof refunds.$inferSelect, keyof typeof REFUND_COLUMNS> {
   orderReference: string;
   buyerName: string;
 }

@@ -2,7 +2,7 @@ import { count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { deletionRequests, pendingContactErasures } from '../../db/schema/privacy';
 
-export type DeletionRequestSummary = typeof deletionRequests.$inferSelect & {
+type DeletionRequestSummary = typeof deletionRequests.$inferSelect & {
   /** Orders that keep their delivery contact until their sub-orders end. */
   openOrderCount: number;
 };

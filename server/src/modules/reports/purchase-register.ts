@@ -26,7 +26,7 @@ const COLUMNS = [
 /** A string is always written as a text cell, so a user's text cannot become a formula. */
 type RegisterRow = Record<(typeof COLUMNS)[number]['key'], string | number | Date | null>;
 
-export interface PurchaseRegister {
+interface PurchaseRegister {
   addInvoice(invoice: ExportedInvoice): void;
   end(): Promise<void>;
 }

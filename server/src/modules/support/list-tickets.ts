@@ -6,7 +6,7 @@ import { ticketMessages, tickets } from '../../db/schema/support';
 import type { TicketSummary } from './schemas';
 import { toTicketHead, type TicketRow } from './ticket-rows';
 
-export interface OperatorTicketSummary extends TicketSummary {
+interface OperatorTicketSummary extends TicketSummary {
   number: number;
   requester: { name: string | null; phone: string | null; legalName: string | null };
 }

@@ -7,7 +7,7 @@ import { createFileError, InvalidRowsError, quoteText, type ImportProblem } from
 import { readProductRows } from './read-product-rows';
 import type { SheetReader } from './sheet';
 
-export interface CatalogSource extends SheetSource {
+interface CatalogSource extends SheetSource {
   /** Without it, the `images` column is not read, and products keep the images that they have. */
   imagesDirectory?: string;
   /** Receives a fraction from 0 to 1. */

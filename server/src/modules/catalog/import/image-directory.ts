@@ -6,7 +6,7 @@ import type { FileStorage } from '../../../gateways/file-storage';
 import { storeProductImage } from '../product-images';
 import { createFileError } from './problems';
 
-export type ImageResult = { hash: string } | { cause: string };
+type ImageResult = { hash: string } | { cause: string };
 
 /** Stores the image that a cell names. Each file is processed once. */
 export type ImageLoader = (name: string) => Promise<ImageResult>;

@@ -24,7 +24,7 @@ import { quoteText, type ImportProblem } from './problems';
 type OptionalField = 'partNumber' | 'description' | 'specs' | 'active';
 
 /** An optional field is undefined when the file does not have its column. */
-export type ImportedProduct = Omit<ProductInput, OptionalField | 'images'> & Partial<Pick<ProductInput, OptionalField>>;
+type ImportedProduct = Omit<ProductInput, OptionalField | 'images'> & Partial<Pick<ProductInput, OptionalField>>;
 
 export interface ProductRow {
   rowNumber: number;

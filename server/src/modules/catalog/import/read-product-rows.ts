@@ -2,7 +2,7 @@ import { createMissingHeaderError, findColumn, isHeaderRow, parseHeader, type Ce
 import { parseProductRow, type ProductRow } from './parse-product-row';
 import type { SheetReader, SheetRow } from './sheet';
 
-export interface ProductRowChunk {
+interface ProductRowChunk {
   header: Header;
   rows: ProductRow[];
   /** The part of the sheet that has been read, from 0 to 1. */

@@ -7,7 +7,7 @@ import type { QuantityReading } from './find-quantity';
 import type { ParsedLine } from './parse-list';
 import type { ListDoubt, ListLine } from './schemas';
 
-export interface Offer extends Candidate {
+interface Offer extends Candidate {
   product: ProductSummary;
 }
 
