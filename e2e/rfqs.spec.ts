@@ -1,5 +1,16 @@
 import { expect, openLink, test, TEST_LOGINS } from './support/fixtures';
-import { createRfq, getDateAfterDays, sendQuote } from './support/rfqs';
+import { editResponses } from './support/network';
+import { pressButton } from './support/pageSteps';
+import {
+  createLongRfq,
+  createRfq,
+  getDateAfterDays,
+  LONG_LIST,
+  openLongComparison,
+  scrollItemList,
+  scrollToLastItem,
+  sendQuote,
+} from './support/rfqs';
 
 async function acceptQuote(page, amount) {
   await page.getByRole('button', { name: `Accept Yamunika's quote · ${amount}` }).click();
@@ -89,4 +100,116 @@ test('the comparison is shared as an .xlsx file', async ({ page, server, openApp
   await page.getByRole('button', { name: /^Share the comparison/ }).click();
 
   expect((await download).suggestedFilename()).toBe(`${rfq.reference}-comparison.xlsx`);
+});
+
+test.describe('with 200 items', () => {
+  async function openRevision({ page, server, openApp }) {
+    const { seller, link } = await createLongRfq(server);
+    await openApp(seller, { link });
+    await pressButton(page, 'Revise quote');
+    await page.getByLabel(/^Unit price/).waitFor();
+  }
+
+  async function openPrefilledForm({ page, server, openApp }, items = LONG_LIST) {
+    const buyer = await server.signUp();
+    const rfq = await createRfq(buyer);
+    await editResponses(page, '/rfqs/*', (body) => ({ ...body, status: 'expired', items }));
+    await openApp(buyer, { link: `dhuri://rfqs/${rfq.id}` });
+    await pressButton(page, 'Request again');
+    await page.getByLabel('Title').waitFor();
+  }
+
+  const getLeft = async (locator) => (await locator.boundingBox()).x;
+
+  test('a typed price survives the unmounting of its line', async ({ page, server, openApp }) => {
+    await openRevision({ page, server, openApp });
+    const priceField = page.getByLabel('Unit price, HSS reamer 200 mm H7');
+    await pressButton(page, 'Skip to lead time');
+    await pressButton(page, /HSS reamer 200 mm/);
+    await priceField.fill('777');
+
+    await scrollItemList(page, 0);
+    await pressButton(page, /HSS reamer 3 mm/);
+    await expect(page.getByText('HSS reamer 200 mm H7')).toHaveCount(0);
+    await pressButton(page, 'Skip to lead time');
+    await pressButton(page, /HSS reamer 200 mm/);
+
+    await expect(priceField).toHaveValue('777');
+  });
+
+  test('submitting scrolls to an invalid line 180 that is not mounted', async ({ page, server, openApp }) => {
+    await openPrefilledForm({ page, server, openApp }, LONG_LIST.with(179, { ...LONG_LIST[179], qty: 0 }));
+    await expect(page.getByRole('button', { name: /HSS reamer 180 mm/ })).toHaveCount(0);
+
+    await pressButton(page, 'Send request');
+
+    await expect(page.getByText(/^Enter a whole number from 1/)).toBeInViewport();
+    await expect(page.getByLabel('Description')).toHaveValue('HSS reamer 180 mm H7');
+  });
+
+  test('submitting scrolls to an invalid field below the lines', async ({ page, server, openApp }) => {
+    await openPrefilledForm({ page, server, openApp });
+
+    await pressButton(page, 'Send request');
+
+    await expect(page.getByRole('button', { name: /^Needed by/ })).toBeInViewport();
+  });
+
+  test('submitting scrolls to an invalid field above the lines', async ({ page, server, openApp }) => {
+    await openPrefilledForm({ page, server, openApp });
+    await page.getByLabel('Title').clear();
+    await pressButton(page, 'Skip to delivery');
+    await expect(page.getByLabel('Title')).not.toBeInViewport();
+
+    await pressButton(page, 'Send request');
+
+    await expect(page.getByLabel('Title')).toBeInViewport();
+  });
+
+  test('one press reaches the delivery fields', async ({ page, server, openApp }) => {
+    await openPrefilledForm({ page, server, openApp });
+
+    await pressButton(page, 'Skip to delivery');
+
+    await expect(page.getByRole('textbox', { name: 'Delivery pin code' })).toBeInViewport();
+  });
+
+  test('the comparison shows its totals without scrolling', async ({ page, server, openApp }) => {
+    await openLongComparison({ page, server, openApp });
+
+    await expect(page.getByRole('cell', { name: 'Sample Tools 1, ₹2,19,65,700' })).toBeInViewport();
+  });
+
+  test('the comparison unmounts the rows that are far from the viewport', async ({ page, server, openApp }) => {
+    await openLongComparison({ page, server, openApp });
+
+    await scrollToLastItem(page);
+
+    await expect(page.getByText(/^HSS reamer 100 mm/)).toHaveCount(0);
+  });
+
+  test('a sideways drag moves the sellers, the totals and the prices together', async ({ page, server, openApp }) => {
+    await openLongComparison({ page, server, openApp });
+    const seller = page.getByRole('columnheader', { name: /Sample Tools 3/ });
+    const cells = page.getByRole('cell', { name: /^Sample Tools 3,/ });
+    const initialLeft = await getLeft(seller);
+
+    await page.mouse.move(300, 450);
+    await page.mouse.down();
+    await page.mouse.move(100, 450, { steps: 10 });
+    await page.mouse.up();
+    await scrollToLastItem(page);
+
+    expect(await getLeft(seller)).toBeLessThan(initialLeft);
+    const cellLefts = await cells.evaluateAll((elements) => elements.map((cell) => cell.getBoundingClientRect().x));
+    expect(new Set(cellLefts)).toEqual(new Set([await getLeft(seller)]));
+  });
+
+  test('the arrows bring further quotes into view', async ({ page, server, openApp }) => {
+    await openLongComparison({ page, server, openApp });
+
+    await pressButton(page, 'Next quotes');
+
+    await expect(page.getByRole('radio', { name: /Sample Tools 4/ })).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -1,18 +1,18 @@
-import { addDays, calculateTotals, DAY_MS, joinQuoteLines } from '@dhuri/domain';
+import { DAY_MS } from '@dhuri/domain';
 import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { goBack, pressButton } from '../support/pageSteps';
-import { createRfq, REAMERS, sendQuote } from '../support/rfqs';
+import {
+  createLongRfq,
+  createRfq,
+  getDateAfterDays,
+  LONG_LIST,
+  LONG_TEXT,
+  openLongComparison,
+  scrollItemList,
+  sendQuote,
+} from '../support/rfqs';
 import { captureContent, captureState } from '../support/screenshots';
-
-const LONG_TEXT =
-  'Solid carbide through-coolant step drills and form reamers for the hydraulic manifold block line at the Manesar plant';
-const LONG_NAME = 'Shree Venkateshwara Precision Carbide Tools and Industrial Engineering Supplies Private Limited';
-const LONG_LIST = Array.from({ length: 200 }, (_, index) => ({
-  ...REAMERS,
-  desc: index === 1 ? LONG_TEXT : `HSS reamer ${index + 3} mm H7`,
-  qty: 150,
-}));
 
 const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 const scrollToText = (page, text) =>
@@ -20,28 +20,6 @@ const scrollToText = (page, text) =>
     .getByText(text)
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-
-/** Derives 11 more expensive quotes from the only real one. */
-function addCompetingQuotes(rfq) {
-  const [realQuote] = rfq.quotes;
-  const quotes = Array.from({ length: 12 }, (_, index) => {
-    const leadDays = [20, 9, 2][index] ?? index + 4;
-    const lines = realQuote.lines.map((line) => ({ ...line, unitPaise: line.unitPaise + index * 725 }));
-    const totals = calculateTotals({ taxSplit: 'inter', shippingPaise: 0, lines: joinQuoteLines(rfq.items, lines) });
-    return {
-      ...realQuote,
-      id: String(index),
-      lines,
-      leadDays,
-      version: index === 2 ? 2 : 1,
-      status: index === 11 ? 'expired' : 'sent',
-      seller: { ...realQuote.seller, legalName: index === 1 ? LONG_NAME : `Sample Tools ${index + 1}` },
-      price: { ...realQuote.price, ...totals, eta: addDays(realQuote.price.eta, leadDays - realQuote.leadDays) },
-      labels: [['lowest_total'], ['lowest_on_time'], ['fastest']][index] ?? [],
-    };
-  });
-  return { ...rfq, quotes, lowestUnitPaise: realQuote.lines.map((line) => line.unitPaise) };
-}
 
 test("the buyer's requests and a comparison", async ({ page, server, openApp }) => {
   await openApp(await server.signIn(TEST_LOGINS.buyer));
@@ -70,10 +48,15 @@ test("the buyer's requests and a comparison", async ({ page, server, openApp }) 
   await pressButton(page, /^Accept Ajikrupa/);
   await captureState(page, 'rfqs-detail-confirm-accept');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Withdraw request');
+  await captureState(page, 'rfqs-detail-confirm-withdraw');
+  await pressButton(page, 'Keep it open');
   await scrollToText(page, 'Withdraw request');
   await page.context().setOffline(true);
   await waitForText(page, /You are offline/);
   await captureState(page, 'rfqs-detail-breakdown-offline');
+  await goBack(page);
+  await captureState(page, 'rfqs-list-offline');
 });
 
 test('requests that are loading, failed and empty', async ({ page, server, openApp }) => {
@@ -98,6 +81,12 @@ test('requests that are loading, failed and empty', async ({ page, server, openA
   releaseRfq();
   await waitForText(page, 'This is no longer available.');
   await captureState(page, 'rfqs-detail-not-found');
+
+  await goBack(page);
+  await failRequests(page, '/rfqs/*');
+  await openLink(page, `dhuri://rfqs/${crypto.randomUUID()}`);
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'rfqs-detail-error');
 });
 
 test('the RFQ form', async ({ page, server, openApp }) => {
@@ -130,23 +119,66 @@ test('the RFQ form', async ({ page, server, openApp }) => {
   await waitForText(page, 'You have an unsent request');
   await captureState(page, 'rfqs-create-draft-and-prefill');
   await pressButton(page, 'Add to this request');
-  await scrollToText(page, 'HSS reamer 7 mm H7');
-  await captureState(page, 'rfqs-create-200-items');
+  await pressButton(page, /HSS reamer 4 mm/);
+  await captureContent(page, 'rfqs-create-200-items');
+  await pressButton(page, 'Skip to delivery');
+  await expect(page.getByRole('button', { name: /HSS reamer 199 mm/ })).toBeInViewport();
+  await captureState(page, 'rfqs-create-200-items-end');
+  await pressButton(page, 'Discard draft');
+  await captureState(page, 'rfqs-create-confirm-discard');
+});
+
+test('the RFQ form while it is sent and after a failure', async ({ page, server, openApp }) => {
+  await openApp(await server.signUp());
+  await pressButton(page, 'Request quotes');
+  await page.getByLabel('Title').fill('Taps for flange batch');
+  await pressButton(page, /^Category/);
+  await captureContent(page, 'rfqs-create-category');
+  await page.getByRole('radio', { name: 'Cutting tools' }).click();
+  await page.getByLabel('Description').fill('Spiral tap M12');
+  await page.getByLabel('Quantity').fill('100');
+  await pressButton(page, /^Unit/);
+  await captureState(page, 'rfqs-create-unit');
+  await page.getByRole('radio', { name: 'pieces' }).click();
+  await pressButton(page, /^Needed by/);
+  await page.getByLabel('Needed by', { exact: true }).fill(getDateAfterDays(15));
+
+  await failRequests(page, '/rfqs');
+  const releaseRequests = await stallRequests(page, '/rfqs');
+  await pressButton(page, 'Send request');
+  await captureState(page, 'rfqs-create-submitting');
+  releaseRequests();
+  await waitForText(page, /Something went wrong/);
+  await captureState(page, 'rfqs-create-error');
 });
 
 test('12 quotes for 200 items', async ({ page, server, openApp }) => {
-  const buyer = await server.signUp();
-  const rfq = await createRfq(buyer, { title: LONG_TEXT, items: LONG_LIST });
-  await sendQuote(await server.signIn(TEST_LOGINS.seller), rfq, Array(200).fill(62_050));
-  await editResponses(page, '/rfqs/*', addCompetingQuotes);
-  await openApp(buyer, { link: `dhuri://rfqs/${rfq.id}` });
-  await waitForText(page, '12 quotes');
+  await openLongComparison({ page, server, openApp }, { title: LONG_TEXT });
   await captureContent(page, 'rfqs-detail-12-quotes');
 
+  await pressButton(page, 'Next quotes');
+  await scrollToText(page, 'Withdraw request');
+  await captureContent(page, 'rfqs-detail-200-items');
+  await scrollItemList(page, 1400);
+  await captureContent(page, 'rfqs-detail-200-items-scrolled');
+  await page.getByRole('tab', { name: 'Item details' }).click();
+  await captureState(page, 'rfqs-detail-200-items-details');
+
+  for (let pageIndex = 1; pageIndex < 5; pageIndex += 1) await pressButton(page, 'Next quotes');
   await page.getByRole('radio', { name: /Sample Tools 12/ }).click();
-  await scrollToText(page, 'Total with shipping and GST');
-  await expect(page.getByText('Sample Tools 12', { exact: true }).last()).toBeInViewport();
-  await captureState(page, 'rfqs-detail-12-quotes-scrolled');
+  await waitForText(page, 'This quote has expired.');
+  await captureState(page, 'rfqs-detail-expired-quote');
+});
+
+test('a quote while it is accepted', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  const rfq = await createRfq(buyer);
+  await sendQuote(await server.signIn(TEST_LOGINS.seller), rfq);
+  await stallRequests(page, '/quotes/*/accept');
+  await openApp(buyer, { link: `dhuri://rfqs/${rfq.id}` });
+  await pressButton(page, /^Accept Yamunika/);
+  await pressButton(page, 'Accept quote');
+  await captureState(page, 'rfqs-detail-accepting');
 });
 
 test('an accepted quote that was not ordered in time', async ({ page, server, openApp }) => {
@@ -177,6 +209,9 @@ test("the seller's RFQs, quote form and quotes", async ({ page, server, openApp 
   await pressButton(page, /^Send quote$/);
   await waitForText(page, /An HSN code has/);
   await captureState(page, 'quotes-form-invalid');
+  await pressButton(page, /^GST/);
+  await captureState(page, 'quotes-form-gst');
+  await pressButton(page, 'Close');
   await goBack(page);
   await goBack(page);
 
@@ -204,6 +239,8 @@ test("the seller's RFQs, quote form and quotes", async ({ page, server, openApp 
   await page.context().setOffline(true);
   await waitForText(page, /Your draft is saved/);
   await captureState(page, 'quotes-form-late-offline');
+  await goBack(page);
+  await captureState(page, 'quotes-rfq-offline');
 });
 
 test('a quote for 200 items, and an RFQ that the seller cannot deliver', async ({ page, server, openApp }) => {
@@ -215,11 +252,46 @@ test('a quote for 200 items, and an RFQ that the seller cannot deliver', async (
   await page.getByLabel(/^Unit price/).fill('1,250.50');
   await page.getByLabel(/^HSN/).fill('82076010');
   await captureContent(page, 'quotes-form-200-items');
+  await pressButton(page, /^Send quote$/);
+  await waitForText(page, /An HSN code has/);
+  await captureState(page, 'quotes-form-200-items-invalid');
+  await pressButton(page, 'Skip to lead time');
+  await captureState(page, 'quotes-form-200-items-end');
 
   await editResponses(page, '/seller/rfqs/*', (rfq) => ({ ...rfq, shippingRule: null }));
   await openLink(page, `dhuri://rfqs/${remoteRfq.id}`);
   await waitForText(page, /You cannot quote/);
   await captureState(page, 'quotes-rfq-not-deliverable');
+});
+
+test('an RFQ of 200 items that the seller has quoted', async ({ page, server, openApp }) => {
+  const { seller, link } = await createLongRfq(server);
+  await openApp(seller, { link });
+  await waitForText(page, 'Your quote');
+  await captureContent(page, 'quotes-rfq-200-items');
+
+  await scrollItemList(page, 600);
+  await captureState(page, 'quotes-rfq-200-items-scrolled');
+});
+
+test("the seller's RFQ and quote form while they load and fail", async ({ page, server, openApp }) => {
+  await failRequests(page, '/seller/rfqs/*');
+  const releaseRequests = await stallRequests(page, '/seller/rfqs/*');
+  await openApp(await server.signIn(TEST_LOGINS.seller));
+  await page.getByRole('tab', { name: /^Open RFQs/ }).click();
+  await pressButton(page, /^Form cutters/);
+  await captureState(page, 'quotes-rfq-loading');
+  await goBack(page);
+  await pressButton(page, /^Send quote for Form cutters/);
+  await captureState(page, 'quotes-form-loading');
+
+  releaseRequests();
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'quotes-form-load-error');
+  await goBack(page);
+  await pressButton(page, /^Form cutters/);
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'quotes-rfq-error');
 });
 
 test("the seller's lists while they load, fail and are empty", async ({ page, server, openApp }) => {

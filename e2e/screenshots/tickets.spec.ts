@@ -33,6 +33,12 @@ test('tickets, a thread and a new ticket', async ({ page, server, openApp }) => 
   await pressButton(page, 'Send to support');
   await waitForText(page, 'Choose a date.');
   await captureState(page, 'tickets-create-invalid');
+
+  await page.context().setOffline(true);
+  await waitForText(page, /You are offline/);
+  await captureState(page, 'tickets-create-offline');
+  await goBack(page);
+  await captureState(page, 'tickets-list-offline');
 });
 
 test('a long thread about a product, with an attachment, online and offline', async ({ page, server, openApp }) => {
@@ -55,6 +61,14 @@ test('a long thread about a product, with an attachment, online and offline', as
   await captureState(page, 'tickets-thread-long');
 
   await page.getByLabel('Message').fill('We can send the broken tools as well, if that helps your engineer.');
+  await failRequests(page, '/tickets/*/messages');
+  const releaseRequests = await stallRequests(page, '/tickets/*/messages');
+  await pressButton(page, /^Send/);
+  await captureState(page, 'tickets-thread-sending');
+  releaseRequests();
+  await waitForText(page, /Something went wrong/);
+  await captureState(page, 'tickets-thread-send-error');
+
   await page.context().setOffline(true);
   await waitForText(page, /You are offline/);
   await captureState(page, 'tickets-thread-offline');

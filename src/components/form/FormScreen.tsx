@@ -1,5 +1,5 @@
 import { FormikProvider, type FormikContextType } from 'formik';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { spacing } from '../../constants/theme';
@@ -7,6 +7,7 @@ import { useUnsavedTextGuard } from '../../hooks/useUnsavedTextGuard';
 import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 import { InvalidFieldsContext } from './Field';
+import { useInvalidFields } from './useInvalidFields';
 
 interface FormScreenProps<Values> extends ScreenProps {
   /** The result of `useFormik`. Its `onSubmit` must return a promise, which ends the submitting state. */
@@ -15,10 +16,6 @@ interface FormScreenProps<Values> extends ScreenProps {
   isGrouped?: boolean;
   /** Set when the values are saved as a draft, so that leaving needs no confirmation. */
   isDraftSaved?: boolean;
-}
-
-function measureTop(view: View, container: View): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
 }
 
 /** A scrolling form that reveals its first invalid field after a submit, and asks before discarding edits. */
@@ -31,16 +28,15 @@ export function FormScreen<Values>({
 }: FormScreenProps<Values>): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const [invalidFields] = useState(() => new Set<View>());
+  const invalidFields = useInvalidFields(contentRef);
 
   useUnsavedTextGuard(form.dirty && !form.isSubmitting && !isDraftSaved);
 
   useEffect(() => {
-    const content = contentRef.current;
-    if (form.submitCount === 0 || form.isSubmitting || invalidFields.size === 0 || !content) return;
-    void Promise.all([...invalidFields].map((field) => measureTop(field, content))).then((tops) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.lg) }),
-    );
+    if (form.submitCount === 0 || form.isSubmitting || invalidFields.views.size === 0) return;
+    void invalidFields
+      .measureFirstTop()
+      .then((top) => scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.lg) }));
   }, [form.submitCount, form.isSubmitting, invalidFields]);
 
   return (
@@ -48,7 +44,7 @@ export function FormScreen<Values>({
       <Screen background={isGrouped ? 'page' : 'surface'} {...screenProps}>
         <ScrollContent ref={scrollRef}>
           <View ref={contentRef} collapsable={false} style={!isGrouped && styles.padded}>
-            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+            <InvalidFieldsContext value={invalidFields.views}>{children}</InvalidFieldsContext>
           </View>
         </ScrollContent>
       </Screen>

@@ -122,15 +122,32 @@ test('removes an item after a confirmation', async () => {
   expect(screen.getByText('Drill 2 mm')).toBeOnTheScreen();
 });
 
-test('a list of 200 items renders only its start, and takes no more items', async () => {
+test('a list of 200 items mounts only its first lines', async () => {
   await renderForm({ ...PREFILL, items: createItems(200) });
 
-  expect(await screen.findByRole('button', { name: 'Show more items (192 left)' })).toBeOnTheScreen();
+  expect(await screen.findByText('Drill 1 mm')).toBeOnTheScreen();
+  expect(screen.queryByText('Drill 100 mm')).toBeNull();
+});
+
+test('a list of 200 items takes no more items', async () => {
+  await renderForm({ ...PREFILL, items: createItems(200) });
+
+  expect(await screen.findByText('A request holds at most 200 items')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add another item' })).toBeNull();
 });
 
-test('submitting expands a hidden item that is invalid', async () => {
-  await renderForm({ ...PREFILL, items: [...createItems(12), { ...REAMERS, qty: 0 }] });
+test('typing in one line does not render the others', async () => {
+  await renderForm({ ...PREFILL, items: createItems(200) });
+  await pressButton(/Drill 1 mm/);
+  const propsBeforeTyping = screen.getByText('Drill 2 mm').props;
+
+  await fillField('Quantity', '75');
+
+  expect(screen.getByText('Drill 2 mm').props).toBe(propsBeforeTyping);
+});
+
+test('submitting expands the first invalid item', async () => {
+  await renderForm({ ...PREFILL, items: [...createItems(6), { ...REAMERS, qty: 0 }] });
 
   await pressButton('Send request');
 

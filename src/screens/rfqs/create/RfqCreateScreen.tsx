@@ -1,16 +1,16 @@
 import { CATEGORY_IDS } from '@dhuri/domain';
-import { useFormik } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachmentField } from '../../../components/attachments/AttachmentField';
 import { confirmAction } from '../../../components/confirmAction';
 import { GroupGap } from '../../../components/Divider';
 import { FormSelectField, FormTextField } from '../../../components/form/FormFields';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Group } from '../../../components/Group';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { showToast } from '../../../components/toast';
 import { useDeliveryPincode } from '../../../context/DeliveryPincodeContext';
@@ -33,7 +33,7 @@ import {
   type RfqPrefill,
   type RfqValues,
 } from './rfqForm';
-import { RfqLineFields } from './RfqLineFields';
+import { RfqLineList } from './RfqLineList';
 
 const DRAFT_KEY = 'rfq';
 
@@ -51,7 +51,7 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
   const draft = initialDraft && (hasTypedText(initialDraft) || hasAttachments) ? initialDraft : undefined;
   const [pendingPrefill, setPendingPrefill] = useState(draft && prefill);
   const [validate] = useState(() => createLineFormValidator<RfqValues>(rfqSchema, rfqLineSchema));
-  /** Remounts the lines when the draft is discarded, which resets the expanded line. */
+  /** Remounts the list when the draft is discarded, which resets the expanded line. */
   const [resetCount, setResetCount] = useState(0);
 
   const form = useFormik<RfqValues>({
@@ -95,15 +95,8 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
     <IconButton icon="trash-outline" label={t('create.draft.discard')} onPress={() => discardDraft(pendingPrefill)} />
   );
 
-  return (
-    <FormScreen
-      form={form}
-      header={<Header title={t('create.title')} actions={discardButton} />}
-      footer={<SubmitButton label={t('create.submit')} />}
-      offlineMessage={t('create.offline')}
-      isGrouped
-      isDraftSaved
-    >
+  const fieldsBeforeLines = (
+    <>
       {pendingPrefill && (
         <>
           <PrefillChoice
@@ -128,7 +121,11 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
           options={CATEGORY_IDS.map((categoryId) => ({ value: categoryId, label: getCategoryName(categoryId) }))}
         />
       </Group>
-      <RfqLineFields key={resetCount} />
+    </>
+  );
+
+  const fieldsAfterLines = (
+    <>
       <GroupGap />
       <Group isPadded>
         <AttachmentField label={t('create.attachments')} group={attachments} accepts="drawings" />
@@ -137,6 +134,18 @@ export function RfqCreateScreen({ route, navigation }: RouteProps<'RfqCreate'>):
       <Group isPadded>
         <DeliveryFields />
       </Group>
-    </FormScreen>
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={<Header title={t('create.title')} actions={discardButton} />}
+        footer={<SubmitButton label={t('create.submit')} />}
+        offlineMessage={t('create.offline')}
+      >
+        <RfqLineList key={resetCount} header={fieldsBeforeLines} footer={fieldsAfterLines} />
+      </Screen>
+    </FormikProvider>
   );
 }

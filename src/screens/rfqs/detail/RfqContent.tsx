@@ -1,82 +1,121 @@
 import { isRfqOpen } from '@dhuri/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import { AppText } from '../../../components/AppText';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Group } from '../../../components/Group';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { spacing } from '../../../constants/theme';
 import type { Schema } from '../../../services/api/types';
+import { isLongList } from '../lines/isLongList';
 import { RfqItemList } from '../lines/RfqItemList';
+import { ComparisonLabel } from './ComparisonLabel';
 import { ComparisonTable } from './ComparisonTable';
-import { PinnedSellerNames } from './PinnedSellerNames';
+import { QuoteBreakdown } from './QuoteBreakdown';
 import { RfqHeading } from './RfqHeading';
+import { SellerNames } from './SellerNames';
+import { useColumnScroll } from './useColumnScroll';
 import { useComparisonColumns } from './useComparisonColumns';
+import { useComparisonRows } from './useComparisonRows';
 import { WithdrawRfqButton } from './WithdrawRfqButton';
-
-type Rfq = Schema<'Rfq'>;
-type Quote = Schema<'ComparedQuote'>;
 
 /** The seller names are pinned while the top of the screen is further than this from both ends of the table. */
 const PINNING_INSET = 56;
-
-function QuoteBreakdown({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactElement | null {
-  const { t } = useTranslation('rfqs');
-  if (!quote.price) return null;
-
-  return (
-    <>
-      <SectionLabel title={t('detail.selectedQuote')} />
-      <Group isPadded>
-        <View accessible>
-          <AppText variant="strong">{quote.seller.legalName}</AppText>
-          <AppText variant="small" color="textSecondary">{`GSTIN ${quote.seller.gstin}`}</AppText>
-        </View>
-        <TotalsBreakdown totals={quote.price} deliveryStateCode={rfq.stateCode} lines={quote.lines} />
-      </Group>
-    </>
-  );
-}
+const ITEM_VIEWS = ['prices', 'details'] as const;
 
 interface RfqContentProps {
-  rfq: Rfq;
+  rfq: Schema<'Rfq'>;
   /** Undefined when the RFQ has no quote. */
-  selectedQuote: Quote | undefined;
+  selectedQuote: Schema<'ComparedQuote'> | undefined;
   onSelectQuote: (quoteId: string) => void;
   onRefresh: () => Promise<unknown>;
 }
 
+/** A short RFQ compares its unit prices above the totals. A long one compares them in the item list, at the end. */
 export function RfqContent({ rfq, selectedQuote, onSelectQuote, onRefresh }: RfqContentProps): ReactElement {
   const { t } = useTranslation('rfqs');
   const columns = useComparisonColumns(rfq.quotes, selectedQuote?.id, onSelectQuote);
-  const scrollX = useSharedValue(0);
+  const columnScroll = useColumnScroll(columns.length, columns[0]?.width ?? 0);
+  const { getItemRow, termRows } = useComparisonRows(rfq);
+  const [itemView, setItemView] = useState<(typeof ITEM_VIEWS)[number]>('prices');
   const [tableLayout, setTableLayout] = useState({ y: 0, height: 0 });
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [areNamesPinned, setAreNamesPinned] = useState(false);
 
+  const tableProps = { columns, offset: columnScroll.offset };
+  const isLong = isLongList(rfq.items.length);
+  const hasItemViews = isLong && selectedQuote !== undefined;
+  const isComparingInList = hasItemViews && itemView === 'prices';
+
   function updatePinning(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offsetInTable = event.nativeEvent.contentOffset.y - tableLayout.y;
-    setAreNamesPinned(offsetInTable > PINNING_INSET && offsetInTable < tableLayout.height - PINNING_INSET);
+    const { y } = event.nativeEvent.contentOffset;
+    const isInTable = y > tableLayout.y + PINNING_INSET && y < tableLayout.y + tableLayout.height - PINNING_INSET;
+    setAreNamesPinned(isInTable || (isComparingInList && y > headerHeight));
   }
 
+  const withdrawButton = isRfqOpen(rfq.status) && <WithdrawRfqButton rfqId={rfq.id} />;
+
+  const header = (
+    <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+      <RfqHeading rfq={rfq} />
+      {selectedQuote && (
+        <>
+          <ComparisonLabel scroll={columnScroll} />
+          <View onLayout={(event) => setTableLayout(event.nativeEvent.layout)}>
+            <Group>
+              <ComparisonTable
+                {...tableProps}
+                rows={isLong ? termRows : [...rfq.items.map(getItemRow), ...termRows]}
+                hasSellerRow
+              />
+            </Group>
+          </View>
+          <QuoteBreakdown quote={selectedQuote} deliveryStateCode={rfq.stateCode} />
+        </>
+      )}
+      {isLong && withdrawButton}
+      <SectionLabel title={t('itemCount', { count: rfq.items.length })} />
+      {hasItemViews && (
+        <View style={styles.views}>
+          <SegmentedControl
+            options={ITEM_VIEWS.map((value) => ({ value, label: t(`detail.itemViews.${value}`) }))}
+            value={itemView}
+            onChange={setItemView}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  const renderPriceRow = (item: Schema<'RfqItem'>, index: number) => (
+    <ComparisonTable {...tableProps} rows={[getItemRow(item, index)]} />
+  );
+
   return (
-    <>
-      <ScrollContent onRefresh={onRefresh} onScroll={updatePinning}>
-        <RfqHeading rfq={rfq} />
-        {selectedQuote && (
-          <>
-            <SectionLabel title={t('comparison.title')} />
-            <View onLayout={(event) => setTableLayout(event.nativeEvent.layout)}>
-              <ComparisonTable rfq={rfq} columns={columns} scrollX={scrollX} />
-            </View>
-            <QuoteBreakdown rfq={rfq} quote={selectedQuote} />
-          </>
-        )}
-        <RfqItemList items={rfq.items} quoteLines={selectedQuote?.lines} />
-        {isRfqOpen(rfq.status) && <WithdrawRfqButton rfqId={rfq.id} />}
-      </ScrollContent>
-      {areNamesPinned && <PinnedSellerNames columns={columns} scrollX={scrollX} />}
-    </>
+    <GestureDetector gesture={columnScroll.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.fill}>
+        <RfqItemList
+          items={rfq.items}
+          quoteLines={selectedQuote?.lines}
+          renderRow={isComparingInList ? renderPriceRow : undefined}
+          header={
+            <>
+              {header}
+              {isComparingInList && <SellerNames {...tableProps} />}
+            </>
+          }
+          footer={!isLong && withdrawButton}
+          onScroll={updatePinning}
+          onRefresh={onRefresh}
+        />
+        {areNamesPinned && <SellerNames {...tableProps} isPinned />}
+      </View>
+    </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  views: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

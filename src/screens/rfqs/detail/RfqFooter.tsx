@@ -2,6 +2,7 @@ import { formatRupees, getTradeName } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { FooterSummary } from '../../../components/FooterSummary';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/toast';
 import { useNetworkStatus } from '../../../context/NetworkContext';
@@ -32,6 +33,7 @@ function AcceptQuoteAction({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactEle
   if (!quote.price) return <Notice tone="neutral" message={t('errors.quote_unavailable')} />;
 
   const seller = getTradeName(quote.seller.legalName);
+  const shortName = SHORT_NAME_PATTERN.exec(seller)?.[0] ?? seller;
   const amount = formatRupees(quote.price.totalPaise);
   const date = formatWeekdayDate(quote.price.eta);
 
@@ -51,12 +53,15 @@ function AcceptQuoteAction({ rfq, quote }: { rfq: Rfq; quote: Quote }): ReactEle
   }
 
   return (
-    <Button
-      label={t('accept.action', { seller: SHORT_NAME_PATTERN.exec(seller)?.[0] ?? seller, amount })}
-      isLoading={acceptQuote.isPending}
-      isDisabled={isOffline}
-      onPress={confirmAndAccept}
-    />
+    <FooterSummary amount={amount} caption={t('accept.quoteOf', { seller: shortName })}>
+      <Button
+        label={t('accept.action')}
+        aria-label={t('accept.actionFor', { seller: shortName, amount })}
+        isLoading={acceptQuote.isPending}
+        isDisabled={isOffline}
+        onPress={confirmAndAccept}
+      />
+    </FooterSummary>
   );
 }
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createQuote, createRfq, REAMERS } from '../../../../test/fixtures/rfqs';
+import { createItems, createQuote, createRfq, REAMERS } from '../../../../test/fixtures/rfqs';
 import { RfqScreen } from './RfqScreen';
 
 const LATE_QUOTE = createQuote('Sahyagiri Industrial', {
@@ -28,6 +28,21 @@ test('marks the lowest unit price of an item', async () => {
 
   expect(await screen.findByLabelText('Sahyagiri Industrial, ₹585, lowest price')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ajikrupa Tools, ₹640')).toBeOnTheScreen();
+});
+
+test('a comparison of 200 items mounts only its first rows', async () => {
+  await renderRfq({ items: createItems(200) });
+
+  expect(await screen.findByText('Drill 1 mm · 50 pieces')).toBeOnTheScreen();
+  expect(screen.queryByText('Drill 100 mm · 50 pieces')).toBeNull();
+});
+
+test("a long comparison switches to the selected quote's item details", async () => {
+  await renderRfq({ items: createItems(200) });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Item details' }));
+
+  expect(screen.getByText('HSN 82076010')).toBeOnTheScreen();
 });
 
 test('says how late a quote arrives', async () => {

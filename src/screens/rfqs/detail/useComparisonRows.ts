@@ -13,8 +13,13 @@ export interface ComparisonRow {
 
 const NO_VALUE: CellContent = { text: '—', color: 'textSecondary' };
 
-/** Returns the table's rows: one per item, then the terms of each quote. */
-export function useComparisonRows(rfq: Schema<'Rfq'>): { itemRows: ComparisonRow[]; termRows: ComparisonRow[] } {
+interface ComparisonRows {
+  /** Returns the row of an item's unit prices. */
+  getItemRow: (item: Schema<'RfqItem'>, itemIndex: number) => ComparisonRow;
+  termRows: ComparisonRow[];
+}
+
+export function useComparisonRows(rfq: Schema<'Rfq'>): ComparisonRows {
   const { t } = useTranslation('rfqs');
   const { formatDate, formatQuantity } = useFormatters();
 
@@ -43,10 +48,10 @@ export function useComparisonRows(rfq: Schema<'Rfq'>): { itemRows: ComparisonRow
   }
 
   return {
-    itemRows: rfq.items.map((item, itemIndex) => ({
+    getItemRow: (item, itemIndex) => ({
       heading: `${item.desc} · ${formatQuantity(item.qty, item.unit)}`,
       getContent: (quote) => getUnitPrice(quote, itemIndex),
-    })),
+    }),
     termRows: [
       {
         heading: t('comparison.total'),

@@ -8,11 +8,16 @@ import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
 const NUMBER_SIZE = 28;
 
-interface LineHeaderProps {
-  index: number;
+export interface LineSummary {
   title: string;
   summary: string;
   amount?: string;
+}
+
+interface LineHeaderProps extends LineSummary {
+  index: number;
+  /** The exact height while collapsed, and the minimum while expanded. */
+  height: number;
   isExpanded: boolean;
   isInvalid: boolean;
   onExpand: (index: number | null) => void;
@@ -20,7 +25,7 @@ interface LineHeaderProps {
 
 /** The summary of a collapsible line. It is memoised, so typing in one line does not render the other 199. */
 export const LineHeader = memo(function LineHeader(props: LineHeaderProps): ReactElement {
-  const { index, title, summary, amount, isExpanded, isInvalid, onExpand } = props;
+  const { index, title, summary, amount, height, isExpanded, isInvalid, onExpand } = props;
   const { t } = useTranslation('rfqs');
   const showsError = isInvalid && !isExpanded;
   const subtitle = showsError ? t('lineIncomplete') : summary;
@@ -31,7 +36,7 @@ export const LineHeader = memo(function LineHeader(props: LineHeaderProps): Reac
       feedback="highlight"
       aria-expanded={isExpanded}
       onPress={() => onExpand(isExpanded ? null : index)}
-      style={styles.header}
+      style={[styles.header, isExpanded ? [styles.expanded, { minHeight: height }] : { height }]}
     >
       <View style={[styles.number, showsError && styles.invalidNumber]}>
         <AppText variant="captionStrong" color={showsError ? 'danger' : 'primary'} isTabular>
@@ -64,8 +69,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
+  expanded: { paddingVertical: spacing.md },
   number: {
     minWidth: NUMBER_SIZE,
     minHeight: NUMBER_SIZE,

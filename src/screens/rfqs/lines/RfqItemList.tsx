@@ -1,17 +1,17 @@
 import { formatRupees, type Unit } from '@dhuri/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Group } from '../../../components/Group';
+import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { VirtualList, type VirtualListProps } from '../../../components/VirtualList';
+import { colors, sizes, spacing } from '../../../constants/theme';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schema } from '../../../services/api/types';
-import { RevealLinesButton } from './RevealLinesButton';
 import { useDescribeItem } from './useDescribeItem';
-import { useRevealedLines } from './useRevealedLines';
 
+type Item = Schema<'RfqItem'>;
 type QuoteLine = Schema<'Quote'>['lines'][number];
 
 function LinePrice({ line, unit }: { line: QuoteLine; unit: Unit }): ReactElement {
@@ -28,38 +28,59 @@ function LinePrice({ line, unit }: { line: QuoteLine; unit: Unit }): ReactElemen
   );
 }
 
-interface RfqItemListProps {
-  items: Schema<'RfqItem'>[];
+const ItemRow = memo(function ItemRow({ item, line }: { item: Item; line: QuoteLine | undefined }): ReactElement {
+  const describeItem = useDescribeItem();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={item.desc}
+        subtitle={describeItem(item)}
+        trailing={line && <LinePrice line={line} unit={item.unit} />}
+      />
+    </View>
+  );
+});
+
+interface RfqItemListProps extends Pick<VirtualListProps<Item>, 'onRefresh' | 'onScroll'> {
+  items: Item[];
   /** Adds each item's quoted unit price, GST rate and HSN. */
   quoteLines?: QuoteLine[];
+  /** Replaces the default row. */
+  renderRow?: (item: Item, index: number) => ReactElement;
+  header: ReactNode;
+  footer: ReactNode;
 }
 
-export function RfqItemList({ items, quoteLines }: RfqItemListProps): ReactElement {
-  const { t } = useTranslation('rfqs');
-  const describeItem = useDescribeItem();
-  const lines = useRevealedLines(items.length);
+/** A screen's scrolling content: the virtualised items of an RFQ between `header` and `footer`. */
+export function RfqItemList({
+  items,
+  quoteLines,
+  renderRow,
+  header,
+  footer,
+  ...listProps
+}: RfqItemListProps): ReactElement {
+  const bottomInset = useBottomInset();
 
   return (
-    <>
-      <SectionLabel title={t('itemCount', { count: items.length })} />
-      <Group hasDividers>
-        {items.slice(0, lines.revealedCount).map((item, index) => {
-          const line = quoteLines?.[index];
-          return (
-            <ListRow
-              key={index}
-              title={item.desc}
-              subtitle={describeItem(item)}
-              trailing={line && <LinePrice line={line} unit={item.unit} />}
-            />
-          );
-        })}
-        {lines.hiddenCount > 0 && <RevealLinesButton lines={lines} />}
-      </Group>
-    </>
+    <VirtualList
+      data={items}
+      keyExtractor={(_item, index) => String(index)}
+      renderItem={({ item, index }) => renderRow?.(item, index) ?? <ItemRow item={item} line={quoteLines?.[index]} />}
+      ListHeaderComponent={<>{header}</>}
+      ListFooterComponent={
+        <>
+          <Divider />
+          {footer}
+        </>
+      }
+      contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
+      {...listProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  row: { backgroundColor: colors.surface, borderTopWidth: sizes.border, borderTopColor: colors.hairline },
   price: { alignItems: 'flex-end' },
 });

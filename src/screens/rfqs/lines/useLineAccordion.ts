@@ -1,9 +1,13 @@
 import { getIn, useFormikContext } from 'formik';
 import { useCallback, useState } from 'react';
-import { useRevealedLines, type RevealedLines } from './useRevealedLines';
 
-interface LineAccordion extends RevealedLines {
+interface Expansion {
   expandedIndex: number | null;
+  /** False for the initial line, and for a line that a failed submit expanded. */
+  isExpandedByUser: boolean;
+}
+
+export interface LineAccordion extends Expansion {
   expandLine: (index: number | null) => void;
   /** False for every line until the form has been submitted. */
   isLineInvalid: (index: number) => boolean;
@@ -11,26 +15,21 @@ interface LineAccordion extends RevealedLines {
 
 /** Keeps at most one line of the enclosing form's `lines` expanded. A failed submit expands the first invalid line. */
 export function useLineAccordion(initialIndex: number | null): LineAccordion {
-  const { values, errors, submitCount, isSubmitting } = useFormikContext<{ lines: object[] }>();
-  const { revealThrough, ...revealedLines } = useRevealedLines(values.lines.length);
-  const [expandedIndex, setExpandedIndex] = useState(initialIndex);
+  const { errors, submitCount, isSubmitting } = useFormikContext();
+  const [expansion, setExpansion] = useState<Expansion>({ expandedIndex: initialIndex, isExpandedByUser: false });
   const [handledSubmitCount, setHandledSubmitCount] = useState(submitCount);
   const lineErrors: unknown[] = getIn(errors, 'lines', []);
 
-  const expandLine = useCallback(
-    (index: number | null) => {
-      setExpandedIndex(index);
-      if (index !== null) revealThrough(index);
-    },
-    [revealThrough],
-  );
-
-  // Runs during rendering, so that the line's fields exist when the form screen looks for one to scroll to.
+  // Runs during rendering, so that the line is expanded when the list looks for the first invalid field.
   if (submitCount !== handledSubmitCount && !isSubmitting) {
     setHandledSubmitCount(submitCount);
-    if (lineErrors.some(Boolean)) expandLine(lineErrors.findIndex(Boolean));
+    const invalidIndex = lineErrors.findIndex(Boolean);
+    if (invalidIndex >= 0) setExpansion({ expandedIndex: invalidIndex, isExpandedByUser: false });
   }
 
-  const isLineInvalid = (index: number) => submitCount > 0 && Boolean(lineErrors[index]);
-  return { ...revealedLines, revealThrough, expandedIndex, expandLine, isLineInvalid };
+  return {
+    ...expansion,
+    expandLine: useCallback((expandedIndex) => setExpansion({ expandedIndex, isExpandedByUser: true }), []),
+    isLineInvalid: (index) => submitCount > 0 && Boolean(lineErrors[index]),
+  };
 }

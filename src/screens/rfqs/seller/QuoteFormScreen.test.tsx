@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 import { fillField, pressButton } from '../../../../test/actions';
 import { createApiStub, createErrorResponse } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
@@ -114,6 +115,36 @@ test('a long quote copies one HSN to the lines that have none', async () => {
   await pressButton('Next item');
 
   expect(screen.getByLabelText('HSN, Drill 2 mm')).toHaveDisplayValue('8207');
+});
+
+test('typing a price in a long quote does not render the other lines', async () => {
+  await renderForm({ items: createItems(200) });
+  const propsBeforeTyping = (await screen.findByText('Drill 2 mm')).props;
+
+  await fillField(/^Unit price/, '620');
+
+  expect(screen.getByText('Drill 2 mm').props).toBe(propsBeforeTyping);
+});
+
+test('a long quote keeps the focused field above the keyboard and the footer', async () => {
+  await renderForm({ items: createItems(200) });
+  const footerHeight = 300;
+
+  fireEvent(await screen.findByText('0 of 200 items priced'), 'layout', {
+    nativeEvent: { layout: { height: footerHeight } },
+  });
+
+  expect(screen.UNSAFE_getByType(KeyboardAwareScrollView).props.bottomOffset).toBeGreaterThan(footerHeight);
+});
+
+test('a failed submit of a long quote closes the keyboard, which could cover the invalid field', async () => {
+  await renderForm({ items: createItems(200) });
+  await fillField(/^Unit price/, '620');
+  jest.mocked(KeyboardController.dismiss).mockClear();
+
+  await pressButton('Send quote');
+
+  await waitFor(() => expect(KeyboardController.dismiss).toHaveBeenCalled());
 });
 
 test('a response that arrives after the seller has left the form closes no other screen', async () => {

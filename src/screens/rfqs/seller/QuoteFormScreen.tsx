@@ -1,5 +1,5 @@
 import { formatRupeesExact } from '@dhuri/domain';
-import { useFormik } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { PendingFormScreen } from '../../../components/form/PendingFormScreen';
 import { Group } from '../../../components/Group';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/toast';
 import { TotalsBreakdown } from '../../../components/TotalsBreakdown';
 import { spacing } from '../../../constants/theme';
@@ -25,6 +26,7 @@ import type { RouteProps } from '../../../navigation/types';
 import type { Schema } from '../../../services/api/types';
 import { formatDestination } from '../formatDestination';
 import { createLineFormValidator } from '../lines/createLineFormValidator';
+import { isLongList } from '../lines/isLongList';
 import {
   createQuoteInput,
   createQuoteValues,
@@ -33,7 +35,7 @@ import {
   quoteSchema,
   type QuoteValues,
 } from './quoteForm';
-import { QuoteLineFields } from './QuoteLineFields';
+import { ExpandedQuoteLines, QuoteLineList } from './QuoteLineFields';
 import { QuoteTermFields } from './QuoteTermFields';
 import { useQuotingBlocker } from './useQuotingBlocker';
 
@@ -86,21 +88,22 @@ function QuoteForm({ rfq }: { rfq: Schema<'SellerRfq'> }): ReactElement {
     </>
   );
 
-  return (
-    <FormScreen
-      form={form}
-      header={<Header title={actionLabel} subtitle={rfq.reference} />}
-      footer={footer}
-      offlineMessage={t('form.offline')}
-      isGrouped
-      isDraftSaved
-    >
-      <View style={styles.notice}>
-        <Notice
-          message={t('form.delivery', { destination: formatDestination(rfq), date: formatWeekdayDate(rfq.neededBy) })}
-        />
-      </View>
-      <QuoteLineFields items={rfq.items} />
+  const screenProps = {
+    header: <Header title={actionLabel} subtitle={rfq.reference} />,
+    footer,
+    offlineMessage: t('form.offline'),
+  };
+
+  const deliveryNotice = (
+    <View style={styles.notice}>
+      <Notice
+        message={t('form.delivery', { destination: formatDestination(rfq), date: formatWeekdayDate(rfq.neededBy) })}
+      />
+    </View>
+  );
+
+  const termsAndTotals = (
+    <>
       <GroupGap />
       <QuoteTermFields rfq={rfq} />
       <GroupGap />
@@ -109,6 +112,21 @@ function QuoteForm({ rfq }: { rfq: Schema<'SellerRfq'> }): ReactElement {
           <TotalsBreakdown totals={price} deliveryStateCode={rfq.stateCode} lines={pricedLines} />
         </Group>
       )}
+    </>
+  );
+
+  return isLongList(rfq.items.length) ? (
+    <FormikProvider value={form}>
+      <Screen {...screenProps}>
+        <QuoteLineList items={rfq.items} header={deliveryNotice} footer={termsAndTotals} />
+      </Screen>
+    </FormikProvider>
+  ) : (
+    <FormScreen form={form} {...screenProps} isGrouped isDraftSaved>
+      {deliveryNotice}
+      <GroupGap />
+      <ExpandedQuoteLines items={rfq.items} />
+      {termsAndTotals}
     </FormScreen>
   );
 }
@@ -121,5 +139,5 @@ export function QuoteFormScreen({ route }: RouteProps<'QuoteForm'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

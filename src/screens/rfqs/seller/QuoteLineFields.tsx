@@ -1,6 +1,6 @@
 import { formatRupees, GST_RATES_PCT } from '@dhuri/domain';
 import { useFormikContext } from 'formik';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -10,14 +10,11 @@ import { FormFieldRow, FormSelectField, FormTextField } from '../../../component
 import { Group } from '../../../components/Group';
 import { spacing } from '../../../constants/theme';
 import type { Schema } from '../../../services/api/types';
-import { LineHeader } from '../lines/LineHeader';
-import { RevealLinesButton } from '../lines/RevealLinesButton';
+import { LineFormList } from '../lines/LineFormList';
 import { useDescribeItem } from '../lines/useDescribeItem';
 import { useLineAccordion } from '../lines/useLineAccordion';
 import { parseUnitPrice, type QuoteLineValues, type QuoteValues } from './quoteForm';
 
-/** A longer quote shows the fields of one line at a time. */
-const MAX_EXPANDED_LINE_COUNT = 5;
 /** The window width, at the default font scale, from which a price, a GST rate and an HSN fit in one row. */
 const SINGLE_ROW_MIN_WIDTH = 375;
 const GST_OPTIONS = GST_RATES_PCT.map((ratePct) => ({ value: ratePct, label: `${ratePct}%` }));
@@ -74,7 +71,8 @@ function PriceFields({ item, index, isStacked, autoFocus }: PriceFieldsProps): R
   );
 }
 
-function ExpandedLines({ items }: { items: Item[] }): ReactElement[] {
+/** The fields of every line at once, for a short quote. */
+export function ExpandedQuoteLines({ items }: { items: Item[] }): ReactElement[] {
   const { values } = useFormikContext<QuoteValues>();
   const describeItem = useDescribeItem();
   const { width, fontScale } = useWindowDimensions();
@@ -103,7 +101,14 @@ function ExpandedLines({ items }: { items: Item[] }): ReactElement[] {
   ));
 }
 
-function CollapsibleLines({ items }: { items: Item[] }): ReactElement {
+interface QuoteLineListProps {
+  items: Item[];
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** The scrolling content of a long quote's form, which shows the fields of one line at a time. */
+export function QuoteLineList({ items, header, footer }: QuoteLineListProps): ReactElement {
   const { t } = useTranslation('quotes');
   const { values, setFieldValue } = useFormikContext<QuoteValues>();
   const describeItem = useDescribeItem();
@@ -115,60 +120,53 @@ function CollapsibleLines({ items }: { items: Item[] }): ReactElement {
     void setFieldValue('lines', lines);
   }
 
-  return (
-    <Group hasDividers>
-      {items.slice(0, accordion.revealedCount).map((item, index) => {
-        const line = values.lines[index];
-        const isExpanded = index === accordion.expandedIndex;
-        return (
-          <View key={index}>
-            <LineHeader
-              index={index}
-              title={item.desc}
-              summary={describeItem(item)}
-              amount={formatLineAmount(item, line)}
-              isExpanded={isExpanded}
-              isInvalid={accordion.isLineInvalid(index)}
-              onExpand={accordion.expandLine}
-            />
-            {isExpanded && line && (
-              <View style={styles.fields}>
-                <PriceFields item={item} index={index} isStacked autoFocus={index > 0 && line.unitPrice === ''} />
-                {index < items.length - 1 && (
-                  <Button
-                    variant="tinted"
-                    size="small"
-                    label={t('form.nextItem')}
-                    onPress={() => accordion.expandLine(index + 1)}
-                  />
-                )}
-                {line.hsn !== '' && hasLineWithoutHsn && (
-                  <Button
-                    variant="plain"
-                    size="small"
-                    label={t('form.copyTax')}
-                    onPress={() => copyTaxToEmptyLines(line)}
-                  />
-                )}
-              </View>
-            )}
-          </View>
-        );
-      })}
-      {accordion.hiddenCount > 0 && <RevealLinesButton lines={accordion} />}
-    </Group>
-  );
-}
+  function renderFields(item: Item, index: number): ReactNode {
+    const line = values.lines[index];
+    if (!line) return null;
 
-/** The unit price, GST rate and HSN of each item, in the enclosing form. */
-export function QuoteLineFields({ items }: { items: Item[] }): ReactElement {
-  return items.length > MAX_EXPANDED_LINE_COUNT ? <CollapsibleLines items={items} /> : <ExpandedLines items={items} />;
+    return (
+      <>
+        <PriceFields
+          item={item}
+          index={index}
+          isStacked
+          autoFocus={accordion.isExpandedByUser && line.unitPrice === ''}
+        />
+        {index < items.length - 1 && (
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('form.nextItem')}
+            onPress={() => accordion.expandLine(index + 1)}
+          />
+        )}
+        {line.hsn !== '' && hasLineWithoutHsn && (
+          <Button variant="plain" size="small" label={t('form.copyTax')} onPress={() => copyTaxToEmptyLines(line)} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <LineFormList
+      lines={items}
+      accordion={accordion}
+      getSummary={(item, index) => ({
+        title: item.desc,
+        summary: describeItem(item),
+        amount: formatLineAmount(item, values.lines[index]),
+      })}
+      renderFields={renderFields}
+      header={header}
+      footer={footer}
+      skipLabel={t('form.skipItems')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', gap: spacing.md },
   title: { flex: 1 },
-  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   priceField: { flex: 1.25 },
   hsnField: { flex: 1.35 },
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/actions';
 import { createApiStub } from '../../../../test/apiStub';
 import { renderScreen } from '../../../../test/render';
-import { createQuote, createRfq } from '../../../../test/fixtures/rfqs';
+import { createItems, createQuote, createRfq } from '../../../../test/fixtures/rfqs';
 import { SELLER } from '../../../../test/session';
 import { SellerRfqScreen } from './SellerRfqScreen';
 
@@ -34,6 +34,13 @@ test('a sent quote can be revised', async () => {
   await renderRfq({ status: 'quoted', quote: createQuote('Yamunika') });
 
   expect(await screen.findByRole('button', { name: 'Revise quote' })).toBeEnabled();
+});
+
+test('a list of 200 items mounts only its first rows', async () => {
+  await renderRfq({ items: createItems(200) });
+
+  expect(await screen.findByText('Drill 1 mm')).toBeOnTheScreen();
+  expect(screen.queryByText('Drill 100 mm')).toBeNull();
 });
 
 test.each([

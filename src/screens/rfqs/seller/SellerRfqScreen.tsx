@@ -11,7 +11,6 @@ import { KeyValueRow } from '../../../components/KeyValueRow';
 import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { DetailSkeleton } from '../../../components/Skeleton';
 import { StatusPill } from '../../../components/StatusPill';
@@ -23,6 +22,7 @@ import { useSellerRfq } from '../../../hooks/useSellerRfqs';
 import type { RouteProps } from '../../../navigation/types';
 import type { Schema } from '../../../services/api/types';
 import { formatDestination } from '../formatDestination';
+import { isLongList } from '../lines/isLongList';
 import { RfqItemList } from '../lines/RfqItemList';
 import { QuoteStatusPill } from './QuoteStatusPill';
 import { useQuotingBlocker } from './useQuotingBlocker';
@@ -59,13 +59,28 @@ function OwnQuote({ rfq, quote }: { rfq: Rfq; quote: Schema<'Quote'> }): ReactEl
   );
 }
 
-function SellerRfqContent({ rfq }: { rfq: Rfq }): ReactElement {
+function SellerRfqContent({ rfq, onRefresh }: { rfq: Rfq; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation(['quotes', 'rfqs']);
   const { formatWeekdayDate, getCategoryName, getStateName } = useFormatters();
   const blocker = useQuotingBlocker(rfq);
   const { quote } = rfq;
+  const isLong = isLongList(rfq.items.length);
 
-  return (
+  const attachmentsAndQuote = (
+    <>
+      {rfq.attachments.length > 0 && (
+        <>
+          <SectionLabel title={t('rfqs:attachments')} />
+          <Group isPadded>
+            <AttachmentList attachments={rfq.attachments} />
+          </Group>
+        </>
+      )}
+      {quote && <OwnQuote rfq={rfq} quote={quote} />}
+    </>
+  );
+
+  const header = (
     <>
       <DetailHeader
         status={
@@ -85,17 +100,19 @@ function SellerRfqContent({ rfq }: { rfq: Rfq }): ReactElement {
         <KeyValueRow label={t('view.deliverTo')} value={`${formatDestination(rfq)}, ${getStateName(rfq.stateCode)}`} />
         <KeyValueRow label={t('rfqs:create.neededBy')} value={formatWeekdayDate(rfq.neededBy)} />
       </Group>
-      <RfqItemList items={rfq.items} quoteLines={quote?.lines} />
-      {rfq.attachments.length > 0 && (
-        <>
-          <SectionLabel title={t('rfqs:attachments')} />
-          <Group isPadded>
-            <AttachmentList attachments={rfq.attachments} />
-          </Group>
-        </>
-      )}
-      {quote && <OwnQuote rfq={rfq} quote={quote} />}
+      {isLong && attachmentsAndQuote}
+      <SectionLabel title={t('rfqs:itemCount', { count: rfq.items.length })} />
     </>
+  );
+
+  return (
+    <RfqItemList
+      items={rfq.items}
+      quoteLines={quote?.lines}
+      header={header}
+      footer={!isLong && attachmentsAndQuote}
+      onRefresh={onRefresh}
+    />
   );
 }
 
@@ -134,11 +151,7 @@ export function SellerRfqScreen({ route }: RouteProps<'SellerRfq'>): ReactElemen
       dataUpdatedAt={query.dataUpdatedAt}
     >
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
-        {(loadedRfq) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <SellerRfqContent rfq={loadedRfq} />
-          </ScrollContent>
-        )}
+        {(loadedRfq) => <SellerRfqContent rfq={loadedRfq} onRefresh={query.refetch} />}
       </QueryContent>
     </Screen>
   );

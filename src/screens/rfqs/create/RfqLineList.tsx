@@ -1,6 +1,6 @@
 import { MAX_LINE_COUNT, parseWholeNumber, UNITS } from '@dhuri/domain';
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -8,12 +8,11 @@ import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/confirmAction';
 import { FormFieldRow, FormSelectField, FormTextField } from '../../../components/form/FormFields';
 import { Group } from '../../../components/Group';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { TextButton } from '../../../components/TextButton';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { LineHeader } from '../lines/LineHeader';
-import { RevealLinesButton } from '../lines/RevealLinesButton';
+import { LineFormList } from '../lines/LineFormList';
+import type { LineSummary } from '../lines/LineHeader';
 import { useDescribeItem } from '../lines/useDescribeItem';
 import { useLineAccordion } from '../lines/useLineAccordion';
 import { BLANK_LINE, isLineBlank, type RfqLineValues, type RfqValues } from './rfqForm';
@@ -24,7 +23,7 @@ function ExpandedLine({ index, onRemove }: { index: number; onRemove?: () => voi
   const name = `lines.${index}`;
 
   return (
-    <View style={styles.fields}>
+    <>
       <FormTextField
         name={`${name}.desc`}
         label={t('create.description')}
@@ -55,12 +54,12 @@ function ExpandedLine({ index, onRemove }: { index: number; onRemove?: () => voi
           <TextButton color="danger" label={t('create.removeItem')} onPress={onRemove} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
-/** The items of the RFQ form, as collapsible blocks. */
-export function RfqLineFields(): ReactElement {
+/** The RFQ form's scrolling content: its items, as collapsible lines between `header` and `footer`. */
+export function RfqLineList({ header, footer }: { header: ReactNode; footer: ReactNode }): ReactElement {
   const { t } = useTranslation(['rfqs', 'common']);
   const { values, touched, setFieldValue, setTouched } = useFormikContext<RfqValues>();
   const { lines } = values;
@@ -85,44 +84,49 @@ export function RfqLineFields(): ReactElement {
     void setFieldValue('lines', lines.filter(isKept));
   }
 
+  function getSummary(line: RfqLineValues, index: number): LineSummary {
+    const numberedTitle = t('create.itemNumber', { number: index + 1 });
+    if (index === accordion.expandedIndex) return { title: numberedTitle, summary: '' };
+    return {
+      title: line.desc.trim() || numberedTitle,
+      summary: describeItem({ ...line, qty: parseWholeNumber(line.qty) }),
+    };
+  }
+
+  const addRow = (
+    <Group style={styles.addRow}>
+      {lines.length < MAX_LINE_COUNT ? (
+        <Button variant="plain" icon="add-circle-outline" label={t('create.addItem')} onPress={addLine} />
+      ) : (
+        <AppText variant="small" color="textSecondary" align="center" style={styles.limit}>
+          {t('create.itemLimit', { max: MAX_LINE_COUNT })}
+        </AppText>
+      )}
+    </Group>
+  );
+
   return (
-    <>
-      <SectionLabel title={t('itemCount', { count: lines.length })} />
-      <Group hasDividers>
-        {lines.slice(0, accordion.revealedCount).map((line, index) => {
-          const isExpanded = index === accordion.expandedIndex;
-          const fallbackTitle = t('create.itemNumber', { number: index + 1 });
-          return (
-            <View key={index}>
-              <LineHeader
-                index={index}
-                title={(!isExpanded && line.desc.trim()) || fallbackTitle}
-                summary={isExpanded ? '' : describeItem({ ...line, qty: parseWholeNumber(line.qty) })}
-                isExpanded={isExpanded}
-                isInvalid={accordion.isLineInvalid(index)}
-                onExpand={accordion.expandLine}
-              />
-              {isExpanded && (
-                <ExpandedLine index={index} onRemove={lines.length > 1 ? () => removeLine(line, index) : undefined} />
-              )}
-            </View>
-          );
-        })}
-        {accordion.hiddenCount > 0 && <RevealLinesButton lines={accordion} />}
-        {lines.length < MAX_LINE_COUNT ? (
-          <Button variant="plain" icon="add-circle-outline" label={t('create.addItem')} onPress={addLine} />
-        ) : (
-          <AppText variant="small" color="textSecondary" align="center" style={styles.limit}>
-            {t('create.itemLimit', { max: MAX_LINE_COUNT })}
-          </AppText>
-        )}
-      </Group>
-    </>
+    <LineFormList
+      lines={lines}
+      accordion={accordion}
+      getSummary={getSummary}
+      renderFields={(line, index) => (
+        <ExpandedLine index={index} onRemove={lines.length > 1 ? () => removeLine(line, index) : undefined} />
+      )}
+      header={header}
+      footer={
+        <>
+          {addRow}
+          {footer}
+        </>
+      }
+      skipLabel={t('create.skipItems')}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  addRow: { borderTopWidth: 0 },
   limit: { padding: spacing.md },
   remove: { alignItems: 'flex-end', paddingTop: spacing.xs },
 });
