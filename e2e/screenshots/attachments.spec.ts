@@ -53,7 +53,7 @@ test('the source sheet, the camera and each upload status', async ({ page, serve
   await page.getByRole('tab', { name: 'Account' }).click();
   await getButton(page, 'Sign out').click();
   await expect(page.getByText('3 files have not been sent')).toBeVisible();
-  await captureContent(page, 'attachments-sign-out-warning');
+  await captureState(page, 'attachments-sign-out-warning');
 });
 
 test('a blocked camera', async ({ page, server, openApp }) => {

@@ -73,26 +73,21 @@ export function AttachmentSourceSheet({ group, accepts, isOpen, onClose }: Attac
       onClose={closeSheet}
       isFullBleed
       title={t(`add.${accepts}`)}
-      subtitle={t('limits', ATTACHMENT_LIMITS)}
+      subtitle={`${t(`formats.${accepts}`)}\n${t('limits', ATTACHMENT_LIMITS)}`}
     >
       {problem && (
         <View style={styles.section}>
           <Notice tone="pending" message={t(`unavailable.${problem}`)} />
+          {problem === 'cameraBlocked' && (
+            <Button variant="tinted" icon="settings-outline" label={t('openSettings')} onPress={openSettings} />
+          )}
         </View>
       )}
       <ListRow title={t('sources.camera')} leading={<IconCircle icon="camera-outline" />} onPress={openCamera} />
       <ListRow title={t('sources.photos')} leading={<IconCircle icon="images-outline" />} onPress={pickPhotos} />
-      <ListRow
-        title={t('sources.files')}
-        subtitle={t(`formats.${accepts}`)}
-        leading={<IconCircle icon="folder-open-outline" />}
-        onPress={pickFiles}
-      />
+      <ListRow title={t('sources.files')} leading={<IconCircle icon="folder-open-outline" />} onPress={pickFiles} />
       {problem && (
         <View style={styles.section}>
-          {problem === 'cameraBlocked' && (
-            <Button variant="tinted" icon="settings-outline" label={t('openSettings')} onPress={openSettings} />
-          )}
           <Button variant="plain" label={t('continueWithout')} onPress={closeSheet} />
         </View>
       )}

@@ -65,7 +65,9 @@ export function RfqListScreen(): ReactElement {
   return (
     <Screen
       header={<Header title={t('common:tabs.Quotes')} actions={<CartButton />} bottom={filterControl} />}
-      footer={(hasItems || !query.data) && <Button {...createAction} />}
+      footer={
+        (hasItems || !query.data) && <Button variant={query.isLoadingError ? 'tinted' : 'primary'} {...createAction} />
+      }
       background="surface"
       dataUpdatedAt={query.dataUpdatedAt}
     >

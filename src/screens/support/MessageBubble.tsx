@@ -24,7 +24,7 @@ export function MessageBubble({ message }: { message: Schema<'TicketMessage'> })
         </View>
       ) : null}
       {attachments.length > 0 && (
-        <View style={[styles.bubble, styles.attachments, hasDocument && styles.stretched]}>
+        <View style={hasDocument ? styles.documents : styles.photos}>
           <AttachmentList attachments={attachments} />
         </View>
       )}
@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.card },
   ownBubble: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.primary },
   supportBubble: { borderBottomLeftRadius: spacing.xs, backgroundColor: colors.surface },
-  attachments: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
-  stretched: { alignSelf: 'stretch' },
+  photos: { maxWidth: '100%' },
+  documents: { alignSelf: 'stretch' },
 });

@@ -7,7 +7,6 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { Header } from '../../components/Header';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { DetailSkeleton } from '../../components/Skeleton';
 import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -16,6 +15,7 @@ import { useTicket, type Ticket } from '../../hooks/useTickets';
 import type { RouteProps } from '../../navigation/types';
 import { MessageBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { TicketStatusPill } from './TicketStatusPill';
 import { TicketSummary } from './TicketSummary';
 import { useScrollToLatest } from './useScrollToLatest';
@@ -73,7 +73,7 @@ export function TicketScreen({ route }: RouteProps<'Ticket'>): ReactElement {
       dataUpdatedAt={query.dataUpdatedAt}
       footer={query.data && <MessageComposer key={ticketId} ticketId={ticketId} />}
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+      <QueryContent query={query} skeleton={<ThreadSkeleton />}>
         {(ticket) => <Thread ticket={ticket} onRefresh={query.refetch} />}
       </QueryContent>
     </Screen>

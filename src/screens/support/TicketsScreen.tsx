@@ -21,7 +21,11 @@ export function TicketsScreen({ navigation }: RouteProps<'Tickets'>): ReactEleme
     <Screen
       header={<Header title={t('list.title')} />}
       dataUpdatedAt={query.dataUpdatedAt}
-      footer={!isEmpty && <Button icon="create-outline" {...createAction} />}
+      footer={
+        !isEmpty && (
+          <Button variant={query.isLoadingError ? 'tinted' : 'primary'} icon="create-outline" {...createAction} />
+        )
+      }
     >
       <PagedList
         query={query}

@@ -9,7 +9,11 @@ function renderList() {
     scrollToOffset,
     setRowCount: rerender,
     resizeContent: (height) => result.current.onContentSizeChange(390, height),
-    scrollTo: (y) => result.current.onScroll({ nativeEvent: { contentOffset: { y } } }),
+    scrollTo: (y) =>
+      result.current.onScroll({
+        nativeEvent: { contentOffset: { y }, contentSize: { height: 2000 }, layoutMeasurement: { height: 800 } },
+      }),
+    resizeViewport: () => result.current.onLayout(),
   };
 }
 
@@ -37,6 +41,27 @@ test('a new row moves a list that was scrolled up to its end', () => {
   scrollTo(900);
 
   setRowCount(31);
+  resizeContent(2100);
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 2100, animated: false });
+});
+
+test('a list at its end stays there when its viewport shrinks', () => {
+  const { scrollToOffset, resizeContent, resizeViewport } = renderList();
+  resizeContent(2000);
+  scrollToOffset.mockClear();
+
+  resizeViewport();
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 2000, animated: false });
+});
+
+test('a list follows its end again after the user scrolls back to it', () => {
+  const { scrollToOffset, resizeContent, scrollTo } = renderList();
+  scrollTo(1200);
+  scrollTo(900);
+  scrollTo(1200);
+
   resizeContent(2100);
 
   expect(scrollToOffset).toHaveBeenCalledWith({ offset: 2100, animated: false });
