@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { END_MILL, fillCart, findProductId, HELMET } from '../e2e/support/cartSteps';
 import { advanceSubOrder, createPaidOrder, INVOICE_PDF, SHIPMENT, uploadInvoice } from '../e2e/support/fulfilment';
 import { createRfq, getDateAfterDays, sendQuote } from '../e2e/support/rfqs';
 import { TEST_LOGINS } from '../e2e/support/serverClient';
 import { fillField } from './actions';
-import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { fillFields, openApp, openTab, pressButton, signIn } from './flowSteps';
 import { setUpRealServer } from './realServer';
-import { renderApp } from './render';
 
 jest.unmock('socket.io-client');
 
@@ -20,38 +19,10 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-async function openApp(account?, { link, device = createFakeDevice() }: { link?: string; device?: FakeDevice } = {}) {
-  device.paymentSheet.open.mockImplementation((paymentUrl) => server.post(paymentUrl, { outcome: 'success' }));
-  await renderApp({ apiUrl: server.url, device, user: null, tokens: account });
-  if (link) act(() => device.tapNotification(link));
-  return device;
-}
-
-/** `userEvent.press` holds an `act` scope open for 130 ms, and a real response that arrives as it ends causes a warning. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function fillFields(textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
-}
-
-/** The tab bar's items have the role `button` on iOS and `tab` on Android. */
-async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole(/^(button|tab)$/, { name }));
-}
-
-async function signIn(phone: string) {
-  await fillField('Mobile number', phone);
-  await pressButton('Send code');
-  await screen.findByLabelText('6-digit code');
-  await fillField('6-digit code', await server.getSmsCode(phone));
-}
-
 describe('buying', () => {
   async function addEndMillToCart(qty: number) {
     const buyer = await server.signUp();
-    await openApp(buyer, { link: `dhuri://products/${await findProductId(buyer, END_MILL)}` });
+    await openApp(server, buyer, { link: `dhuri://products/${await findProductId(buyer, END_MILL)}` });
     await fillField('Quantity', String(qty));
     await pressButton('Add to cart');
     await pressButton('Cart, 1 item');
@@ -64,14 +35,14 @@ describe('buying', () => {
       [END_MILL, 10],
       [HELMET, 1],
     ]);
-    await openApp(buyer);
+    await openApp(server, buyer);
     await pressButton('Cart, 2 items');
     return buyer;
   }
 
   test('acceptance 1: an invalid GSTIN shows an error, and a valid one opens an empty Home', async () => {
-    await openApp();
-    await signIn('9876543210');
+    await openApp(server);
+    await signIn(server, '9876543210');
     fireEvent.press(await screen.findByRole('radio', { name: /^Buyer/ }));
     await pressButton('Continue');
     await fillFields({
@@ -132,7 +103,7 @@ describe('buying', () => {
 describe('acceptance 8', () => {
   test('the buyer submits an RFQ', async () => {
     const buyer = await server.signUp();
-    await openApp(buyer);
+    await openApp(server, buyer);
     await screen.findByRole('button', { name: /^Deliver to.*110001/ });
 
     await pressButton('Request quotes');
@@ -149,7 +120,7 @@ describe('acceptance 8', () => {
   test('a verified seller sends a quote', async () => {
     const buyer = await server.signUp();
     const rfq = await createRfq(buyer);
-    await openApp(await server.signIn(TEST_LOGINS.seller));
+    await openApp(server, await server.signIn(TEST_LOGINS.seller));
 
     fireEvent.press(await screen.findByRole('tab', { name: /^Open RFQs/ }));
     await pressButton(`Send quote for Reamers for gear housing`);
@@ -167,7 +138,7 @@ describe('acceptance 8', () => {
     const buyer = await server.signUp();
     const seller = await server.signIn(TEST_LOGINS.seller);
     const rfq = await createRfq(buyer);
-    await openApp(buyer);
+    await openApp(server, buyer);
     await pressButton('Notifications');
     await screen.findByText('Nothing new');
 
@@ -193,7 +164,7 @@ describe('acceptance 9', () => {
 
   test('the seller marks a sub-order shipped with an AWB', async () => {
     const { buyer, seller, order, subOrderId } = await createAcceptedSale();
-    await openApp(seller, { link: `dhuri://seller-orders/${subOrderId}` });
+    await openApp(server, seller, { link: `dhuri://seller-orders/${subOrderId}` });
 
     await pressButton('Mark shipped');
     await fillFields({ Courier: SHIPMENT.courier, 'AWB number': SHIPMENT.awb });
@@ -205,7 +176,7 @@ describe('acceptance 9', () => {
 
   test("the buyer's timeline shows shipped without a reload", async () => {
     const { buyer, seller, order, subOrderId } = await createAcceptedSale();
-    await openApp(buyer, { link: `dhuri://orders/${order.id}` });
+    await openApp(server, buyer, { link: `dhuri://orders/${order.id}` });
     await screen.findByRole('listitem', { name: 'Shipped, not yet' });
 
     await advanceSubOrder(seller, subOrderId, ['ship']);
@@ -217,7 +188,7 @@ describe('acceptance 9', () => {
     const { buyer, seller, order, subOrderId } = await createAcceptedSale();
     await uploadInvoice(seller, subOrderId, 'YT/2041');
     await advanceSubOrder(seller, subOrderId, ['ship', 'deliver']);
-    const device = await openApp(buyer, { link: `dhuri://orders/${order.id}` });
+    const device = await openApp(server, buyer, { link: `dhuri://orders/${order.id}` });
 
     await pressButton('GST invoice');
 
@@ -230,7 +201,7 @@ describe('acceptance 9', () => {
   test('an invoice upload whose response is lost completes once after a restart', async () => {
     const { buyer, seller, order, subOrderId } = await createAcceptedSale();
     const link = `dhuri://seller-orders/${subOrderId}`;
-    const device = await openApp(seller, { link });
+    const device = await openApp(server, seller, { link });
     device.pickers.pickFiles.mockResolvedValue([
       device.createFile(INVOICE_PDF.name, INVOICE_PDF.mimeType, INVOICE_PDF.buffer),
     ]);
@@ -250,7 +221,7 @@ describe('acceptance 9', () => {
 
     screen.unmount();
     device.setConnected(true);
-    await openApp(undefined, { device, link });
+    await openApp(server, undefined, { device, link });
 
     await screen.findByRole('button', { name: 'Replace invoice' });
     expect(storedFileIds).toEqual([storedFileIds[0], storedFileIds[0]]);
@@ -264,7 +235,7 @@ describe('the cache', () => {
     const buyer = await server.signUp();
     const order = await createPaidOrder(server, buyer, { [END_MILL.sku]: 10 });
     await fillCart(buyer, [[HELMET, 1]]);
-    const device = await openApp(buyer);
+    const device = await openApp(server, buyer);
     await waitFor(async () => {
       const cache = await AsyncStorage.getItem('queryCache');
       expect(cache).toContain(order.reference);
@@ -278,7 +249,7 @@ describe('the cache', () => {
     screen.unmount();
     device.setConnected(false);
 
-    await openApp(undefined, { device });
+    await openApp(server, undefined, { device });
     await openTab('Orders');
 
     expect(await screen.findByText(order.reference)).toBeOnTheScreen();
@@ -294,7 +265,7 @@ describe('the cache', () => {
     await pressButton('Sign out');
     await screen.findByText('Sign out?');
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
-    await signIn(TEST_LOGINS.lowCreditBuyer.phone);
+    await signIn(server, TEST_LOGINS.lowCreditBuyer.phone);
 
     await screen.findByRole('button', { name: 'Cart, empty' });
     expect(screen.queryByText(order.reference, { includeHiddenElements: true })).toBeNull();
