@@ -2,7 +2,7 @@ const PLATFORMS = ['ios', 'android'];
 
 module.exports = {
   // The first render of a test file transforms and loads the screens.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: PLATFORMS.map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,12 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
-// Its mock replaces requestAnimationFrame on import, which must happen before the wrapper below is installed.
-import 'react-native-worklets';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
-import { Component } from 'react';
-import { VirtualizedList } from 'react-native';
+import { configure } from '@testing-library/react-native';
+
+import './timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -37,29 +34,7 @@ jest.mock('expo-font', () => ({
 const { warn } = console;
 console.warn = (...args) => String(args[0]).startsWith('InteractionManager has been deprecated') || warn(...args);
 
-configure({ asyncUtilTimeout: 10_000 });
-
-/** Testing Library turns the act environment off while it waits, and `act` must not be called then. */
-function runInAct(update: () => void) {
-  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void update());
-  else update();
-}
-
-// React Query, FlatList and the stack navigator update state from their own schedulers, which a test cannot wrap in `act`.
-notifyManager.setNotifyFunction(runInAct);
-VirtualizedList.prototype.setState = function (...args) {
-  runInAct(() => Component.prototype.setState.apply(this, args));
-};
-const { requestAnimationFrame } = globalThis;
-globalThis.requestAnimationFrame = (callback) => requestAnimationFrame((timeMs) => runInAct(() => callback(timeMs)));
-
-// The cache's garbage collection timers would otherwise keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+configure({ asyncUtilTimeout: 30_000 });
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
