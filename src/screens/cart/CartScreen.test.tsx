@@ -155,10 +155,13 @@ test('offline cart edits survive a restart and sync once', async () => {
   services.dispose();
 
   await renderScreen(CartScreen, { api, device });
-  await setConnected(device, true);
+  act(() => device.setConnected(true));
 
-  expect(await screen.findByLabelText('Quantity of End mill')).toHaveDisplayValue('10');
-  await waitFor(() => expect(listWrites()).toEqual([[{ productId: 'end-mill', qty: 10 }]]));
+  await waitFor(() => {
+    expect(screen.getByLabelText('Quantity of End mill')).toHaveDisplayValue('10');
+    expect(screen.queryByText('Waiting to sync')).toBeNull();
+  });
+  expect(listWrites()).toEqual([[{ productId: 'end-mill', qty: 10 }]]);
 });
 
 test('an offline quantity drops to the stock that is left on reconnect', async () => {
