@@ -9,6 +9,11 @@ export interface TestLogin {
   label: string;
 }
 
+export interface TestLogins {
+  items: TestLogin[];
+  sampleGstin: string;
+}
+
 export interface TestSms {
   phone: string;
   code: string;

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { colors, radii, spacing } from '../../src/constants/theme';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
-import { requestJson, storeTestLogin, type TestLogin } from '../devServer';
+import { requestJson, storeTestLogin, type TestLogin, type TestLogins } from '../devServer';
 import { DevButton, DevSheet } from '../DevSheet';
 import { getDevApiUrl } from '../settings';
 import { useLatestSms } from './useLatestSms';
@@ -17,15 +17,14 @@ interface DevPanelProps {
 export function DevPanel({ device, onSignedIn }: DevPanelProps): ReactElement {
   const sms = useLatestSms(device);
   const [isOpen, setIsOpen] = useState(false);
-  const [logins, setLogins] = useState<TestLogin[]>([]);
+  const [logins, setLogins] = useState<TestLogins>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function openPanel(): void {
     setIsOpen(true);
     setErrorMessage(undefined);
-    requestJson<{ items: TestLogin[] }>('/dev/logins').then(
-      ({ items }) => setLogins(items),
-      () => setErrorMessage(`The dev server at ${getDevApiUrl()} is unreachable.`),
+    requestJson<TestLogins>('/dev/logins').then(setLogins, () =>
+      setErrorMessage(`The dev server at ${getDevApiUrl()} is unreachable.`),
     );
   }
 
@@ -64,9 +63,12 @@ export function DevPanel({ device, onSignedIn }: DevPanelProps): ReactElement {
       errorMessage={errorMessage}
       onClose={() => setIsOpen(false)}
     >
-      {logins.map((login) => (
+      {logins?.items.map((login) => (
         <DevButton key={login.phone} label={login.label} detail={login.phone} onPress={() => signIn(login)} />
       ))}
+      {logins && (
+        <AppText selectable color="textSecondary">{`A new company can use the GSTIN ${logins.sampleGstin}.`}</AppText>
+      )}
     </DevSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
+import { SAMPLE_GSTIN } from '../../server/dev/test-logins';
 import { SERVER_DIRECTORY } from './serverHost';
 
 export { TEST_LOGINS } from '../../server/dev/test-logins';
@@ -53,7 +54,7 @@ export function createServerClient({ url, environment }) {
     const tokens = await account.post('/companies', {
       kind: 'buyer',
       legalName: 'Okhla Pump Works',
-      gstin: '07ZZZCZ9999Z1ZL',
+      gstin: SAMPLE_GSTIN,
       billingAddress: { line1: '12, Barakhamba Road', city: 'New Delhi', pincode: '110001' },
       ...company,
     });

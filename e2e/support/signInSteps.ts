@@ -1,3 +1,5 @@
+import { SAMPLE_GSTIN } from '../../server/dev/test-logins';
+
 export const NEW_PHONE = '9876543210';
 
 export function getButton(page, name) {
@@ -10,7 +12,7 @@ export async function requestCode(page, phone = NEW_PHONE) {
   await page.getByLabel('6-digit code').waitFor();
 }
 
-export async function fillCompany(page, { gstin = '07ZZZCZ9999Z1ZL', pincode = '110001' } = {}) {
+export async function fillCompany(page, { gstin = SAMPLE_GSTIN, pincode = '110001' } = {}) {
   await page.getByLabel('Your name').fill('Test Buyer');
   await page.getByLabel('Legal name').fill('Narela Precision Works');
   await page.getByLabel('GSTIN').fill(gstin);

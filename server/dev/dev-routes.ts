@@ -4,7 +4,7 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 import type { DevContext } from './dev-context';
 import { runPeriodicJobs } from './run-periodic-jobs';
-import { TEST_LOGINS } from './test-logins';
+import { SAMPLE_GSTIN, TEST_LOGINS } from './test-logins';
 
 export interface DevEnv {
   Bindings: HttpBindings;
@@ -16,7 +16,7 @@ const ClockAdvanceSchema = z.object({ durationMs: z.int().min(0) });
 /** The controls of the stand-ins: the SMS inbox, the payment page and the clock. */
 export function createDevRoutes(context: DevContext): Hono<DevEnv> {
   return new Hono<DevEnv>()
-    .get('/logins', (c) => c.json({ items: Object.values(TEST_LOGINS) }))
+    .get('/logins', (c) => c.json({ items: Object.values(TEST_LOGINS), sampleGstin: SAMPLE_GSTIN }))
     .get('/sms', (c) => {
       const phone = c.req.query('phone');
       // An unescaped plus sign arrives as a space, which parsePhone ignores.

@@ -8,7 +8,7 @@ import { createDevContext } from './dev-context';
 import { startDevServer } from './dev-server';
 import { seedDatabase } from './seed/seed-database';
 import { startSimulator } from './simulator/start-simulator';
-import { TEST_LOGINS } from './test-logins';
+import { SAMPLE_GSTIN, TEST_LOGINS } from './test-logins';
 
 function printSms({ phone, templateId, variables }: SmsMessage): void {
   console.log(`SMS ${templateId} to ${formatPhone(phone)}: ${Object.values(variables).join(', ')}`);
@@ -49,8 +49,9 @@ async function runDevServer(): Promise<void> {
     await closeContext(context);
   });
 
-  console.log(`API: http://localhost:${server.port}\nTest logins (any other mobile number signs up as new):`);
+  console.log(`API: http://localhost:${server.port}\nTest logins:`);
   for (const { phone, label } of Object.values(TEST_LOGINS)) console.log(`  ${formatPhone(phone)}  ${label}`);
+  console.log(`Any other mobile number signs up as new. It can use the GSTIN ${SAMPLE_GSTIN}.`);
   // Tells the process that forked this one, if any, to start the app.
   process.send?.({ port: server.port });
 }

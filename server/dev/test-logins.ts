@@ -5,3 +5,6 @@ export const TEST_LOGINS = {
   seller: { phone: '+919000000003', label: 'Verified seller (Yamunika Tooling)' },
   pendingSeller: { phone: '+919000000004', label: 'Seller awaiting verification' },
 } as const;
+
+/** A fictitious Delhi GSTIN with a valid check character, for signing up a new company. */
+export const SAMPLE_GSTIN = '07ZZZCZ9999Z1ZL';
