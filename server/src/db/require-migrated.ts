@@ -26,5 +26,7 @@ export async function requireMigratedDatabase(db: Database, migrationsDirectory:
   const appliedCount = await countAppliedMigrations(db);
   const expectedCount = readMigrationFiles({ migrationsFolder: migrationsDirectory }).length;
   if (appliedCount < expectedCount)
-    throw new ConfigError(`The database has ${appliedCount} of ${expectedCount} migrations. Run "npm run migrate".`);
+    throw new ConfigError(
+      `The database has ${appliedCount} of ${expectedCount} migrations. Run "npm run migrate", or in development restart "npm run dev".`,
+    );
 }

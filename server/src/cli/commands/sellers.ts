@@ -30,7 +30,8 @@ function registerVerify(sellers: Command, runtime: CliRuntime): void {
     commitChange(async (tx) => {
       const { id } = await findOneCompany(tx, input.seller, { kind: 'seller' });
       const seller = await verifySeller(context, tx, { companyId: id });
-      return { subjectId: id, data: seller, text: `Verified ${seller.legalName}.` };
+      const text = `Verified ${seller.legalName}. A new seller also needs "sellers set-categories", "sellers set-shipping" and "catalog import".`;
+      return { subjectId: id, data: seller, text };
     }),
   );
 }
