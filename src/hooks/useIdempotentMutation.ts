@@ -13,7 +13,7 @@ interface IdempotentMutationOptions<Data, Variables> extends Omit<
   UseMutationOptions<Data, Error, Variables>,
   'mutationFn' | 'retry'
 > {
-  /** Names the stored key, such as `placeOrder`. Include the record's id when several records can have a request pending. */
+  /** Names the stored key, such as `createRfq`. Include the record's id when several records can have a request pending. */
   operation: string;
   /** `variables` must be JSON and must determine the whole request body. */
   mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Data>;

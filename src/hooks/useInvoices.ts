@@ -1,14 +1,9 @@
 import { getExportFileName, getInvoiceFileName, type ExportPeriod } from '@dhuri/domain';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useShareAction, type ShareAction } from './useShareAction';
 
 export function useInvoiceMonths(): UseQueryResult<Schema<'InvoiceMonth'>[]> {
@@ -19,14 +14,12 @@ export function useInvoiceMonths(): UseQueryResult<Schema<'InvoiceMonth'>[]> {
   });
 }
 
-export function usePurchases(month: string): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/invoices', 'get'>>> {
+export function usePurchases(month: string): PagedQuery<ResponseBody<'/invoices', 'get'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['invoices', 'list', month],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/invoices', { params: { query: { month, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 

@@ -1,33 +1,25 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type InfiniteData, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '../context/SessionContext';
 import type { Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useLanguage } from './useLanguage';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 type NotificationPages = InfiniteData<Schema<'NotificationPage'>>;
 
 const NOTIFICATIONS_KEY = ['notifications'];
 
-export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
+export function useNotifications(): PagedQuery<Schema<'NotificationPage'>> {
   const api = useApi();
   const language = useLanguage();
   const { user } = useSession();
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...NOTIFICATIONS_KEY, language],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/notifications', { params: { query: { language, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
     enabled: user !== null,
   });
 }

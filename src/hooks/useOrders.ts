@@ -1,10 +1,7 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,6 +11,7 @@ import type { ApiClient } from '../services/api/apiClient';
 import type { QueryParams, ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type Order = Schema<'Order'>;
 export type OrderSummary = Schema<'OrderSummary'>;
@@ -34,15 +32,13 @@ function getOrderQueryOptions(api: ApiClient, id: string) {
 }
 
 /** Also prefetches the details of the most recent orders, so that they open offline. */
-export function useOrders(filter: OrderFilter): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/orders', 'get'>>> {
+export function useOrders(filter: OrderFilter): PagedQuery<ResponseBody<'/orders', 'get'>> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['orders', 'list', filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/orders', { params: { query: { filter, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 
   const recentOrders = query.isFetchedAfterMount ? query.data?.pages[0]?.items : undefined;

@@ -1,17 +1,16 @@
 import {
   keepPreviousData,
   queryOptions,
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useDeliveryPincode } from '../context/DeliveryPincodeContext';
 import type { QueryParams, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type ProductCriteria = Omit<QueryParams<'/products'>, 'cursor' | 'pincode'>;
 export type ProductPages = InfiniteData<Schema<'ProductPage'>>;
@@ -28,15 +27,13 @@ export function useCategories(): UseQueryResult<Schema<'Category'>[]> {
 }
 
 /** The previous results stay while the next ones load, so that the filters do not disappear under the user's finger. */
-export function useProductSearch(criteria: ProductCriteria): UseInfiniteQueryResult<ProductPages> {
+export function useProductSearch(criteria: ProductCriteria): PagedQuery<Schema<'ProductPage'>> {
   const api = useApi();
   const { pincode } = useDeliveryPincode();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...PRODUCT_SEARCH_KEY, criteria, pincode],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/products', { params: { query: { ...criteria, pincode, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   });
 }

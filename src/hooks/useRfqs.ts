@@ -1,10 +1,7 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,19 +9,18 @@ import type { QueryParams, ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useIdempotentMutation } from './useIdempotentMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 type RfqStage = NonNullable<QueryParams<'/rfqs'>['stage']>;
 
 const RFQS_KEY = ['rfqs'];
 
-export function useRfqs(stage?: RfqStage): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/rfqs', 'get'>>> {
+export function useRfqs(stage?: RfqStage): PagedQuery<ResponseBody<'/rfqs', 'get'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...RFQS_KEY, 'list', { stage }],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/rfqs', { params: { query: { stage, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 

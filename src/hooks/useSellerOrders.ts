@@ -1,10 +1,7 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,6 +9,7 @@ import type { ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useIdempotentMutation } from './useIdempotentMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type SellerOrder = Schema<'SellerOrder'>;
 export type SellerOrderFilter = Schema<'SellerOrderFilter'>;
@@ -23,16 +21,12 @@ function getDetailKey(subOrderId: string): string[] {
   return [SELLER_ORDERS_KEY, 'detail', subOrderId];
 }
 
-export function useSellerOrders(
-  filter: SellerOrderFilter,
-): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/seller-orders', 'get'>>> {
+export function useSellerOrders(filter: SellerOrderFilter): PagedQuery<ResponseBody<'/seller-orders', 'get'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [SELLER_ORDERS_KEY, 'list', filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/seller-orders', { params: { query: { filter, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 

@@ -1,27 +1,18 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ResponseBody, Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useIdempotentMutation } from './useIdempotentMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const SELLER_RFQS_KEY = ['sellerRfqs'];
 
-export function useOpenRfqs(): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/seller/rfqs', 'get'>>> {
+export function useOpenRfqs(): PagedQuery<ResponseBody<'/seller/rfqs', 'get'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...SELLER_RFQS_KEY, 'open'],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/seller/rfqs', { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 
@@ -30,14 +21,12 @@ export function useOpenRfqCount(): number | undefined {
   return useOpenRfqs().data?.pages[0]?.totalCount;
 }
 
-export function useSentQuotes(): UseInfiniteQueryResult<InfiniteData<ResponseBody<'/seller/quotes', 'get'>>> {
+export function useSentQuotes(): PagedQuery<ResponseBody<'/seller/quotes', 'get'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...SELLER_RFQS_KEY, 'quotes'],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/seller/quotes', { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 

@@ -1,16 +1,9 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Schema } from '../services/api/types';
 import { unwrapResponse } from '../services/api/unwrapResponse';
 import { useApi } from './useApi';
 import { useIdempotentMutation } from './useIdempotentMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type Ticket = Schema<'Ticket'>;
 
@@ -20,14 +13,12 @@ const ticketKeys = {
   getDetail: (ticketId: string) => ['tickets', 'detail', ticketId],
 };
 
-export function useTickets(): UseInfiniteQueryResult<InfiniteData<Schema<'TicketPage'>>> {
+export function useTickets(): PagedQuery<Schema<'TicketPage'>> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ticketKeys.list,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/tickets', { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 
