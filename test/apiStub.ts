@@ -1,10 +1,16 @@
 import type { paths } from '../src/services/api/schema.generated';
-import type { RequestBody, ResponseBody } from '../src/services/api/types';
+import type { ResponseBody } from '../src/services/api/types';
 
 /** No request reaches this address: the stub answers in process. */
 export const STUB_API_URL = 'https://api.dhuri.test';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+type RequestBody<Path extends keyof paths, Verb extends Method> = paths[Path][Verb] extends {
+  requestBody?: { content: { 'application/json': infer Body } };
+}
+  ? Body
+  : unknown;
 
 interface RecordedRequest<Body = unknown> {
   method: string;

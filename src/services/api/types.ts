@@ -13,12 +13,6 @@ export type ResponseBody<Path extends keyof paths, Verb extends Method> = paths[
   ? JsonContent<Responses[Extract<keyof Responses, 200 | 201 | 202 | 204>]>
   : never;
 
-export type RequestBody<Path extends keyof paths, Verb extends Method> = paths[Path][Verb] extends {
-  requestBody?: infer Body;
-}
-  ? JsonContent<NonNullable<Body>>
-  : never;
-
 export type QueryParams<Path extends keyof paths> = paths[Path]['get'] extends { parameters: { query?: infer Query } }
   ? NonNullable<Query>
   : never;
