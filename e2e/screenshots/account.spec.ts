@@ -1,5 +1,5 @@
 import { addColleague, openAccountRow } from '../support/account';
-import { test, TEST_LOGINS } from '../support/fixtures';
+import { openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { goBack, pressButton, waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
@@ -14,7 +14,7 @@ test("a buyer's account, credit and company", async ({ page, server, openApp }) 
   await captureContent(page, 'account-buyer');
 
   await pressButton(page, /Credit available/);
-  await waitForText(page, /^Used ₹/);
+  await waitForText(page, /^Balance ₹/);
   await captureContent(page, 'account-credit');
   await goBack(page);
 
@@ -56,11 +56,19 @@ test('legal texts, the grievance contact and deletion', async ({ page, server, o
 
   await pressButton(page, 'Delete my data');
   await captureContent(page, 'account-delete');
+  await page.context().setOffline(true);
+  await waitForText(page, /Connect to delete your data/);
+  await captureState(page, 'account-delete-offline');
+  await page.context().setOffline(false);
+
   await pressButton(page, 'Delete my data');
   await captureState(page, 'account-delete-confirm');
 
   const stopFailing = await failRequests(page, '/me/deletion-request');
+  const releaseRequests = await stallRequests(page, '/me/deletion-request');
   await pressButton(page, 'Delete for good');
+  await captureState(page, 'account-delete-submitting');
+  releaseRequests();
   await waitForText(page, /Something went wrong/);
   await captureState(page, 'account-delete-error');
 
@@ -77,7 +85,7 @@ test("a seller's account", async ({ page, server, openApp }) => {
   await captureContent(page, 'account-seller');
 
   await pressButton(page, /Yamunika/);
-  await captureState(page, 'account-company-seller');
+  await captureContent(page, 'account-company-seller');
 });
 
 test('a long name, no credit, and overdue credit in crores', async ({ page, server, openApp }) => {
@@ -98,13 +106,23 @@ test('a long name, no credit, and overdue credit in crores', async ({ page, serv
       overduePaise: 2_000_000_050,
       creditDays: 45,
     },
-    dues: [{ ...due, subOrderId: 'sub-order', reference: 'DH-10482', isOverdue: true }],
+    dues: Array.from({ length: 300 }, (_, index) => ({
+      ...due,
+      ...(index > 0 && { sellerName: 'Yamunika Tooling', outstandingPaise: 531_000, dueDate: null }),
+      subOrderId: String(index),
+      reference: `DH-${10_482 + index}`,
+      isOverdue: index === 0,
+    })),
   }));
   await page.context().setOffline(true);
   await waitForText(page, /You are offline/);
   await page.context().setOffline(false);
   await waitForText(page, 'No credit orders yet');
   await captureContent(page, 'account-credit-overdue');
+
+  await pressButton(page, 'See all');
+  await waitForText(page, 'Order DH-10490');
+  await captureContent(page, 'account-credit-dues');
 });
 
 test('the team', async ({ page, server, openApp }) => {
@@ -123,10 +141,23 @@ test('the team', async ({ page, server, openApp }) => {
 
   await pressButton(page, 'Invite a colleague');
   await captureContent(page, 'account-team-invite');
+  await pressButton(page, 'Send invitation');
+  await captureState(page, 'account-team-invite-invalid');
+
+  const releaseRequests = await stallRequests(page, '/team/invitations');
   await page.getByLabel('Mobile number').fill('98123 45678');
   await pressButton(page, 'Send invitation');
+  await captureState(page, 'account-team-invite-submitting');
+
+  releaseRequests();
   await waitForText(page, /already in your team/);
   await captureState(page, 'account-team-invite-error');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Discard');
+  await page.context().setOffline(true);
+  await waitForText(page, /Connect to change your team/);
+  await captureState(page, 'account-team-offline');
 });
 
 test('addresses', async ({ page, server, openApp }) => {
@@ -150,6 +181,14 @@ test('addresses', async ({ page, server, openApp }) => {
   await pressButton(page, /^State/);
   await captureState(page, 'addresses-form-state');
   await page.getByRole('radio', { name: 'Maharashtra' }).click();
+
+  await failRequests(page, '/addresses/*');
+  const releaseRequests = await stallRequests(page, '/addresses/*');
+  await pressButton(page, 'Save address');
+  await captureState(page, 'addresses-form-submitting');
+  releaseRequests();
+  await waitForText(page, /Something went wrong/);
+  await captureState(page, 'addresses-form-error');
   await goBack(page);
 
   await pressButton(page, 'Add an address');
@@ -168,6 +207,7 @@ for (const { name, row, path } of [
   { name: 'account-team', row: /^Team/, path: '/team' },
   { name: 'account-credit', row: /^Credit terms/, path: '/credit' },
   { name: 'addresses-list', row: /^Addresses/, path: '/addresses' },
+  { name: 'account-grievance', row: /^Grievance contact/, path: '/grievance-contact' },
 ]) {
   test(`${name} while it loads and after it fails to`, async ({ page, server, openApp }) => {
     await failRequests(page, path);
@@ -178,10 +218,27 @@ for (const { name, row, path } of [
     await captureState(page, `${name}-loading`);
 
     releaseRequests();
-    await waitForText(page, 'This did not load');
+    await waitForText(page, /Something went wrong/);
     await captureState(page, `${name}-error`);
   });
 }
+
+test('the account and the company while they load and after they fail to', async ({ page, server, openApp }) => {
+  await failRequests(page, '/me');
+  const releaseRequests = await stallRequests(page, '/me');
+  await openApp(await server.signUp());
+  await openAccountRow(page);
+  await captureState(page, 'account-buyer-loading');
+  await openLink(page, 'dhuri://company/details');
+  await waitForText(page, 'Company details');
+  await captureState(page, 'account-company-loading');
+
+  releaseRequests();
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'account-company-error');
+  await goBack(page);
+  await captureState(page, 'account-buyer-error');
+});
 
 test('the profile form while it is invalid, saving, refused and offline', async ({ page, server, openApp }) => {
   await openApp(await server.signUp({ userName: 'Anil Rao' }));

@@ -1,5 +1,6 @@
 import { AccountScreen } from '../../screens/account/AccountScreen';
 import { CompanyScreen } from '../../screens/account/CompanyScreen';
+import { CreditDuesScreen } from '../../screens/account/CreditDuesScreen';
 import { CreditStatementScreen } from '../../screens/account/CreditStatementScreen';
 import { DeleteDataScreen } from '../../screens/account/DeleteDataScreen';
 import { GrievanceScreen } from '../../screens/account/GrievanceScreen';
@@ -18,6 +19,7 @@ declare module '../types' {
     AddressForm: { addressId?: string } | undefined;
     Team: undefined;
     CreditStatement: undefined;
+    CreditDues: undefined;
     DeleteData: undefined;
     Grievance: undefined;
     Legal: { document: 'terms' | 'privacy' };
@@ -44,6 +46,7 @@ export const accountRoutes: AreaRoutes = {
     Addresses: AddressesScreen,
     AddressForm: AddressFormScreen,
     CreditStatement: CreditStatementScreen,
+    CreditDues: CreditDuesScreen,
   },
   seller: memberScreens,
 };

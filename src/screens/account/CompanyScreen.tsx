@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { DetailHeader } from '../../components/DetailHeader';
 import { GroupGap } from '../../components/Divider';
 import { Group } from '../../components/Group';
@@ -12,6 +14,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusPill } from '../../components/StatusPill';
+import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -62,12 +65,17 @@ function CompanyDetails({ company }: { company: Schema<'Company'> }): ReactEleme
       {isSeller && (
         <>
           <SectionLabel title={t('company.categories')} />
-          <Group>
-            <ListRow
-              icon="grid-outline"
-              title={company.categories.map(getCategoryName).join('\n') || t('company.noCategories')}
-              subtitle={t('company.categoriesHint')}
-            />
+          <Group isPadded>
+            {company.categories.length > 0 && (
+              <View style={styles.categories}>
+                {company.categories.map((category) => (
+                  <StatusPill key={category} tone="info" label={getCategoryName(category)} />
+                ))}
+              </View>
+            )}
+            <AppText variant="small" color="textSecondary">
+              {t(company.categories.length > 0 ? 'company.categoriesHint' : 'company.noCategories')}
+            </AppText>
           </Group>
         </>
       )}
@@ -100,3 +108,7 @@ export function CompanyScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

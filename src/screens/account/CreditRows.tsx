@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LedgerSummary, type LedgerSummaryProps } from '../../components/LedgerSummary';
+import { Touchable } from '../../components/Touchable';
 import { colors, spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CreditEntry } from '../../hooks/useCreditEntries';
@@ -17,65 +18,90 @@ const ENTRY_ICONS: Record<CreditEntry['kind'], ComponentProps<typeof IconCircle>
   repayment: { icon: 'checkmark', tone: 'success' },
 };
 
+interface CreditRowProps extends LedgerSummaryProps {
+  icon?: ComponentProps<typeof IconCircle>;
+  /** The order that a press opens. A repayment has none. */
+  orderId: string | null;
+  /** A third line, at the full width. */
+  note?: string | null;
+}
+
+function CreditRow({ icon, orderId, note, ...summary }: CreditRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const content = (
+    <>
+      {icon && <IconCircle {...icon} />}
+      <View style={styles.summary}>
+        <LedgerSummary {...summary} />
+        {note ? (
+          <AppText variant="small" color="textSecondary">
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (orderId === null)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable feedback="highlight" onPress={() => navigation.navigate('Order', { orderId })} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
 export function DueRow({ due }: { due: Schema<'CreditDue'> }): ReactElement {
   const { t } = useTranslation('account');
-  const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
-  const { orderId, dueDate, isOverdue } = due;
+  const { dueDate, isOverdue } = due;
 
   return (
-    <ListRow
+    <CreditRow
+      orderId={due.orderId}
       title={t('credit.entries.reservation', { reference: due.reference })}
       subtitle={getTradeName(due.sellerName)}
-      trailing={
-        <View style={styles.amounts}>
-          <AppText variant="strong" isTabular>
-            {formatRupeesExact(due.outstandingPaise)}
-          </AppText>
-          <AppText variant={isOverdue ? 'smallStrong' : 'small'} color={isOverdue ? 'danger' : 'textSecondary'}>
-            {dueDate
-              ? t(isOverdue ? 'credit.wasDue' : 'credit.due', { date: formatDate(dueDate) })
-              : t('credit.notDue')}
-          </AppText>
-        </View>
+      amount={formatRupeesExact(due.outstandingPaise)}
+      amountCaption={
+        dueDate ? t(isOverdue ? 'credit.wasDue' : 'credit.due', { date: formatDate(dueDate) }) : t('credit.notDue')
       }
-      onPress={() => navigation.navigate('Order', { orderId })}
+      amountCaptionColor={isOverdue ? 'danger' : undefined}
     />
   );
 }
 
 export function EntryRow({ entry }: { entry: CreditEntry }): ReactElement {
   const { t } = useTranslation('account');
-  const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
-  const { kind, orderId, reference } = entry;
+  const { kind, reference, sellerName, note, amountPaise } = entry;
   const isDebit = kind === 'reservation';
 
   return (
-    <View style={styles.entry}>
-      <ListRow
-        leading={<IconCircle {...ENTRY_ICONS[kind]} />}
-        title={t(`credit.entries.${kind}`, { reference })}
-        subtitle={[formatDate(entry.at), entry.sellerName ? getTradeName(entry.sellerName) : entry.note]
-          .filter(Boolean)
-          .join(' · ')}
-        trailing={
-          <View style={styles.amounts}>
-            <AppText variant="strong" color={isDebit ? 'text' : 'success'} isTabular>
-              {formatRupeesExact(isDebit ? entry.amountPaise : -entry.amountPaise)}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" isTabular>
-              {t('credit.balance', { amount: formatRupeesExact(entry.balancePaise) })}
-            </AppText>
-          </View>
-        }
-        onPress={orderId ? () => navigation.navigate('Order', { orderId }) : undefined}
-      />
-    </View>
+    <CreditRow
+      icon={ENTRY_ICONS[kind]}
+      orderId={entry.orderId}
+      title={t(`credit.entries.${kind}`, { reference })}
+      subtitle={formatDate(entry.at)}
+      note={sellerName ? getTradeName(sellerName) : note}
+      amount={formatRupeesExact(isDebit ? amountPaise : -amountPaise)}
+      amountColor={isDebit ? 'text' : 'success'}
+      amountCaption={t('credit.balance', { amount: formatRupeesExact(entry.balancePaise) })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  entry: { backgroundColor: colors.surface },
-  amounts: { alignItems: 'flex-end', gap: spacing.xs / 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+  },
+  summary: { flex: 1, gap: spacing.xs / 2 },
 });

@@ -20,7 +20,7 @@ function renderStatement(credit) {
   const api = createApiStub();
   api.get('/credit', credit);
   api.get('/credit/entries', { items: [REPAYMENT], nextCursor: null });
-  return renderScreen(CreditStatementScreen, { api, routes: ['Order', 'TicketCreate'] });
+  return renderScreen(CreditStatementScreen, { api, routes: ['CreditDues', 'Order', 'TicketCreate'] });
 }
 
 test('a repayment appears as a negative amount with its bank reference', async () => {
@@ -37,6 +37,16 @@ test('a due opens its order', async () => {
   await userEvent.press(screen.getByText('No due date yet'));
 
   expect(getCurrentRoute()).toEqual({ name: 'Order', params: { orderId: 'order-2' } });
+});
+
+test('See all opens the full list when there are more than 4 dues', async () => {
+  const dues = Array.from({ length: 5 }, (_, index) => ({ ...CREDIT.dues[0], subOrderId: `sub-order-${index}` }));
+  const { getCurrentRoute } = await renderStatement({ ...CREDIT, dues });
+  await screen.findByText('Repayment');
+
+  await userEvent.press(screen.getByRole('button', { name: 'See all' }));
+
+  expect(getCurrentRoute().name).toBe('CreditDues');
 });
 
 test('a company without credit can ask support for it', async () => {

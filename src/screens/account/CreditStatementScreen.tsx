@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -6,13 +6,13 @@ import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
+import { LedgerSkeleton } from '../../components/LedgerSkeleton';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
-import { DetailSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCredit } from '../../hooks/useCredit';
@@ -20,14 +20,12 @@ import { useCreditEntries } from '../../hooks/useCreditEntries';
 import { CreditCard, type CreditCardProps } from './CreditCard';
 import { DueRow, EntryRow } from './CreditRows';
 
-const COLLAPSED_DUE_COUNT = 4;
+const PREVIEW_DUE_COUNT = 4;
 
 function StatementHeader({ account, dues }: CreditCardProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownDues = isExpanded ? dues : dues.slice(0, COLLAPSED_DUE_COUNT);
-  const expandAction = { label: t('common:actions.seeAll'), onPress: () => setIsExpanded(true) };
+  const seeAllAction = { label: t('common:actions.seeAll'), onPress: () => navigation.navigate('CreditDues') };
 
   return (
     <>
@@ -37,9 +35,9 @@ function StatementHeader({ account, dues }: CreditCardProps): ReactElement {
       </AppText>
       {dues.length > 0 && (
         <>
-          <SectionLabel title={t('credit.dues')} action={shownDues.length < dues.length ? expandAction : undefined} />
+          <SectionLabel title={t('credit.dues')} action={dues.length > PREVIEW_DUE_COUNT ? seeAllAction : undefined} />
           <Group hasDividers>
-            {shownDues.map((due) => (
+            {dues.slice(0, PREVIEW_DUE_COUNT).map((due) => (
               <DueRow key={due.subOrderId} due={due} />
             ))}
             <ListRow
@@ -86,7 +84,7 @@ export function CreditStatementScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('credit.title')} />} dataUpdatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+      <QueryContent query={query} skeleton={<LedgerSkeleton />}>
         {({ account, dues }) =>
           account ? (
             <Statement account={account} dues={dues} onRefresh={query.refetch} />

@@ -1,14 +1,12 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Group } from '../../components/Group';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
 import { SectionLabel } from '../../components/SectionLabel';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useGrievanceContact } from '../../hooks/usePrivacy';
+import { QueryRow } from './QueryRow';
 
 export function GrievanceContact(): ReactElement {
   const { t } = useTranslation('account');
@@ -27,18 +25,16 @@ export function GrievanceContact(): ReactElement {
   return (
     <>
       <SectionLabel title={t('grievance.officer')} />
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryRow query={query}>
         {({ name, email }) => (
-          <Group>
-            <ListRow
-              leading={<IconCircle icon="mail-outline" />}
-              title={name}
-              subtitle={email}
-              onPress={() => composeEmail(email)}
-            />
-          </Group>
+          <ListRow
+            leading={<IconCircle icon="mail-outline" />}
+            title={name}
+            subtitle={email}
+            onPress={() => composeEmail(email)}
+          />
         )}
-      </QueryContent>
+      </QueryRow>
     </>
   );
 }

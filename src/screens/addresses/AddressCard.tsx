@@ -27,32 +27,35 @@ export function AddressCard({ address, isDefault, canDelete }: AddressCardProps)
 
   return (
     <Group style={styles.card}>
-      <View accessible style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="heading" style={styles.title}>
+      <View style={styles.topRow}>
+        <View accessible style={styles.titleLine}>
+          <AppText variant="heading" numberOfLines={2} style={styles.title}>
             {label}
           </AppText>
           {isDefault && <StatusPill tone="info" label={t('default')} />}
         </View>
+        <IconButton
+          icon="create-outline"
+          color="primary"
+          label={t('edit', { label })}
+          onPress={() => navigation.navigate('AddressForm', { addressId: id })}
+        />
+        {canDelete && <DeleteAddressButton address={address} />}
+      </View>
+      <View accessible style={styles.texts}>
         <AppText>{`${line1}\n${city} ${pincode}, ${getStateName(stateCode)}`}</AppText>
         <AppText variant="small" color="textSecondary">
           {contact || t('noContact')}
         </AppText>
       </View>
-      <IconButton
-        icon="create-outline"
-        color="primary"
-        label={t('edit', { label })}
-        onPress={() => navigation.navigate('AddressForm', { addressId: id })}
-      />
-      {canDelete && <DeleteAddressButton address={address} />}
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.xs },
-  texts: { flex: 1, gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.lg },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  card: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  topRow: { flexDirection: 'row', alignItems: 'center' },
+  titleLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   title: { flexShrink: 1 },
+  texts: { gap: spacing.xs, paddingRight: spacing.sm },
 });

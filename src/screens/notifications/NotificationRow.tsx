@@ -37,16 +37,14 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           <AppText variant={isRead ? 'bodyMedium' : 'strong'} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant={isRead ? 'caption' : 'captionStrong'} color={isRead ? 'textSecondary' : 'primary'}>
-            {time}
-          </AppText>
-        </View>
-        <View style={styles.bodyLine}>
-          <AppText variant="small" color={isRead ? 'textSecondary' : 'text'} style={styles.title}>
-            {body}
-          </AppText>
           {!isRead && <View style={styles.unreadDot} />}
         </View>
+        <AppText variant="small" color={isRead ? 'textSecondary' : 'text'}>
+          {body}
+        </AppText>
+        <AppText variant={isRead ? 'caption' : 'captionStrong'} color={isRead ? 'textSecondary' : 'primary'}>
+          {time}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -61,14 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, gap: spacing.xs / 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  bodyLine: { flexDirection: 'row', gap: spacing.md },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  unreadDot: {
-    width: spacing.sm,
-    height: spacing.sm,
-    marginTop: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-  },
+  unreadDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.full, backgroundColor: colors.primary },
 });

@@ -1,6 +1,7 @@
 import { formatRupeesExact, getTradeName } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
@@ -73,6 +74,7 @@ export function InvoiceMonthScreen({ route, navigation }: RouteProps<'InvoiceMon
             <>
               <PeriodSummary periodName={monthName} totals={totals} />
               <SectionLabel title={t('shipments')} />
+              <Divider />
             </>
           )
         }

@@ -6,11 +6,11 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
 import { Header } from '../../components/Header';
+import { LedgerSkeleton } from '../../components/LedgerSkeleton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
-import { DetailSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useInvoiceMonths } from '../../hooks/useInvoices';
@@ -76,7 +76,7 @@ export function InvoicesScreen(): ReactElement {
       }
       dataUpdatedAt={query.dataUpdatedAt}
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+      <QueryContent query={query} skeleton={<LedgerSkeleton />}>
         {() => (
           <ScrollContent onRefresh={query.refetch}>
             {financialYear ? (
