@@ -52,7 +52,7 @@ test("acceptance 9: shipping with an AWB shows in the buyer's timeline, and the 
   await getButton(sellerPage, 'Confirm shipment').click();
 
   await expect(getReachedStep(buyerPage, 'Shipped')).toBeVisible();
-  await expect(buyerPage.getByText(`${SHIPMENT.courier} · AWB ${SHIPMENT.awb}`)).toBeVisible();
+  await expect(buyerPage.getByRole('button', { name: `${SHIPMENT.courier} · AWB ${SHIPMENT.awb}` })).toBeVisible();
 
   await submitInvoice(sellerPage, 'YT/2041');
   await getButton(sellerPage, 'Mark delivered').click();

@@ -10,6 +10,7 @@ import {
   scrollToEnd,
   uploadInvoice,
 } from '../support/fulfilment';
+import { createLongOrder, serveLongMonth } from '../support/longLists';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { getButton } from '../support/signInSteps';
@@ -108,6 +109,23 @@ test('order detail while loading, after an error and with hard data', async ({ p
   await captureState(page, 'order-report-overdue');
 });
 
+test('a shipment of 200 lines', async ({ page, server, openApp }) => {
+  const { buyer, orderId } = await createLongOrder(page, server);
+  await openApp(buyer, { link: `dhuri://orders/${orderId}` });
+  await scrollToEnd(page.getByText(/^Sold by/));
+  await captureContent(page, 'order-detail-200-lines');
+
+  await getButton(page, 'See all 200 items').click();
+  await expect(page.getByText('Item 1 of 200')).toBeVisible();
+  await captureContent(page, 'order-lines');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Report problem').click();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/Your draft is saved/)).toBeVisible();
+  await captureState(page, 'order-report-200-lines-offline');
+});
+
 test('order detail before payment', async ({ page, server, openApp }) => {
   const buyer = await server.signIn(TEST_LOGINS.buyer);
   const order = await createUnpaidOrder(buyer, { 'YAM-EM-002': 10, 'SAH-SH-001': 12 });
@@ -145,7 +163,10 @@ test('report problem and claim', async ({ page, server, openApp }) => {
   await chooseFile(page, 'Choose from photos', PHOTO_PATH);
   await expect(page.getByText(/^Uploaded/)).toBeVisible();
   const stopFailing = await failRequests(page, '/sub-orders/*/claims', { status: 409, code: 'claim_period_over' });
+  const releaseRequests = await stallRequests(page, '/sub-orders/*/claims');
   await getButton(page, 'Send report').click();
+  await captureState(page, 'order-report-submitting');
+  releaseRequests();
   await expect(page.getByText(/More than 7 days/)).toBeVisible();
   await captureState(page, 'order-report-error');
 
@@ -153,6 +174,12 @@ test('report problem and claim', async ({ page, server, openApp }) => {
   await getButton(page, 'Send report').click();
   await expect(page.getByText(/Dhuri is reviewing/)).toBeVisible();
   await captureContent(page, 'order-claim');
+
+  await getButton(page, 'View the order').click();
+  await getButton(page, 'Report problem').first().click();
+  await expect(page.getByText('We are already looking into this')).toBeVisible();
+  await captureState(page, 'order-report-already-open');
+  await getButton(page, 'View the claim').click();
 
   await server.runOperatorCommand(
     'claims',
@@ -220,6 +247,39 @@ test('GST reports', async ({ page, server, openApp }) => {
   await page.context().setOffline(true);
   await expect(page.getByText('Reconnect to download the ZIP')).toBeVisible();
   await captureContent(page, 'reports-offline-hard-data');
+});
+
+test('a month of 3,000 invoices, and while it loads, after an error and when empty', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await serveLongMonth(page);
+  const stopFailing = await failRequests(page, '/invoices');
+  const releaseRequests = await stallRequests(page, '/invoices');
+  await openApp(await server.signUp());
+  await openReports(page);
+  await page.getByRole('button', { name: /^Mar 2026/ }).click();
+  await captureState(page, 'reports-month-loading');
+
+  releaseRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'reports-month-error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText(/^YT\/1001/)).toBeVisible();
+  await captureContent(page, 'reports-month-3000-invoices');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You are offline/).last()).toBeVisible();
+  await captureState(page, 'reports-month-offline');
+
+  await editResponses(page, '/invoices/months', () => ({ items: [] }));
+  await editResponses(page, '/invoices', () => ({ items: [], nextCursor: null }));
+  await page.context().setOffline(false);
+  await expect(page.getByText('No invoices in this month')).toBeVisible();
+  await captureState(page, 'reports-month-empty');
 });
 
 test('GST reports after an error and without invoices', async ({ page, server, openApp }) => {

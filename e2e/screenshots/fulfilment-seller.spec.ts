@@ -9,6 +9,7 @@ import {
   SHIPMENT,
   uploadInvoice,
 } from '../support/fulfilment';
+import { createLongOrder } from '../support/longLists';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { getButton } from '../support/signInSteps';
@@ -91,6 +92,9 @@ test('seller order from placed to delivered', async ({ page, server, openApp }) 
   releaseShipment();
 
   await getButton(page, 'Add update').click();
+  await getButton(page, 'Send update').click();
+  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await captureState(page, 'seller-order-update-sheet-invalid');
   await getButton(page, 'Out for delivery').click();
   await captureContent(page, 'seller-order-update-sheet');
   await getButton(page, 'Send update').click();
@@ -100,6 +104,42 @@ test('seller order from placed to delivered', async ({ page, server, openApp }) 
   await getButton(page, 'Yes, delivered').click();
   await expect(page.getByText('Marked as delivered')).toBeVisible();
   await captureState(page, 'seller-order-delivered');
+});
+
+test('rejecting an order', async ({ page, server, openApp }) => {
+  const order = await createPaidOrder(server, await server.signUp(), { 'YAM-EM-002': 10 });
+  await openApp(await server.signIn(TEST_LOGINS.seller), { link: `dhuri://seller-orders/${order.subOrders[0].id}` });
+  await getButton(page, 'Reject').click();
+  await getButton(page, 'Reject order').click();
+  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await captureState(page, 'seller-order-reject-sheet-invalid');
+
+  const stopFailing = await failRequests(page, '/seller-orders/*/reject');
+  await getButton(page, 'Out of stock').click();
+  await getButton(page, 'Reject order').click();
+  await expect(page.getByText(/Something went wrong/)).toBeVisible();
+  await captureState(page, 'seller-order-reject-sheet-error');
+
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Reject order')).toBeDisabled();
+  await captureState(page, 'seller-order-reject-sheet-offline');
+
+  await stopFailing();
+  await page.context().setOffline(false);
+  await getButton(page, 'Reject order').click();
+  await expect(page.getByText('Rejected by seller')).toBeVisible();
+  await captureState(page, 'seller-order-rejected');
+});
+
+test('an order of 200 lines', async ({ page, server, openApp }) => {
+  const { seller, subOrderId } = await createLongOrder(page, server);
+  await openApp(seller, { link: `dhuri://seller-orders/${subOrderId}` });
+  await scrollToEnd(page.getByText('Total', { exact: true }));
+  await captureState(page, 'seller-order-200-lines');
+
+  await getButton(page, 'See all 200 items').click();
+  await expect(page.getByText('Item 1 of 200')).toBeVisible();
+  await captureContent(page, 'seller-order-lines');
 });
 
 test('seller invoice upload', async ({ page, server, openApp }) => {
@@ -148,10 +188,20 @@ test('seller invoice upload', async ({ page, server, openApp }) => {
   await expect(page.getByText('Reported problems')).toBeVisible();
   await captureContent(page, 'seller-order-with-invoices-and-claim');
 
+  const stopFailing = await failRequests(page, '/claims/*');
   const releaseClaim = await stallRequests(page, '/claims/*');
   await page.getByRole('button', { name: 'Wrong item' }).click();
   await captureState(page, 'seller-claim-loading');
   releaseClaim();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'seller-claim-error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
   await expect(page.getByText("The buyer's report")).toBeVisible();
   await captureState(page, 'seller-claim');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You are offline/).last()).toBeVisible();
+  await captureState(page, 'seller-claim-offline');
 });

@@ -15,7 +15,7 @@ export function ClaimRow({ claim }: { claim: Schema<'ClaimSummary'> }): ReactEle
     <ListRow
       icon="shield-checkmark-outline"
       title={t(`claim.reason.${claim.reason}`)}
-      subtitle={t('claim.rowSubtitle', { reference: claim.reference, date: formatDate(claim.createdAt) })}
+      subtitle={`${claim.reference} · ${formatDate(claim.createdAt)}`}
       trailing={<ClaimStatusPill status={claim.status} />}
       onPress={() => navigation.navigate('Claim', { claimId: claim.id })}
     />

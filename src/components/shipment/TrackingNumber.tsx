@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useCopyText } from '../../hooks/useCopyText';
 import { AppText } from '../AppText';
@@ -19,9 +19,14 @@ export function TrackingNumber({ courier, awb }: { courier: string | null; awb: 
       onPress={() => copyText(awb, t('awb.name'))}
       style={styles.box}
     >
-      <AppText variant="small" color="textSecondary" style={styles.text}>
-        {t('awb.prefix', { courier })} <AppText variant="smallStrong">{awb}</AppText>
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="small" color="textSecondary">
+          {courier}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          AWB <AppText variant="smallStrong">{awb}</AppText>
+        </AppText>
+      </View>
       <Icon name="copy-outline" color="primary" size={sizes.iconMedium} />
     </Touchable>
   );
@@ -38,5 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.imageFill,
   },
-  text: { flex: 1 },
+  // A number that does not fit beside the courier moves to the next line in one piece.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

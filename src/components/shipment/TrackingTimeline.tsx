@@ -2,7 +2,7 @@ import type { SubOrderStatus } from '@dhuri/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
 import { AppText } from '../AppText';
@@ -34,7 +34,19 @@ function createSteps(events: TrackingEvent[]): Step[] {
   return [...steps, ...upcomingStatuses.map((status): Step => ({ status, state: 'upcoming' }))];
 }
 
-function StepRow({ step, nextStep }: { step: Step; nextStep: Step | undefined }): ReactElement {
+/** The part of the vertical line that leads to `step`. Without a step it only takes up its space. */
+function RailSegment({ step }: { step: Step | undefined }): ReactElement {
+  return <View style={[styles.segment, step && (step.at ? styles.travelledSegment : styles.upcomingSegment)]} />;
+}
+
+interface StepRowProps {
+  step: Step;
+  isFirst: boolean;
+  nextStep: Step | undefined;
+}
+
+/** The marker sits between two segments, which keeps it centred on the label at any font scale. */
+function StepRow({ step, isFirst, nextStep }: StepRowProps): ReactElement {
   const { t } = useTranslation('orders');
   const { formatDateTime } = useFormatters();
   const { status, state, note, at } = step;
@@ -46,16 +58,16 @@ function StepRow({ step, nextStep }: { step: Step; nextStep: Step | undefined })
       accessible
       role="listitem"
       aria-label={[label, time ?? t('timeline.upcoming'), note].filter(Boolean).join(', ')}
-      style={styles.step}
     >
-      <View style={styles.rail}>
-        <View style={[styles.marker, styles[state]]}>
-          {state === 'done' && <Icon name="checkmark" color="textInverse" size={MARKER_ICON_SIZE} />}
-          {state === 'ended' && <Icon name="close" color="textInverse" size={MARKER_ICON_SIZE} />}
+      <View style={styles.row}>
+        <View style={styles.rail}>
+          <RailSegment step={isFirst ? undefined : step} />
+          <View style={[styles.marker, styles[state]]}>
+            {state === 'done' && <Icon name="checkmark" color="textInverse" size={MARKER_ICON_SIZE} />}
+            {state === 'ended' && <Icon name="close" color="textInverse" size={MARKER_ICON_SIZE} />}
+          </View>
+          <RailSegment step={nextStep} />
         </View>
-        {nextStep && <View style={[styles.line, nextStep.at !== undefined && styles.travelledLine]} />}
-      </View>
-      <View style={[styles.texts, nextStep && styles.spaced]}>
         <View style={styles.titleRow}>
           <AppText variant="bodyMedium" color={at ? 'text' : 'textSecondary'}>
             {label}
@@ -66,11 +78,18 @@ function StepRow({ step, nextStep }: { step: Step; nextStep: Step | undefined })
             </AppText>
           ) : null}
         </View>
-        {note ? (
-          <AppText variant="small" color="textSecondary">
-            {note}
-          </AppText>
-        ) : null}
+      </View>
+      <View style={styles.row}>
+        <View style={styles.rail}>
+          <RailSegment step={nextStep} />
+        </View>
+        <View style={[styles.note, nextStep && styles.spaced]}>
+          {note ? (
+            <AppText variant="small" color="textSecondary">
+              {note}
+            </AppText>
+          ) : null}
+        </View>
       </View>
     </View>
   );
@@ -82,15 +101,15 @@ export function TrackingTimeline({ events }: { events: TrackingEvent[] }): React
   return (
     <View role="list" aria-label={t('timeline.label')}>
       {steps.map((step, index) => (
-        <StepRow key={index} step={step} nextStep={steps[index + 1]} />
+        <StepRow key={index} step={step} isFirst={index === 0} nextStep={steps[index + 1]} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center', paddingTop: (typography.bodyMedium.lineHeight - MARKER_SIZE) / 2 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  rail: { width: MARKER_SIZE, alignItems: 'center' },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -102,11 +121,13 @@ const styles = StyleSheet.create({
   current: { borderWidth: CURRENT_RING_WIDTH, borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.infoFill}` },
   upcoming: { borderWidth: sizes.borderSelected, borderColor: colors.inputBorder },
   ended: { backgroundColor: colors.danger },
-  line: { flex: 1, width: sizes.borderSelected, marginTop: sizes.borderSelected, backgroundColor: colors.hairline },
-  travelledLine: { backgroundColor: colors.primary },
-  texts: { flex: 1 },
+  segment: { flex: 1, width: sizes.borderSelected },
+  travelledSegment: { backgroundColor: colors.primary },
+  upcomingSegment: { backgroundColor: colors.hairline },
+  note: { flex: 1 },
   spaced: { paddingBottom: spacing.md },
   titleRow: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

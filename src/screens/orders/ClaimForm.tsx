@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { RadioCard } from '../../components/RadioCard';
+import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../constants/theme';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -29,13 +30,14 @@ interface ClaimValues {
 
 interface ClaimFormProps {
   header: ReactNode;
+  orderId: string;
   subOrder: Schema<'SubOrder'>;
   allowedReasons: readonly ClaimReason[];
 }
 
 const claimSchema = object({ reason: choiceSchema, description: createTextSchema({ maxLength: MAX_MESSAGE_LENGTH }) });
 
-export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps): ReactElement {
+export function ClaimForm({ header, orderId, subOrder, allowedReasons }: ClaimFormProps): ReactElement {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const { haptics } = useDeviceServices();
@@ -74,6 +76,14 @@ export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps):
       isDraftSaved
     >
       <ShipmentSummary subOrder={subOrder} />
+      {subOrder.lines.length > 1 && (
+        <View style={styles.linesLink}>
+          <TextButton
+            label={t('lines.seeAll', { lineCount: subOrder.lines.length })}
+            onPress={() => navigation.navigate('ShipmentLines', { orderId, subOrderId: subOrder.id })}
+          />
+        </View>
+      )}
       <Field label={t('report.reason')} error={form.touched.reason ? form.errors.reason : undefined}>
         <View role="radiogroup" aria-label={t('report.reason')} style={styles.reasons}>
           {CLAIM_REASONS.map((reason) => {
@@ -103,5 +113,6 @@ export function ClaimForm({ header, subOrder, allowedReasons }: ClaimFormProps):
 }
 
 const styles = StyleSheet.create({
+  linesLink: { alignItems: 'flex-start', marginTop: -spacing.sm },
   reasons: { gap: spacing.sm },
 });

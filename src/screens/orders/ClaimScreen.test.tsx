@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createApiStub } from '../../../test/apiStub';
 import { CLAIM, ORDERED_AT } from '../../../test/fixtures/shipments';
 import { renderScreen } from '../../../test/render';
@@ -22,4 +23,22 @@ test.each([
 
   expect(await screen.findByText('Damaged in transit')).toBeOnTheScreen();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  [BUYER, { name: 'Order', params: { orderId: 'order-1' } }],
+  [SELLER, { name: 'SellerOrder', params: { subOrderId: 'sub-order-1' } }],
+])("opens the reader's own view of the order (%#)", async (user, expectedRoute) => {
+  const api = createApiStub();
+  api.get('/claims/{id}', CLAIM);
+  const { getCurrentRoute } = await renderScreen(ClaimScreen, {
+    api,
+    user,
+    params: { claimId: CLAIM.id },
+    routes: ['Order', 'SellerOrder'],
+  });
+
+  await pressButton('View the order');
+
+  expect(getCurrentRoute()).toEqual(expectedRoute);
 });

@@ -29,6 +29,11 @@ function ClaimContent({ claim }: { claim: Schema<'Claim'> }): ReactElement {
   const role = useSession().user?.role === 'seller' ? 'seller' : 'buyer';
   const otherParty = getTradeName(role === 'seller' ? claim.buyerName : claim.sellerName);
 
+  function openOrder(): void {
+    if (role === 'buyer') navigation.navigate('Order', { orderId: claim.orderId }, { pop: true });
+    else navigation.navigate('SellerOrder', { subOrderId: claim.subOrderId }, { pop: true });
+  }
+
   function contactSupport(): void {
     const message = t('claim.supportMessage', { reference: claim.reference, orderReference: claim.orderReference });
     navigation.navigate('TicketCreate', {
@@ -58,8 +63,8 @@ function ClaimContent({ claim }: { claim: Schema<'Claim'> }): ReactElement {
                 message={t(`claim.refund.${role}`, { amount: formatRupees(claim.refundPaise) })}
               />
             )}
-            <AppText variant="caption" color="textSecondary">
-              {formatDateTime(claim.closedAt)}
+            <AppText variant="small" color="textSecondary">
+              {t('claim.decidedAt', { time: formatDateTime(claim.closedAt) })}
             </AppText>
           </Group>
         </>
@@ -70,7 +75,8 @@ function ClaimContent({ claim }: { claim: Schema<'Claim'> }): ReactElement {
         <AttachmentList attachments={claim.photos} />
       </Group>
       <GroupGap />
-      <Group>
+      <Group hasDividers>
+        <ListRow icon="cube-outline" title={t('claim.viewOrder')} onPress={openOrder} />
         <ListRow icon="headset-outline" title={t('claim.askSupport')} onPress={contactSupport} />
       </Group>
     </>

@@ -9,6 +9,7 @@ import {
   ORDER_LINE,
   ORDERED_AT,
 } from '../../../test/fixtures/shipments';
+import { COMPANY } from '../../../test/me';
 import { getLatestSocket } from '../../../test/mocks/socketIoClient';
 import { renderScreen } from '../../../test/render';
 import { OrderScreen } from './OrderScreen';
@@ -21,7 +22,7 @@ function renderOrder(subOrder, orderOverrides?) {
   return renderScreen(OrderScreen, {
     api,
     params: { orderId: 'order-1' },
-    routes: ['BuyAgain', 'Claim', 'TicketCreate'],
+    routes: ['BuyAgain', 'Claim', 'ShipmentLines', 'TicketCreate'],
   });
 }
 
@@ -125,13 +126,27 @@ test('offers Retry, and no tracking, while the payment is pending', async () => 
   expect(screen.queryByText(/Arrives by/)).toBeNull();
 });
 
-test('shows the lines of a long shipment a batch at a time', async () => {
+test('shows only the first 5 lines of a long shipment', async () => {
   await renderOrder(createSubOrder('placed', { lines: Array(200).fill(ORDER_LINE) }));
+
   expect(await screen.findAllByText(ORDER_LINE.name)).toHaveLength(5);
+});
 
-  await pressButton('Show more items (195 left)');
+test('opens the full list of a long shipment', async () => {
+  const { getCurrentRoute } = await renderOrder(createSubOrder('placed', { lines: Array(200).fill(ORDER_LINE) }));
 
-  expect(screen.getAllByText(ORDER_LINE.name)).toHaveLength(30);
+  await pressButton('See all 200 items');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'ShipmentLines',
+    params: { orderId: 'order-1', subOrderId: 'sub-order-1' },
+  });
+});
+
+test('omits the GSTIN of a seller whose details were erased', async () => {
+  await renderOrder(createSubOrder('placed', { seller: { ...COMPANY, legalName: 'Deleted company', gstin: '' } }));
+
+  expect(await screen.findByText('Sold by Deleted company')).toBeOnTheScreen();
 });
 
 test('names a deleted colleague as "Deleted user"', async () => {

@@ -79,7 +79,9 @@ export function ReportProblemScreen({ route }: RouteProps<'ReportProblem'>): Rea
   const deliveredAt = subOrder.deliveredAt === null ? null : new Date(subOrder.deliveredAt);
   const hasOpenClaim = findOpenClaim(subOrder) !== undefined;
   const eligibility = getClaimEligibility({ ...subOrder, deliveredAt, hasOpenClaim }, new Date());
-  if (eligibility.ok) return <ClaimForm header={header} subOrder={subOrder} allowedReasons={eligibility.reasons} />;
+  if (eligibility.ok) {
+    return <ClaimForm header={header} orderId={orderId} subOrder={subOrder} allowedReasons={eligibility.reasons} />;
+  }
 
   return (
     <Screen header={header} background="surface" dataUpdatedAt={query.dataUpdatedAt}>

@@ -4,34 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
-import { LineList, LineSummary, type OrderLine } from '../../components/shipment/LineList';
+import { LinePreview } from '../../components/shipment/LinePreview';
 import { TotalsBreakdown } from '../../components/TotalsBreakdown';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Schema } from '../../services/api/types';
+import { ProductLine } from './ProductLine';
 
 interface ShipmentItemsProps {
+  order: Schema<'Order'>;
   subOrder: Schema<'SubOrder'>;
-  deliveryStateCode: string;
-  isInitiallyExpanded: boolean;
 }
 
-/** A line from a quote has no product to open. */
-function ProductLine({ line }: { line: OrderLine }): ReactElement {
-  const navigation = useAppNavigation();
-  const { productId } = line;
-  if (productId === null) return <LineSummary line={line} />;
-  return (
-    <Touchable onPress={() => navigation.navigate('Product', { productId })}>
-      <LineSummary line={line} />
-    </Touchable>
-  );
-}
-
-export function ShipmentItems({ subOrder, deliveryStateCode, isInitiallyExpanded }: ShipmentItemsProps): ReactElement {
+export function ShipmentItems({ order, subOrder }: ShipmentItemsProps): ReactElement {
   const { t } = useTranslation('orders');
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const navigation = useAppNavigation();
+  const [isExpanded, setIsExpanded] = useState(order.subOrders.length === 1);
+  const { legalName, gstin } = subOrder.seller;
 
   return (
     <View>
@@ -48,11 +38,20 @@ export function ShipmentItems({ subOrder, deliveryStateCode, isInitiallyExpanded
       </Touchable>
       {isExpanded && (
         <View style={styles.content}>
-          <LineList lines={subOrder.lines} renderLine={(line) => <ProductLine line={line} />} />
+          <LinePreview
+            lines={subOrder.lines}
+            renderLine={(line) => <ProductLine line={line} />}
+            onSeeAll={() => navigation.navigate('ShipmentLines', { orderId: order.id, subOrderId: subOrder.id })}
+          />
           <Divider />
-          <TotalsBreakdown totals={subOrder} lines={subOrder.lines} deliveryStateCode={deliveryStateCode} />
+          <TotalsBreakdown
+            totals={subOrder}
+            lines={subOrder.lines}
+            deliveryStateCode={order.deliveryAddress.stateCode}
+          />
           <AppText variant="caption" color="textSecondary">
-            {t('shipment.soldBy', { legalName: subOrder.seller.legalName, gstin: subOrder.seller.gstin })}
+            {t('shipment.soldBy', { legalName })}
+            {gstin ? `\nGSTIN ${gstin}` : null}
           </AppText>
         </View>
       )}

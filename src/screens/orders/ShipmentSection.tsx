@@ -58,11 +58,7 @@ export function ShipmentSection({ order, subOrder, position }: ShipmentSectionPr
         {subOrder.claims.map((claim) => (
           <ClaimRow key={claim.id} claim={claim} />
         ))}
-        <ShipmentItems
-          subOrder={subOrder}
-          deliveryStateCode={order.deliveryAddress.stateCode}
-          isInitiallyExpanded={shipmentCount === 1}
-        />
+        <ShipmentItems order={order} subOrder={subOrder} />
       </Group>
     </View>
   );

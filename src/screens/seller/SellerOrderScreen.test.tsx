@@ -119,6 +119,12 @@ test.each([
   expect(device.clipboard.copyText).toHaveBeenCalledWith(expectedText);
 });
 
+test('shows no invoice values before acceptance', async () => {
+  await renderOrder('placed');
+
+  expect(screen.queryByRole('button', { name: /^Copy HSN/ })).toBeNull();
+});
+
 test('offers no invoice upload before acceptance', async () => {
   await renderOrder('placed');
 

@@ -19,11 +19,12 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { ClaimRow } from '../../components/shipment/ClaimRow';
-import { LineList } from '../../components/shipment/LineList';
+import { LinePreview } from '../../components/shipment/LinePreview';
 import { TrackingNumber } from '../../components/shipment/TrackingNumber';
 import { TrackingTimeline } from '../../components/shipment/TrackingTimeline';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { TotalsBreakdown } from '../../components/TotalsBreakdown';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSellerOrder, type SellerOrder } from '../../hooks/useSellerOrders';
 import type { RouteProps } from '../../navigation/types';
@@ -37,6 +38,7 @@ import { SellerStatusPill } from './SellerStatusPill';
 function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
   const { t } = useTranslation('seller');
   const { formatWeekdayDate } = useFormatters();
+  const navigation = useAppNavigation();
   const isUnshipped = order.status === 'placed' || order.status === 'accepted';
   const tracking = (
     <>
@@ -82,7 +84,11 @@ function SellerOrderContent({ order }: { order: SellerOrder }): ReactElement {
       {!isUnshipped && tracking}
       <SectionLabel title={t('order.items', { count: order.lines.length })} />
       <Group isPadded>
-        <LineList lines={order.lines} renderLine={(line) => <InvoiceLine line={line} order={order} />} />
+        <LinePreview
+          lines={order.lines}
+          renderLine={(line) => <InvoiceLine line={line} order={order} />}
+          onSeeAll={() => navigation.navigate('SellerOrderLines', { subOrderId: order.id })}
+        />
         <Divider />
         <TotalsBreakdown totals={order} lines={order.lines} deliveryStateCode={order.deliveryAddress.stateCode} />
       </Group>

@@ -1,6 +1,6 @@
 import { formatPhone, formatRupeesExact, formatWholeNumber, getStateTaxName, STATE_NAMES } from '@dhuri/domain';
 import type { TFunction } from 'i18next';
-import type { OrderLine } from '../../components/shipment/LineList';
+import type { OrderLine } from '../../components/shipment/LineSummary';
 import type { SellerOrder } from '../../hooks/useSellerOrders';
 import type { Schema } from '../../services/api/types';
 
