@@ -86,6 +86,15 @@ test("a seller's account", async ({ page, server, openApp }) => {
 
   await pressButton(page, /Yamunika/);
   await captureContent(page, 'account-company-seller');
+
+  await editResponses(page, '/me', (me) => ({ ...me, company: { ...me.company, categories: [] } }));
+  await page.context().setOffline(true);
+  await waitForText(page, /You are offline/);
+  await captureState(page, 'account-company-offline');
+
+  await page.context().setOffline(false);
+  await waitForText(page, /has not set your categories/);
+  await captureContent(page, 'account-company-no-categories');
 });
 
 test('a long name, no credit, and overdue credit in crores', async ({ page, server, openApp }) => {

@@ -2,7 +2,7 @@ import { MAX_LINE_COUNT } from '@dhuri/domain';
 import { PAGE_SIZE } from '../../server/src/db/paging';
 import { TEST_LOGINS } from './fixtures';
 import { advanceSubOrder, createPaidOrder, LONG_NAME } from './fulfilment';
-import { editResponses } from './network';
+import { respondWithJson } from './network';
 
 const INVOICE_COUNT = 3000;
 const FIRST_INVOICE_NUMBER = 1001;
@@ -20,8 +20,9 @@ export async function createLongOrder(page, server) {
   const order = await createPaidOrder(server, buyer, { 'YAM-EM-001': 4, 'YAM-EM-002': 10, 'YAM-TI-001': 2 });
   const subOrderId = order.subOrders[0].id;
   await advanceSubOrder(seller, subOrderId, ['accept', 'ship', 'deliver']);
-  await editResponses(page, '/orders/*', (body) => ({ ...body, subOrders: body.subOrders.map(repeatLines) }));
-  await editResponses(page, '/seller-orders/*', repeatLines);
+  const buyerOrder = await buyer.get(`/orders/${order.id}`);
+  await respondWithJson(page, '/orders/*', 200, { ...buyerOrder, subOrders: buyerOrder.subOrders.map(repeatLines) });
+  await respondWithJson(page, '/seller-orders/*', 200, repeatLines(await seller.get(`/seller-orders/${subOrderId}`)));
   return { buyer, seller, orderId: order.id, subOrderId };
 }
 
@@ -34,7 +35,7 @@ export async function serveLongMonth(page) {
     totalPaise: INVOICE_COUNT * INVOICE_TOTALS.totalPaise,
     taxPaise: INVOICE_COUNT * INVOICE_TOTALS.taxPaise,
   };
-  await editResponses(page, '/invoices/months', () => ({ items: [month] }));
+  await respondWithJson(page, '/invoices/months', 200, { items: [month] });
   await page.route(/\/invoices\?/, (route) => {
     const offset = Number(new URL(route.request().url()).searchParams.get('cursor'));
     const items = Array.from({ length: PAGE_SIZE }, (_, index) => ({

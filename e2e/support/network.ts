@@ -14,7 +14,7 @@ export async function stallRequests(page, path) {
   return releaseRequests;
 }
 
-function respondWithJson(page, path, status, json) {
+export function respondWithJson(page, path, status, json) {
   return interceptRequests(page, path, (route) =>
     route.fulfill({ status, json, headers: { 'access-control-allow-origin': '*' } }),
   );

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { DetailHeader } from '../../components/DetailHeader';
 import { GroupGap } from '../../components/Divider';
 import { Group } from '../../components/Group';
@@ -14,18 +12,18 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusPill } from '../../components/StatusPill';
-import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
 import type { Schema } from '../../services/api/types';
+import { SellerCategories } from './SellerCategories';
 
 function CompanyDetails({ company }: { company: Schema<'Company'> }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const copyText = useCopyText();
-  const { getStateName, getCategoryName } = useFormatters();
+  const { getStateName } = useFormatters();
   const { line1, city, pincode, stateCode } = company.billingAddress;
   const isSeller = company.kind === 'seller';
 
@@ -62,23 +60,7 @@ function CompanyDetails({ company }: { company: Schema<'Company'> }): ReactEleme
       <Group>
         <ListRow icon="location-outline" title={line1} subtitle={`${city} ${pincode}, ${getStateName(stateCode)}`} />
       </Group>
-      {isSeller && (
-        <>
-          <SectionLabel title={t('company.categories')} />
-          <Group isPadded>
-            {company.categories.length > 0 && (
-              <View style={styles.categories}>
-                {company.categories.map((category) => (
-                  <StatusPill key={category} tone="info" label={getCategoryName(category)} />
-                ))}
-              </View>
-            )}
-            <AppText variant="small" color="textSecondary">
-              {t(company.categories.length > 0 ? 'company.categoriesHint' : 'company.noCategories')}
-            </AppText>
-          </Group>
-        </>
-      )}
+      {isSeller && <SellerCategories categories={company.categories} />}
       <GroupGap />
       <Group>
         <ListRow
@@ -108,7 +90,3 @@ export function CompanyScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
