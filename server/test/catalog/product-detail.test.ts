@@ -59,4 +59,15 @@ describe('related products', async () => {
   test('lists the same specification from other sellers with its arrival date', async () => {
     expect((await getRelated()).otherSellers).toMatchObject([{ id: sameSize.id, delivery: { eta: '2027-01-12' } }]);
   });
+
+  test('finds an offer that lists the same specs in another order', async () => {
+    const other = await createProductType(context, [{ specs: { Diameter: '10 mm', Coating: 'TiN' } }]);
+    const [offer] = await listProducts(context, await createSeller(context), [
+      { productType: other.productType, specs: { Coating: 'TiN', Diameter: '10 mm' } },
+    ]);
+
+    const { body } = await api.get(`/products/${other.product.id}/related`);
+
+    expect(body.otherSellers).toMatchObject([{ id: offer.id }]);
+  });
 });

@@ -32,12 +32,13 @@ export async function listSellerStatements(
   const deliveries = db
     .select({
       sellerId: subOrders.sellerId,
-      deliveryCount: sql<number>`1`.as('delivery_count'),
-      deliveredPaise: sql<number>`${subOrders.totalPaise}`.as('delivered_paise'),
+      deliveryCount: sql<number>`count(*)`.as('delivery_count'),
+      deliveredPaise: sql<number>`sum(${subOrders.totalPaise})`.as('delivered_paise'),
       refundedPaise: sql<number>`0`.as('refunded_paise'),
     })
     .from(subOrders)
-    .where(and(isOfSeller, isInRange(subOrders.deliveredAt, query)));
+    .where(and(isOfSeller, isInRange(subOrders.deliveredAt, query)))
+    .groupBy(subOrders.sellerId);
   const refunds = db
     .select({
       sellerId: subOrders.sellerId,
