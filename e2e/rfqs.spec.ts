@@ -166,6 +166,20 @@ test.describe('with 200 items', () => {
     await expect(page.getByLabel('Title')).toBeInViewport();
   });
 
+  test("the next item's price takes the focus and stays in view", async ({ page, server, openApp }) => {
+    const rfq = await createRfq(await server.signUp(), { items: LONG_LIST });
+    await openApp(await server.signIn(TEST_LOGINS.seller), { link: `dhuri://rfqs/${rfq.id}` });
+    await pressButton(page, /^Send quote$/);
+    await pressButton(page, 'Skip to lead time');
+    await pressButton(page, /HSS reamer 197 mm/);
+
+    await pressButton(page, 'Next item');
+
+    const priceField = page.getByLabel('Unit price, HSS reamer 198 mm H7');
+    await expect(priceField).toBeFocused();
+    await expect(priceField).toBeInViewport({ ratio: 1 });
+  });
+
   test('one press reaches the delivery fields', async ({ page, server, openApp }) => {
     await openPrefilledForm({ page, server, openApp });
 

@@ -14,6 +14,18 @@ test("the operator's reply appears in the open thread", async ({ page, server, o
   await expect(page.getByText('Use a spiral flute HSS-E tap.', { exact: true })).toBeVisible();
 });
 
+test('a long thread opens at its latest message', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  const ticket = await buyer.post('/tickets', { topic: 'technical', text: 'Does this cut Inconel?' });
+  for (let trialNumber = 1; trialNumber <= 25; trialNumber += 1) {
+    await buyer.post(`/tickets/${ticket.id}/messages`, { text: `Trial ${trialNumber} failed.` });
+  }
+
+  await openApp(buyer, { link: `dhuri://tickets/${ticket.id}` });
+
+  await expect(page.getByText('Trial 25 failed.')).toBeInViewport();
+});
+
 test('a PDF that is sent in a thread can be downloaded', async ({ page, server, openApp }) => {
   const buyer = await server.signUp();
   const ticket = await buyer.post('/tickets', { topic: 'technical', text: 'The drawing follows.' });

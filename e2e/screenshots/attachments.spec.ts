@@ -56,6 +56,15 @@ test('the source sheet, the camera and each upload status', async ({ page, serve
   await captureState(page, 'attachments-sign-out-warning');
 });
 
+test('a denied camera', async ({ page, server, openApp }) => {
+  await openRfqForm({ page, server, openApp }, { cameraPermission: 'denied' });
+
+  await getButton(page, 'Take a photo').click();
+
+  await expect(getButton(page, 'Continue without attaching')).toBeVisible();
+  await captureState(page, 'attachments-camera-denied');
+});
+
 test('a blocked camera', async ({ page, server, openApp }) => {
   await openRfqForm({ page, server, openApp }, { cameraPermission: 'blocked' });
 

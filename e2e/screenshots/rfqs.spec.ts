@@ -235,12 +235,18 @@ test("the seller's RFQs, quote form and quotes", async ({ page, server, openApp 
   await waitForText(page, 'This request is no longer open.');
   await captureState(page, 'quotes-form-error');
 
+  await goBack(page);
+  await pressButton(page, 'Revise quote');
   await page.getByLabel('Lead time').fill('20');
   await page.context().setOffline(true);
   await waitForText(page, /Your draft is saved/);
   await captureState(page, 'quotes-form-late-offline');
   await goBack(page);
   await captureState(page, 'quotes-rfq-offline');
+  await goBack(page);
+  await captureState(page, 'quotes-sent-offline');
+  await page.getByRole('tab', { name: /^Open RFQs/ }).click();
+  await captureState(page, 'quotes-open-rfqs-offline');
 });
 
 test('a quote for 200 items, and an RFQ that the seller cannot deliver', async ({ page, server, openApp }) => {
@@ -300,6 +306,8 @@ test("the seller's lists while they load, fail and are empty", async ({ page, se
   await editResponses(page, '/seller/quotes', emptyPage);
   const stopFailing = await failRequests(page, '/seller/rfqs');
   const releaseRequests = await stallRequests(page, '/seller/rfqs');
+  const stopFailingQuotes = await failRequests(page, '/seller/quotes');
+  const releaseQuotes = await stallRequests(page, '/seller/quotes');
   await openApp(await server.signIn(TEST_LOGINS.seller));
   await waitForText(page, 'Yamunika Tooling');
   await captureState(page, 'quotes-open-rfqs-loading');
@@ -314,6 +322,14 @@ test("the seller's lists while they load, fail and are empty", async ({ page, se
   await captureState(page, 'quotes-open-rfqs-empty');
 
   await page.getByRole('tab', { name: /^Quotes sent/ }).click();
+  await captureState(page, 'quotes-sent-loading');
+
+  releaseQuotes();
+  await waitForText(page, 'This did not load');
+  await captureState(page, 'quotes-sent-error');
+
+  await stopFailingQuotes();
+  await pressButton(page, 'Retry');
   await waitForText(page, 'No quotes sent yet');
   await captureState(page, 'quotes-sent-empty');
 });

@@ -65,7 +65,7 @@ export function ListSkeleton({
 }
 
 /** The shape of a detail header above a few rows. */
-export function DetailSkeleton(): ReactElement {
+export function DetailSkeleton({ imageSize }: Pick<ListSkeletonProps, 'imageSize'>): ReactElement {
   return (
     <View style={styles.groups}>
       <Group isPadded>
@@ -73,7 +73,7 @@ export function DetailSkeleton(): ReactElement {
         <Skeleton width="55%" height={spacing.xxl} />
         <Skeleton width="40%" />
       </Group>
-      <ListSkeleton rowCount={4} />
+      <ListSkeleton rowCount={4} imageSize={imageSize} />
     </View>
   );
 }

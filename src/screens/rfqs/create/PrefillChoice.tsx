@@ -33,6 +33,7 @@ export function PrefillChoice({ prefill, onAppended, onStartNew }: PrefillChoice
   return (
     <Group isPadded>
       <Notice
+        tone="pending"
         title={t('create.draft.title')}
         message={
           isWithinLimit

@@ -25,6 +25,7 @@ function QuotePills({ quote }: Pick<Column, 'quote'>): ReactElement {
   const { t } = useTranslation('rfqs');
   if (quote.status === 'accepted') return <StatusPill label={t('status.accepted')} tone="success" hasDot />;
   if (quote.status === 'expired') return <StatusPill label={t('status.expired')} tone="neutral" />;
+  if (quote.status === 'lost') return <StatusPill label={t('comparison.notChosen')} tone="neutral" />;
   if (!quote.price) return <StatusPill label={t('comparison.unavailable')} tone="neutral" />;
 
   return (
@@ -36,10 +37,10 @@ function QuotePills({ quote }: Pick<Column, 'quote'>): ReactElement {
   );
 }
 
-export function SellerCell({ quote, width, isSelected, onSelect }: Column): ReactElement {
+export function SellerCell({ quote, width, isSelected, isHighlighted, onSelect }: Column): ReactElement {
   const { t } = useTranslation('rfqs');
   return (
-    <View role="columnheader" style={[{ width }, isSelected && styles.selected]}>
+    <View role="columnheader" style={[{ width }, isHighlighted && styles.highlighted]}>
       <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.seller}>
         <RadioMark isSelected={isSelected} />
         <AppText variant="smallStrong" align="center" numberOfLines={3} style={styles.sellerName}>
@@ -69,7 +70,7 @@ export function ValueCell({ column, content }: { column: Column; content: CellCo
       aria-label={spokenParts.filter(Boolean).join(', ')}
       tabIndex={-1}
       onPress={column.onSelect}
-      style={[styles.value, { width: column.width }, column.isSelected && styles.selected]}
+      style={[styles.value, { width: column.width }, column.isHighlighted && styles.highlighted]}
     >
       <AppText variant={variant} color={color} align="center" isTabular>
         {text}
@@ -88,7 +89,7 @@ export function ValueCell({ column, content }: { column: Column; content: CellCo
 }
 
 const styles = StyleSheet.create({
-  selected: { backgroundColor: colors.primaryTint },
+  highlighted: { backgroundColor: colors.primaryTint },
   seller: {
     flexGrow: 1,
     alignItems: 'center',

@@ -7,14 +7,14 @@ import { spacing } from '../../../constants/theme';
 import type { ColumnScroll } from './useColumnScroll';
 
 /** The comparison's title. When the columns overflow, its arrows move them for users who cannot drag. */
-export function ComparisonLabel({ scroll }: { scroll: ColumnScroll }): ReactElement {
+export function ComparisonLabel({ quoteCount, scroll }: { quoteCount: number; scroll: ColumnScroll }): ReactElement {
   const { t } = useTranslation('rfqs');
   const { hasPreviousColumns, hasNextColumns, scrollByPage } = scroll;
 
   return (
     <View style={styles.row}>
       <View style={styles.title}>
-        <SectionLabel title={t('comparison.title')} />
+        <SectionLabel title={t('comparison.title', { count: quoteCount })} />
       </View>
       {(hasPreviousColumns || hasNextColumns) && (
         <>
@@ -37,6 +37,6 @@ export function ComparisonLabel({ scroll }: { scroll: ColumnScroll }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: spacing.xs },
   title: { flex: 1 },
 });

@@ -21,7 +21,7 @@ import { useComparisonRows } from './useComparisonRows';
 import { WithdrawRfqButton } from './WithdrawRfqButton';
 
 /** The seller names are pinned while the top of the screen is further than this from both ends of the table. */
-const PINNING_INSET = 56;
+const PINNING_INSET = 96;
 const ITEM_VIEWS = ['prices', 'details'] as const;
 
 interface RfqContentProps {
@@ -61,7 +61,7 @@ export function RfqContent({ rfq, selectedQuote, onSelectQuote, onRefresh }: Rfq
       <RfqHeading rfq={rfq} />
       {selectedQuote && (
         <>
-          <ComparisonLabel scroll={columnScroll} />
+          <ComparisonLabel quoteCount={columns.length} scroll={columnScroll} />
           <View onLayout={(event) => setTableLayout(event.nativeEvent.layout)}>
             <Group>
               <ComparisonTable

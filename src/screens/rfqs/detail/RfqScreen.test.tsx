@@ -119,6 +119,16 @@ test('an accepted quote is put back in the cart before the cart opens', async ()
   expect(api.getRequests('PUT', '/cart/quotes/{id}')).toMatchObject([{ params: { id: 'quote-1' } }]);
 });
 
+test('marks the quotes that were not chosen', async () => {
+  const quotes = [
+    { ...LATE_QUOTE, status: 'lost' },
+    { ...ON_TIME_QUOTE, status: 'accepted' },
+  ];
+  await renderRfq({ status: 'accepted', award: AWARD, quotes });
+
+  expect(await screen.findByRole('radio', { name: /Sahyagiri.*Not chosen/ })).toBeOnTheScreen();
+});
+
 test('an ordered quote links to its order', async () => {
   const award = { ...AWARD, status: 'ordered', orderId: 'order-1' };
   const { getCurrentRoute } = await renderRfq({ status: 'accepted', award });

@@ -63,7 +63,7 @@ export function RfqScreen({ route }: RouteProps<'Rfq'>): ReactElement {
       footer={loadedRfq && loadedRfq.status !== 'open' && <RfqFooter rfq={loadedRfq} selectedQuote={selectedQuote} />}
       dataUpdatedAt={query.dataUpdatedAt}
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+      <QueryContent query={query} skeleton={<DetailSkeleton imageSize={0} />}>
         {(rfq) => (
           <RfqContent
             rfq={rfq}

@@ -19,8 +19,8 @@ export function SellerNames({ columns, offset, isPinned = false }: SellerNamesPr
   return (
     <View aria-hidden style={isPinned && styles.pinned}>
       <ColumnTrack offset={offset}>
-        {columns.map(({ quote, width, isSelected }) => (
-          <View key={quote.id} style={[styles.cell, { width }, isSelected && styles.selected]}>
+        {columns.map(({ quote, width, isHighlighted }) => (
+          <View key={quote.id} style={[styles.cell, { width }, isHighlighted && styles.highlighted]}>
             <AppText variant="captionStrong" align="center" numberOfLines={2}>
               {getTradeName(quote.seller.legalName)}
             </AppText>
@@ -34,5 +34,5 @@ export function SellerNames({ columns, offset, isPinned = false }: SellerNamesPr
 const styles = StyleSheet.create({
   pinned: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none', boxShadow: shadows.raised },
   cell: { justifyContent: 'center', padding: spacing.sm },
-  selected: { backgroundColor: colors.primaryTint },
+  highlighted: { backgroundColor: colors.primaryTint },
 });

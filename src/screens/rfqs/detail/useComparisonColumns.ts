@@ -14,6 +14,8 @@ export interface Column {
   quote: Quote;
   width: number;
   isSelected: boolean;
+  /** True for the selected one of several columns. */
+  isHighlighted: boolean;
   onSelect: () => void;
 }
 
@@ -37,6 +39,7 @@ export function useComparisonColumns(
     quote,
     width,
     isSelected: quote.id === selectedQuoteId,
+    isHighlighted: quote.id === selectedQuoteId && quotes.length > 1,
     onSelect: () => onSelect(quote.id),
   }));
 }

@@ -31,18 +31,18 @@ function getFlag(rfq: Schema<'OpenRfq'>): keyof typeof FLAG_TONES | undefined {
 }
 
 function OpenRfqRow({ rfq }: { rfq: Schema<'OpenRfq'> }): ReactElement {
-  const { t } = useTranslation(['quotes', 'rfqs']);
+  const { t } = useTranslation('quotes');
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const flag = getFlag(rfq);
   // No-break spaces make a narrow caption wrap between the destination and the date.
-  const neededBy = t('rfqs:neededBy', { date: formatDate(rfq.neededBy) }).replaceAll(' ', '\u00A0');
+  const neededBy = t('open.neededBy', { date: formatDate(rfq.neededBy) }).replaceAll(' ', '\u00A0');
 
   return (
     <RfqRow
       rfq={rfq}
       status={flag && <StatusPill label={t(`open.flags.${flag}`)} tone={FLAG_TONES[flag]} />}
-      caption={`${formatDestination(rfq)} · ${neededBy}`}
+      caption={`${formatDestination(rfq)}, ${neededBy}`}
       captionIcon="location-outline"
       action={
         rfq.isDeliverable && (
@@ -75,7 +75,11 @@ export function OpenRfqList({ onRefresh }: { onRefresh: () => Promise<unknown> }
           image="chuck"
           title={t('open.emptyTitle')}
           message={t('open.emptyMessage')}
-          action={{ variant: 'tinted', label: t('open.viewCategories'), onPress: () => navigation.navigate('Company') }}
+          action={{
+            variant: 'outline',
+            label: t('open.viewCategories'),
+            onPress: () => navigation.navigate('Company'),
+          }}
         />
       }
     />

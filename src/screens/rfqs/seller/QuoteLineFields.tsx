@@ -132,17 +132,19 @@ export function QuoteLineList({ items, header, footer }: QuoteLineListProps): Re
           isStacked
           autoFocus={accordion.isExpandedByUser && line.unitPrice === ''}
         />
-        {index < items.length - 1 && (
-          <Button
-            variant="tinted"
-            size="small"
-            label={t('form.nextItem')}
-            onPress={() => accordion.expandLine(index + 1)}
-          />
-        )}
-        {line.hsn !== '' && hasLineWithoutHsn && (
-          <Button variant="plain" size="small" label={t('form.copyTax')} onPress={() => copyTaxToEmptyLines(line)} />
-        )}
+        <View>
+          {index < items.length - 1 && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('form.nextItem')}
+              onPress={() => accordion.expandLine(index + 1)}
+            />
+          )}
+          {line.hsn !== '' && hasLineWithoutHsn && (
+            <Button variant="plain" size="small" label={t('form.copyTax')} onPress={() => copyTaxToEmptyLines(line)} />
+          )}
+        </View>
       </>
     );
   }

@@ -150,7 +150,7 @@ export function SellerRfqScreen({ route }: RouteProps<'SellerRfq'>): ReactElemen
       footer={rfq && isRfqOpen(rfq.status) && <NextStepButton rfq={rfq} />}
       dataUpdatedAt={query.dataUpdatedAt}
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+      <QueryContent query={query} skeleton={<DetailSkeleton imageSize={0} />}>
         {(loadedRfq) => <SellerRfqContent rfq={loadedRfq} onRefresh={query.refetch} />}
       </QueryContent>
     </Screen>
