@@ -206,6 +206,7 @@ test.describe('with 200 items', () => {
     await openLongComparison({ page, server, openApp });
     const seller = page.getByRole('columnheader', { name: /Sample Tools 3/ });
     const cells = page.getByRole('cell', { name: /^Sample Tools 3,/ });
+    await page.getByRole('columnheader').first().hover();
     const initialLeft = await getLeft(seller);
 
     await page.mouse.move(300, 450);

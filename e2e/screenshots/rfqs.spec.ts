@@ -333,3 +333,12 @@ test("the seller's lists while they load, fail and are empty", async ({ page, se
   await waitForText(page, 'No quotes sent yet');
   await captureState(page, 'quotes-sent-empty');
 });
+
+test('a seller without categories', async ({ page, server, openApp }) => {
+  await editResponses(page, '/me', (me) => ({ ...me, company: { ...me.company, categories: [] } }));
+  await editResponses(page, '/seller/rfqs', () => ({ items: [], nextCursor: null, totalCount: 0 }));
+  await openApp(await server.signIn(TEST_LOGINS.seller));
+  await page.getByRole('tab', { name: /^Open RFQs/ }).click();
+  await waitForText(page, 'Your categories are not set yet');
+  await captureContent(page, 'quotes-open-rfqs-no-categories');
+});

@@ -31,7 +31,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
 
   const isTooLong = text.trim().length > MAX_MESSAGE_LENGTH;
   const hasContent = text.trim() !== '' || attachments.uploads.length > 0;
-  const sendError = send.error ? getErrorMessage(send.error) : undefined;
+  const sendError = send.error && !isOffline ? getErrorMessage(send.error) : undefined;
 
   // The draft is cleared here as well, because the user may leave the screen before the response arrives.
   async function removeSentContent(): Promise<void> {

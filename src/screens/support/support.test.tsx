@@ -136,6 +136,18 @@ describe('a thread', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Size M10');
   });
 
+  test('the offline hint replaces an earlier send error', async () => {
+    api.post('/tickets/{id}/messages', createErrorResponse(409, 'message_limit', { maxCount: 200 }));
+    const { device } = await renderThread();
+    await typeMessage('Size M10');
+    await pressButton('Send');
+    await screen.findByText(/has reached 200 messages/);
+
+    act(() => device.setConnected(false));
+
+    expect(await screen.findByText('Your message is kept until you can send it.')).toBeOnTheScreen();
+  });
+
   test('cannot send offline', async () => {
     const { device } = await renderThread();
     await typeMessage('Size M10');

@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createApiStub } from '../../../../test/apiStub';
+import { createMe } from '../../../../test/me';
 import { renderComponent } from '../../../../test/render';
 import { createRfq, getDateAfterDays } from '../../../../test/fixtures/rfqs';
 import { SELLER } from '../../../../test/session';
@@ -27,4 +29,16 @@ test("a row's button opens the quote form", async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Send quote for Reamers for pump job' }));
 
   expect(getCurrentRoute()).toEqual({ name: 'QuoteForm', params: { rfqId: 'rfq-1' } });
+});
+
+test('a seller without categories can ask support to set them', async () => {
+  const api = createApiStub();
+  api.get('/me', createMe({ kind: 'seller', categories: [] }));
+  api.get('/seller/rfqs', { items: [], nextCursor: null, totalCount: 0 });
+  const options = { api, user: SELLER, routes: ['TicketCreate'] };
+  const { getCurrentRoute } = await renderComponent(<OpenRfqList onRefresh={jest.fn()} />, options);
+
+  await pressButton('Tell us what you supply');
+
+  expect(getCurrentRoute().name).toBe('TicketCreate');
 });

@@ -9,6 +9,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import type { Tone } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useMe } from '../../../hooks/useMe';
 import { useOpenRfqs } from '../../../hooks/useSellerRfqs';
 import type { Schema } from '../../../services/api/types';
 import { formatDestination } from '../formatDestination';
@@ -60,28 +61,40 @@ function OpenRfqRow({ rfq }: { rfq: Schema<'OpenRfq'> }): ReactElement {
   );
 }
 
-export function OpenRfqList({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
+function NoOpenRfqs(): ReactElement {
   const { t } = useTranslation('quotes');
   const navigation = useAppNavigation();
+  const hasNoCategories = useMe().data?.company?.categories.length === 0;
 
+  if (hasNoCategories) {
+    const params = { topic: 'technical', message: t('open.noCategories.supportMessage') } as const;
+    return (
+      <EmptyState
+        image="chuck"
+        title={t('open.noCategories.title')}
+        message={t('open.noCategories.message')}
+        action={{ label: t('open.noCategories.action'), onPress: () => navigation.navigate('TicketCreate', params) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      image="chuck"
+      title={t('open.emptyTitle')}
+      message={t('open.emptyMessage')}
+      action={{ variant: 'outline', label: t('open.viewCategories'), onPress: () => navigation.navigate('Company') }}
+    />
+  );
+}
+
+export function OpenRfqList({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
   return (
     <PagedList
       query={useOpenRfqs()}
       onRefresh={onRefresh}
       renderItem={({ item }) => <OpenRfqRow rfq={item} />}
       skeleton={<ListSkeleton imageSize={0} />}
-      empty={
-        <EmptyState
-          image="chuck"
-          title={t('open.emptyTitle')}
-          message={t('open.emptyMessage')}
-          action={{
-            variant: 'outline',
-            label: t('open.viewCategories'),
-            onPress: () => navigation.navigate('Company'),
-          }}
-        />
-      }
+      empty={<NoOpenRfqs />}
     />
   );
 }
