@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/actions';
 import { createApiStub } from '../../../test/apiStub';
 import { stubPincodes } from '../../../test/pincodes';
 import { renderScreen } from '../../../test/render';
@@ -29,24 +30,17 @@ beforeEach(() => {
   api.put('/addresses/{id}', BORDER_UNIT);
 });
 
-async function replaceText(label, text) {
-  await userEvent.clear(await screen.findByLabelText(label));
-  await userEvent.type(screen.getByLabelText(label), text);
-}
-
 async function fillNewAddress(pincode) {
   await renderScreen(AddressFormScreen, { api });
-  await replaceText('Name of this place', 'Unit 2');
-  await replaceText('Plot, street and area', 'Plot 62');
-  await replaceText('Pin code', pincode);
+  await fillField('Name of this place', 'Unit 2');
+  await fillField('Plot, street and area', 'Plot 62');
+  await fillField('Pin code', pincode);
 }
 
 async function openBorderUnit() {
   await renderScreen(AddressFormScreen, { api, params: { addressId: BORDER_UNIT.id } });
   await screen.findByText(/Pin code 110001 is listed in Delhi/);
 }
-
-const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save address' }));
 
 async function getSavedBody(method, path) {
   await waitFor(() => expect(api.getRequests(method, path)).toHaveLength(1));
@@ -58,7 +52,7 @@ test('the pin code fills the city and state of a new address', async () => {
   await fillNewAddress('411026');
   await screen.findByText('Maharashtra');
 
-  await pressSave();
+  await pressButton('Save address');
 
   expect(await getSavedBody('POST', '/addresses')).toMatchObject({ city: 'Pune', stateCode: '27', contactPhone: null });
 });
@@ -68,7 +62,7 @@ test('a new address can become the default', async () => {
   await screen.findByText('Maharashtra');
 
   await userEvent.press(screen.getByRole('checkbox', { name: 'Use as the default address' }));
-  await pressSave();
+  await pressButton('Save address');
 
   expect(await getSavedBody('POST', '/addresses')).toMatchObject({ makeDefault: true });
 });
@@ -76,7 +70,7 @@ test('a new address can become the default', async () => {
 test('editing keeps a state that the user chose', async () => {
   await openBorderUnit();
 
-  await pressSave();
+  await pressButton('Save address');
 
   expect(await getSavedBody('PUT', '/addresses/{id}')).toMatchObject({
     stateCode: '06',
@@ -86,19 +80,19 @@ test('editing keeps a state that the user chose', async () => {
 
 test('an unlisted pin code does not inherit the previous state', async () => {
   await openBorderUnit();
-  await replaceText('Pin code', '999998');
+  await fillField('Pin code', '999998');
   await screen.findByText(/not in our list/);
 
-  await pressSave();
+  await pressButton('Save address');
 
   expect(await screen.findByText('Choose one.')).toBeOnTheScreen();
 });
 
 test('an incomplete contact number is refused', async () => {
   await openBorderUnit();
-  await replaceText('Contact number', '98765');
+  await fillField('Contact number', '98765');
 
-  await pressSave();
+  await pressButton('Save address');
 
   expect(await screen.findByText('Enter a 10-digit Indian mobile number.')).toBeOnTheScreen();
 });
@@ -107,8 +101,8 @@ test('after a deletion, the only remaining address cannot be deleted', async () 
   api.delete('/addresses/{id}', () => api.get('/addresses', { items: [MAIN_WORKS] }));
   await renderScreen(AddressesScreen, { api });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete Border unit' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete address' }));
+  await pressButton('Delete Border unit');
+  await pressButton('Delete address');
 
   await screen.findByText('Address deleted');
   await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Delete/ })).toHaveLength(0));
