@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes } from '../constants/theme';
+import { useNetworkStatus } from '../context/NetworkContext';
 import { useResolveApiUrl } from '../hooks/useApi';
 import { Icon } from './Icon';
 
@@ -19,18 +20,21 @@ interface ProductImageProps {
 
 export function ProductImage({ url, size = sizes.thumbnail, label, style }: ProductImageProps): ReactElement {
   const resolveApiUrl = useResolveApiUrl();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const { isOffline } = useNetworkStatus();
+  const [failure, setFailure] = useState<{ url: string; isOffline: boolean }>();
+  // An image that failed offline loads again when the connection returns.
+  const hasFailed = failure?.url === url && failure?.isOffline === isOffline;
 
   return (
     <View style={[styles.frame, { width: size, height: size }, style]}>
-      {url && url !== failedUrl ? (
+      {url && !hasFailed ? (
         <Image
           source={{ uri: resolveApiUrl(url) }}
           contentFit="contain"
           cachePolicy="memory-disk"
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
-          onError={() => setFailedUrl(url)}
+          onError={() => setFailure({ url, isOffline })}
           style={styles.image}
         />
       ) : (
