@@ -1,8 +1,23 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { renderComponent } from '../../test/render';
+import { Button } from './Button';
 import { Header } from './Header';
+import { Sheet } from './Sheet';
 import { showToast } from './toast';
+
+function SortButton() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Sort" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Sort by">
+        {null}
+      </Sheet>
+    </>
+  );
+}
 
 test('shows and announces the message', async () => {
   await renderComponent(<></>);
@@ -28,4 +43,13 @@ test('withdraws its action when the user leaves the screen', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('withdraws its action when a sheet opens', async () => {
+  await renderComponent(<SortButton />);
+  act(() => showToast({ message: 'Added to cart', action: { label: 'View cart', onPress: jest.fn() } }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sort' }));
+
+  expect(screen.queryByText('View cart', { includeHiddenElements: true })).toBeNull();
 });

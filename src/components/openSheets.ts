@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
+import { hideActionToast } from './toast';
 
 const useOpenSheetsStore = create<{ closeCallbacks: (() => void)[] }>(() => ({ closeCallbacks: [] }));
 
-/** Registers a sheet while `isOpen`. `closeOpenSheets` calls `onClose`. */
+/** Registers a sheet while `isOpen`, and withdraws a toast action of the screen behind it. `closeOpenSheets` calls `onClose`. */
 export function useOpenSheetRegistration(isOpen: boolean, onClose: () => void): void {
   const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isOpen) return;
+    hideActionToast();
     const closeSheet = () => handleClose();
     useOpenSheetsStore.setState(({ closeCallbacks }) => ({ closeCallbacks: [...closeCallbacks, closeSheet] }));
     return () =>

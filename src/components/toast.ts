@@ -18,7 +18,7 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** An action such as Undo applies to the screen that offered it, so call this when the screen changes. */
+/** An action such as Undo applies to the screen that offered it, so call this when the screen changes or is covered. */
 export function hideActionToast(): void {
   if (useToastStore.getState().toast?.action) hideToast();
 }
