@@ -8,7 +8,7 @@ test('a Hindi trade word with a size finds the product', async ({ page, server, 
 
   await searchFor(page, 'paana 17mm');
 
-  await expect(getProductRows(page).first()).toContainText(/Spanner.*17 mm/);
+  await expect(getProductRows(page).first()).toContainText(/Spanner.*17\smm/);
 });
 
 test('a typo shows the corrected query', async ({ page, server, openApp }) => {
@@ -28,7 +28,7 @@ test('a specification filter narrows a product type', async ({ page, server, ope
   await page.getByRole('checkbox', { name: /^10 mm/ }).click();
   await page.getByRole('button', { name: 'Show 4 products' }).click();
 
-  await expect(getProductRows(page)).toHaveText([/10 mm/, /10 mm/, /10 mm/, /10 mm/]);
+  await expect(getProductRows(page)).toHaveText(Array(4).fill(/10\smm/));
 });
 
 test("a product leads to another seller's offer of the same size", async ({ page, server, openApp }) => {
@@ -70,4 +70,20 @@ test('buy again shows a price change, then fills the cart', async ({ page, serve
   await page.getByRole('button', { name: 'Add to cart', exact: true }).click();
 
   await expect.poll(async () => (await buyer.get('/cart')).subtotalPaise).toBe(104_000);
+});
+
+test('a toast appears between the filters and the tab bar', async ({ page, server, openApp }) => {
+  await openApp(await server.signUp());
+  await searchFor(page, 'end mill');
+  const filtersBox = await page.getByRole('button', { name: 'Filters' }).boundingBox();
+  const tabBox = await page.getByRole('tab', { name: 'Home' }).boundingBox();
+
+  await page
+    .getByRole('button', { name: /^Add .* to cart/ })
+    .first()
+    .click();
+
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Added to cart' }).boundingBox();
+  expect(toastBox.y).toBeGreaterThan(filtersBox.y + filtersBox.height);
+  expect(toastBox.y + toastBox.height).toBeLessThan(tabBox.y);
 });

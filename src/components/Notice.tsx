@@ -20,27 +20,43 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ComponentProps<typeof TextButton>;
+  /** Puts the action under the message, for a label too long to stand beside it. */
+  isStacked?: boolean;
 }
 
 /** A tinted box with a message. The danger tone is an alert for screen readers. */
-export function Notice({ message, title, tone = 'info', icon = TONE_ICONS[tone], action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  action,
+  isStacked,
+}: NoticeProps): ReactElement {
   const { text, fill } = tones[tone];
   useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} size={sizes.iconMedium} />
-      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.texts}>
-        {title ? (
-          <AppText variant="smallStrong" color={text}>
-            {title}
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          style={[styles.texts, !isStacked && styles.fill]}
+        >
+          {title ? (
+            <AppText variant="smallStrong" color={text}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant={title ? 'small' : 'smallMedium'} color={text}>
+            {message}
           </AppText>
-        ) : null}
-        <AppText variant={title ? 'small' : 'smallMedium'} color={text}>
-          {message}
-        </AppText>
+        </View>
+        {action && <TextButton color={text} {...action} />}
       </View>
-      {action && <TextButton color={text} {...action} />}
     </View>
   );
 }
@@ -53,5 +69,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  texts: { flex: 1, gap: spacing.xs / 2 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedBody: { flexDirection: 'column' },
+  fill: { flex: 1 },
+  texts: { gap: spacing.xs / 2 },
 });

@@ -11,12 +11,8 @@ export function getProductTitle({ brand, name }: Pick<ProductSummary, 'brand' | 
 }
 
 /** The most decisive specifications that the name does not already state. */
-export function summarizeSpecs({ name, specs }: Pick<ProductSummary, 'name' | 'specs'>): string {
-  return specs
-    .filter((spec) => !name.toLowerCase().includes(spec.value.toLowerCase()))
-    .slice(0, ROW_SPEC_COUNT)
-    .map((spec) => `${spec.name} ${spec.value}`)
-    .join(' · ');
+export function listKeySpecs({ name, specs }: Pick<ProductSummary, 'name' | 'specs'>): ProductSummary['specs'] {
+  return specs.filter((spec) => !name.toLowerCase().includes(spec.value.toLowerCase())).slice(0, ROW_SPEC_COUNT);
 }
 
 /** Returns null when there is no estimate, because the pin code is unknown or the product is out of stock. */

@@ -11,8 +11,8 @@ interface ProductLine {
 }
 
 interface CartActions {
-  /** Sets the line's quantity and confirms with a toast. */
-  addToCart: (line: ProductLine) => Promise<void>;
+  /** Sets the line's quantity and confirms with a toast, which by default has an action that opens the cart. */
+  addToCart: (line: ProductLine, options?: { hasCartAction: boolean }) => Promise<void>;
   /** Sets the line's quantity, and shows a toast only if the server refuses it. */
   setCartQuantity: (line: ProductLine) => Promise<void>;
   /** Adds to the quantities that the cart already has. The Cart screen reports any refusal. */
@@ -38,7 +38,7 @@ export function useCartActions(): CartActions {
   }
 
   return {
-    async addToCart(line) {
+    async addToCart(line, { hasCartAction } = { hasCartAction: true }) {
       const {
         refusals: [refusal],
         isPending,
@@ -46,7 +46,7 @@ export function useCartActions(): CartActions {
       if (refusal) return showRefusal(refusal);
       showToast({
         message: isPending ? t('cart.addedOffline') : t('cart.added'),
-        action: { label: t('cart.view'), onPress: openCart },
+        action: hasCartAction ? { label: t('cart.view'), onPress: openCart } : undefined,
       });
     },
 

@@ -6,6 +6,7 @@ import { Group } from '../../../components/Group';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useSearchSuggestions } from '../../../hooks/useProducts';
+import { bindMeasurements } from '../../../utils/bindMeasurements';
 import { ProductLinkRow } from '../ProductLinkRow';
 import { getProductTitle } from '../productText';
 
@@ -45,7 +46,7 @@ export function SearchSuggestions({ q, onSearch, onOpenProduct }: SearchSuggesti
               <ProductLinkRow
                 key={product.id}
                 product={product}
-                title={getProductTitle(product)}
+                title={bindMeasurements(getProductTitle(product))}
                 subtitle={`${formatRupees(product.unitPaise)} · ${getTradeName(product.seller.name)}`}
                 onOpen={onOpenProduct}
               />

@@ -12,6 +12,7 @@ import { colors, spacing } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schema } from '../../../services/api/types';
+import { bindMeasurements } from '../../../utils/bindMeasurements';
 import { ChangePills } from './ChangePills';
 import { getReorderStatus } from './reorderChanges';
 
@@ -57,7 +58,6 @@ function BuyAgainControls({ item, qty, onChangeQty }: BuyAgainRowProps): ReactEl
         />
       ) : (
         <QuantityStepper
-          key={product.id}
           value={qty}
           max={product.stock}
           itemName={name}
@@ -87,7 +87,7 @@ export function BuyAgainRow({ item, qty, onChangeQty }: BuyAgainRowProps): React
       <ProductImage url={thumbnailUrl} size={ROW_IMAGE_SIZE} />
       <View style={[styles.fill, styles.texts]}>
         <AppText variant="strong" numberOfLines={3} style={qty > 0 && styles.nameBesideButton}>
-          {name}
+          {bindMeasurements(name)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {t('buyAgain.lastPurchase', {

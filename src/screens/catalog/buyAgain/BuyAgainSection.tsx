@@ -14,6 +14,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
 import { useReorderItems } from '../../../hooks/useReorderItems';
 import type { Schema } from '../../../services/api/types';
+import { bindMeasurements } from '../../../utils/bindMeasurements';
 import { useCartActions } from '../useCartActions';
 import { ChangePills } from './ChangePills';
 import { getReorderStatus } from './reorderChanges';
@@ -40,7 +41,7 @@ function BuyAgainCard({ item }: { item: Schema<'ReorderItem'> }): ReactElement |
         <ProductImage url={product.thumbnailUrl} size={IMAGE_SIZE} />
         <View style={styles.texts}>
           <AppText variant="smallStrong" numberOfLines={2}>
-            {product.name}
+            {bindMeasurements(product.name)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {formatRupees(getTierUnitPaise(product.priceTiers, qty))}{' '}

@@ -1,7 +1,7 @@
 import { getTierUnitPaise } from '@dhuri/domain';
 import type { Schema } from '../../../services/api/types';
 
-export type ReorderStatus =
+type ReorderStatus =
   | { isAvailable: false; reason: 'discontinued' | 'outOfStock' | 'undeliverable' }
   | {
       isAvailable: true;

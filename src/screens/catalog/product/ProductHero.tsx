@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Schema } from '../../../services/api/types';
 import { ImageThumbnails } from './ImageThumbnails';
 
-export const HERO_HEIGHT = 248;
+export const HERO_HEIGHT = 208;
 
 export function ProductHero({ product }: { product: Schema<'Product'> }): ReactElement {
   const { t } = useTranslation('catalog');

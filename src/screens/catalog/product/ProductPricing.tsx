@@ -9,6 +9,7 @@ import { spacing } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schema } from '../../../services/api/types';
+import { bindMeasurements } from '../../../utils/bindMeasurements';
 import { TierPicker } from './TierPicker';
 
 const LOW_STOCK_COUNT = 10;
@@ -55,7 +56,7 @@ export function ProductPricing({ product, qty, onChangeQty }: ProductPricingProp
         <StockPill stock={product.stock} />
       </View>
       <AppText role="heading" variant="heading">
-        {product.name}
+        {bindMeasurements(product.name)}
       </AppText>
       <View accessible style={styles.price}>
         <AppText variant="amount">{formatRupees(unitPaise)}</AppText>

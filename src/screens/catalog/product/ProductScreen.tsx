@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CartButton } from '../../../components/CartButton';
 import { GroupGap } from '../../../components/Divider';
 import { Group } from '../../../components/Group';
@@ -8,7 +9,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ListSkeleton, Skeleton } from '../../../components/Skeleton';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useCartQuantity } from '../../../hooks/useCart';
 import { useProduct, useRelatedProducts } from '../../../hooks/useProducts';
 import type { RouteProps } from '../../../navigation/types';
@@ -23,8 +24,8 @@ import { SupplyRows } from './SupplyRows';
 function ProductSkeleton(): ReactElement {
   return (
     <>
+      <View style={styles.heroSkeleton} />
       <Group isPadded>
-        <Skeleton height={HERO_HEIGHT - spacing.xxl} />
         <Skeleton width="35%" />
         <Skeleton width="85%" height={spacing.xl} />
         <Skeleton width="45%" height={spacing.xxl} />
@@ -86,3 +87,7 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heroSkeleton: { height: HERO_HEIGHT, backgroundColor: colors.track },
+});

@@ -69,7 +69,7 @@ export function PurchaseFooter({ product, qty, cartQty, isStale, onChangeQty }: 
           <Button
             label={cartQty === 0 ? t('cart.addToCart') : t('cart.update')}
             isDisabled={isOverStock || isStale}
-            onPress={() => addToCart({ product, qty })}
+            onPress={() => addToCart({ product, qty }, { hasCartAction: false })}
           />
         )}
       </ButtonRow>

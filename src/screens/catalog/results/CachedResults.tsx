@@ -24,7 +24,7 @@ export function CachedResults({ criteria, onRetry }: { criteria: ProductCriteria
         image="caliper"
         title={t('results.offlineEmptyTitle')}
         message={t('results.offlineEmptyMessage')}
-        action={{ label: t('common:actions.retry'), variant: 'tinted', onPress: onRetry }}
+        action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: onRetry }}
       />
     );
   }

@@ -14,11 +14,24 @@ import { useCartQuantity } from '../../../hooks/useCart';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
 import type { Schema } from '../../../services/api/types';
-import { describeDelivery, getProductTitle, summarizeSpecs } from '../productText';
+import { bindMeasurements } from '../../../utils/bindMeasurements';
+import { describeDelivery, getProductTitle, listKeySpecs } from '../productText';
 import { useCartActions } from '../useCartActions';
 
 export const ROW_IMAGE_SIZE = 96;
 const ADD_BUTTON_WIDTH = 68;
+
+function KeySpecs({ product }: { product: Schema<'ProductSummary'> }): ReactElement {
+  return (
+    <View style={styles.specs}>
+      {listKeySpecs(product).map(({ name, value }) => (
+        <AppText key={name} variant="caption" color="textSecondary" numberOfLines={1}>
+          {name} <AppText variant="caption">{value}</AppText>
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 function PriceLines({ product }: { product: Schema<'ProductSummary'> }): ReactElement {
   const { t } = useTranslation('catalog');
@@ -27,10 +40,12 @@ function PriceLines({ product }: { product: Schema<'ProductSummary'> }): ReactEl
 
   return (
     <View style={styles.price}>
-      <AppText variant="caption" color="textSecondary">
-        <AppText variant="heading">{formatRupees(product.unitPaise)}</AppText>{' '}
-        {t('price.perUnitPlusGst', { unit: getUnitName(product.unit) })}
-      </AppText>
+      <View style={styles.unitPrice}>
+        <AppText variant="heading">{formatRupees(product.unitPaise)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('price.perUnitPlusGst', { unit: getUnitName(product.unit) })}
+        </AppText>
+      </View>
       {product.stock === 0 && (
         <AppText variant="captionStrong" color="danger">
           {t('stock.none')}
@@ -48,39 +63,44 @@ function PriceLines({ product }: { product: Schema<'ProductSummary'> }): ReactEl
   );
 }
 
-export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): ReactElement {
+function SellerLine({ product }: { product: Schema<'ProductSummary'> }): ReactElement {
   const { t } = useTranslation('catalog');
   const formatters = useFormatters();
+
+  return (
+    <View style={styles.seller}>
+      <VerifiedBadge />
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+        {getTradeName(product.seller.name)}
+      </AppText>
+      <AppText variant="captionStrong" color={product.delivery?.isDeliverable ? 'text' : 'pending'}>
+        {describeDelivery(product, t, formatters)}
+      </AppText>
+    </View>
+  );
+}
+
+export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): ReactElement {
+  const { t } = useTranslation('catalog');
   const openProduct = useOpenProduct();
   const cartQty = useCartQuantity(product.id);
   const { addToCart, setCartQuantity } = useCartActions();
-  const specSummary = summarizeSpecs(product);
 
   return (
     <View style={styles.container}>
       <View>
         <Touchable feedback="highlight" onPress={() => openProduct(product.id)} style={styles.row}>
-          <ProductImage url={product.thumbnailUrl} size={ROW_IMAGE_SIZE} />
-          <View style={styles.texts}>
-            <AppText variant="strong" numberOfLines={3}>
-              {getProductTitle(product)}
-            </AppText>
-            {specSummary !== '' && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                {specSummary}
+          <View style={styles.product}>
+            <ProductImage url={product.thumbnailUrl} size={ROW_IMAGE_SIZE} />
+            <View style={styles.texts}>
+              <AppText variant="strong" numberOfLines={3}>
+                {bindMeasurements(getProductTitle(product))}
               </AppText>
-            )}
-            <PriceLines product={product} />
-            <View style={styles.seller}>
-              <VerifiedBadge />
-              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
-                {getTradeName(product.seller.name)}
-              </AppText>
-              <AppText variant="captionStrong" color={product.delivery?.isDeliverable ? 'text' : 'pending'}>
-                {describeDelivery(product, t, formatters)}
-              </AppText>
+              <KeySpecs product={product} />
+              <PriceLines product={product} />
             </View>
           </View>
+          <SellerLine product={product} />
         </Touchable>
         {/* A sibling of the row, because a screen reader cannot reach a button inside another. */}
         {cartQty === 0 && product.stock > 0 && (
@@ -100,7 +120,6 @@ export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): 
             {t('cart.inCart')}
           </AppText>
           <QuantityStepper
-            key={product.id}
             value={cartQty}
             max={product.stock}
             itemName={product.name}
@@ -116,16 +135,23 @@ export function ProductRow({ product }: { product: Schema<'ProductSummary'> }): 
 
 const styles = StyleSheet.create({
   container: { backgroundColor: colors.surface },
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  product: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
-  price: { minHeight: spacing.xxl + spacing.sm, paddingRight: ADD_BUTTON_WIDTH },
+  specs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  unitPrice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  price: { marginTop: 'auto', minHeight: spacing.xxl + spacing.sm, paddingRight: ADD_BUTTON_WIDTH },
   seller: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
-  addButton: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl, minWidth: ADD_BUTTON_WIDTH - spacing.sm },
+  addButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.xxl + spacing.xs,
+    minWidth: ADD_BUTTON_WIDTH - spacing.sm,
+  },
   cartRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: ROW_IMAGE_SIZE + spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },

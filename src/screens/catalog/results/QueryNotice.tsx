@@ -25,6 +25,7 @@ export function QueryNotice({
   return (
     <View style={styles.container}>
       <Notice
+        isStacked
         message={sentences.filter(Boolean).join(' ')}
         action={ignoredWords.length > 0 ? { label: t('product.requestQuote'), onPress: onRequestQuote } : undefined}
       />

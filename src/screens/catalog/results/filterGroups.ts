@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ProductCriteria } from '../../../hooks/useProducts';
 import type { Schema } from '../../../services/api/types';
 
-export interface FilterOption {
+interface FilterOption {
   label: string;
   count: number;
   isSelected: boolean;
