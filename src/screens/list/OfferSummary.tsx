@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ProductImage } from '../../components/ProductImage';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 import { getProductTitle } from '../catalog/productText';
 import { getBlocker, type ListProduct } from './reviewLines';
 
@@ -25,7 +26,7 @@ export function OfferSummary({ product, qty }: { product: ListProduct; qty: numb
     <View style={styles.row}>
       <ProductImage url={product.thumbnailUrl} size={OFFER_IMAGE_SIZE} />
       <View style={styles.texts}>
-        <AppText variant="strong">{getProductTitle(product)}</AppText>
+        <AppText variant="strong">{bindMeasurements(getProductTitle(product))}</AppText>
         <AppText variant="small" color="textSecondary">
           {arrival && !blocker ? `${price} · ${arrival}` : price}
         </AppText>
@@ -43,6 +44,6 @@ export function OfferSummary({ product, qty }: { product: ListProduct; qty: numb
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs / 2 },
 });

@@ -33,38 +33,37 @@ export function ReviewRow({ line, onEdit, onOpenOptions }: ReviewRowProps): Reac
   const { source, product, qty, status, doubts, blocker } = line;
   const { text } = source;
 
+  function describeMissingProduct(): string {
+    if (status === 'skipped') return t('line.skipped');
+    return source.options.length > 0 ? t('line.forQuote') : t('line.noMatch');
+  }
+
   return (
     <Group isPadded>
       <View style={styles.row}>
+        <StatusPill label={t(`line.status.${status}`)} tone={STATUS_TONES[status]} />
         <AppText
-          variant={product ? 'small' : 'strong'}
+          variant={product ? 'small' : 'smallStrong'}
           color={status === 'quote' ? 'text' : 'textSecondary'}
           numberOfLines={2}
           style={styles.fill}
         >
           {t('line.quoted', { text })}
         </AppText>
-        <StatusPill label={t(`line.status.${status}`)} tone={STATUS_TONES[status]} />
-      </View>
-
-      <View style={[styles.row, styles.top]}>
-        {product ? (
-          <OfferSummary product={product} qty={qty} />
-        ) : (
-          <AppText variant="small" color="textSecondary" style={styles.fill}>
-            {status === 'skipped'
-              ? t('line.skipped')
-              : source.options.length > 0
-                ? t('line.forQuote')
-                : t('line.noMatch')}
-          </AppText>
-        )}
         <TextButton
           label={t('common:actions.change')}
           aria-label={t('line.changeLabel', { text })}
           onPress={onOpenOptions}
         />
       </View>
+
+      {product ? (
+        <OfferSummary product={product} qty={qty} />
+      ) : (
+        <AppText variant="small" color="textSecondary">
+          {describeMissingProduct()}
+        </AppText>
+      )}
 
       {doubts.length > 0 && (
         <AppText variant="smallMedium" color="pending">
@@ -74,12 +73,7 @@ export function ReviewRow({ line, onEdit, onOpenOptions }: ReviewRowProps): Reac
 
       {status !== 'skipped' && (
         <View style={[styles.row, styles.controls]}>
-          <QuantityStepper
-            key={line.index}
-            value={qty}
-            itemName={text}
-            onChange={(newQty) => onEdit({ qty: newQty })}
-          />
+          <QuantityStepper value={qty} itemName={text} onChange={(newQty) => onEdit({ qty: newQty })} />
           {product && doubts.length > 0 && !blocker && (
             <Button
               variant="tinted"
@@ -110,8 +104,7 @@ export function ReviewRow({ line, onEdit, onOpenOptions }: ReviewRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  top: { alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   controls: { flexWrap: 'wrap', justifyContent: 'space-between' },
   fill: { flex: 1 },
 });
