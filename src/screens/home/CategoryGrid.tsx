@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
   cell: { width: '33.3%', paddingHorizontal: spacing.xs, gap: spacing.xs },
   tile: {
     height: TILE_HEIGHT,
-
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { GroupGap } from '../../components/Divider';
 import { Group } from '../../components/Group';
@@ -15,11 +16,16 @@ import { CategoryGrid } from './CategoryGrid';
 import { HomeHeader } from './HomeHeader';
 import { RecentOrders } from './RecentOrders';
 
+/** The narrowest window, at a font scale of 1, in which the quote row's texts fit on one line each beside its icon. */
+const MIN_WIDTH_FOR_ICON = 384;
+
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const orders = useOrders('all');
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
 
   return (
     <Screen header={<HomeHeader />} dataUpdatedAt={orders.dataUpdatedAt}>
@@ -28,7 +34,7 @@ export function HomeScreen(): ReactElement {
         <GroupGap />
         <Group>
           <ListRow
-            leading={<IconCircle icon="document-text-outline" />}
+            leading={hasRoomForIcon && <IconCircle icon="document-text-outline" />}
             title={t('rfq.title')}
             subtitle={t('rfq.subtitle')}
             trailing={
