@@ -8,6 +8,7 @@ import { useRefreshPayment } from '../hooks/useOrderPayment';
 import { useCancelOrder, type Order } from '../hooks/useOrders';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { confirmAction } from './confirmAction';
 import { Group } from './Group';
 import { Notice } from './Notice';
@@ -52,14 +53,16 @@ function PendingPayment({ order }: { order: Order }): ReactElement {
         title={t(hasFailed ? 'unpaid.failedTitle' : 'unpaid.pendingTitle')}
         message={t('unpaid.reserved', { count: minutesLeft })}
       />
-      <RetryPaymentButton orderId={order.id} />
-      <Button
-        variant="outline"
-        label={t('unpaid.cancel')}
-        isLoading={cancelOrder.isPending}
-        isDisabled={isOffline}
-        onPress={() => void confirmCancellation()}
-      />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('unpaid.cancel')}
+          isLoading={cancelOrder.isPending}
+          isDisabled={isOffline}
+          onPress={() => void confirmCancellation()}
+        />
+        <RetryPaymentButton orderId={order.id} />
+      </ButtonRow>
     </>
   );
 }

@@ -115,7 +115,6 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   totals: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     gap: spacing.md,
     backgroundColor: colors.surface,

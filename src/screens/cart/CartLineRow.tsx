@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetCartLines } from '../../hooks/useCart';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { CartLineView } from '../../services/offline/cartView';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 import { CartLineMessage } from './CartLineMessage';
 
 const IMAGE_SIZE = 60;
@@ -43,7 +44,7 @@ function QuotedLine({ line, isDeliverable }: CartLineRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
-        <AppText variant="smallStrong">{line.name}</AppText>
+        <AppText variant="smallStrong">{bindMeasurements(line.name)}</AppText>
         <AppText variant="small" color="textSecondary">
           {formatQuantity(line.qty, line.unit)}
         </AppText>
@@ -57,13 +58,12 @@ function ProductLine({ line, isDeliverable }: CartLineRowProps): ReactElement {
   const { t } = useTranslation('cart');
   const navigation = useAppNavigation();
   const setCartLines = useSetCartLines();
-  // An id instead of a flag, because the list reuses this component for other lines.
-  const [stockExceededLineId, setStockExceededLineId] = useState<string | null>(null);
+  const [hasExceededStock, setHasExceededStock] = useState(false);
   const { id: productId, name, thumbnailUrl, unit, priceTiers } = line;
   const isOnSale = line.issue !== 'unavailable' && line.stock !== 0;
 
   function setQuantity(qty: number): void {
-    setStockExceededLineId(null);
+    setHasExceededStock(false);
     void setCartLines([{ productId, qty, product: { name, thumbnailUrl, unit, priceTiers } }]);
   }
 
@@ -80,8 +80,8 @@ function ProductLine({ line, isDeliverable }: CartLineRowProps): ReactElement {
       </Touchable>
       <View style={styles.details}>
         <View style={styles.titleRow}>
-          <AppText variant="smallStrong" numberOfLines={3} style={styles.fill}>
-            {name}
+          <AppText variant="smallStrong" style={styles.fill}>
+            {bindMeasurements(name)}
           </AppText>
           <View style={styles.remove}>
             <IconButton
@@ -95,17 +95,16 @@ function ProductLine({ line, isDeliverable }: CartLineRowProps): ReactElement {
         {isOnSale && (
           <View style={styles.controls}>
             <QuantityStepper
-              key={productId}
               itemName={name}
               value={line.qty}
               max={line.stock ?? undefined}
               onChange={setQuantity}
-              onExceedMax={() => setStockExceededLineId(productId)}
+              onExceedMax={() => setHasExceededStock(true)}
             />
             <LinePrice line={line} isDeliverable={isDeliverable} />
           </View>
         )}
-        <CartLineMessage line={line} hasExceededStock={stockExceededLineId === productId} onSetQuantity={setQuantity} />
+        <CartLineMessage line={line} hasExceededStock={hasExceededStock} onSetQuantity={setQuantity} />
       </View>
     </View>
   );
@@ -121,7 +120,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },

@@ -11,6 +11,19 @@ import { CartQuoteHeader } from './CartQuoteHeader';
 import { listCartRows, type CartRow } from './cartRows';
 import { DeliveryAddressRow } from './DeliveryAddressRow';
 
+function DeliverySection({ cart }: { cart: CartView }): ReactElement {
+  return (
+    <>
+      <GroupGap />
+      <Group>
+        <DeliveryAddressRow address={cart.address} />
+      </Group>
+      <OrderNotices cart={cart} />
+      <GroupGap />
+    </>
+  );
+}
+
 export function CartList({ cart, onRefresh }: { cart: CartView; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation('cart');
   const rows = useMemo(() => listCartRows(cart), [cart]);
@@ -29,6 +42,8 @@ export function CartList({ cart, onRefresh }: { cart: CartView; onRefresh: () =>
           return <CartLineRow line={item.line} isDeliverable={item.isDeliverable} />;
         case 'totals':
           return <SellerTotals group={item.group} deliveryStateCode={deliveryStateCode} />;
+        case 'delivery':
+          return <DeliverySection cart={item.cart} />;
       }
     },
     [t, deliveryStateCode],
@@ -40,16 +55,6 @@ export function CartList({ cart, onRefresh }: { cart: CartView; onRefresh: () =>
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       ListHeaderComponent={SyncNotices}
-      ListFooterComponent={
-        <>
-          <GroupGap />
-          <Group>
-            <DeliveryAddressRow address={cart.address} />
-          </Group>
-          <OrderNotices cart={cart} />
-          <GroupGap />
-        </>
-      }
       onRefresh={onRefresh}
     />
   );

@@ -66,7 +66,7 @@ export function OrderNotices({ cart }: { cart: CartView }): ReactElement | null 
 
   return (
     <View style={styles.notices}>
-      {excludedCount > 0 && <Notice tone="pending" message={t('excluded', { count: excludedCount })} />}
+      {excludedCount > 0 && <Notice icon="cart" message={t('excluded', { count: excludedCount })} />}
       {warning !== 'none' && (
         <Notice
           tone={warning === 'itc_unavailable' ? 'pending' : 'info'}

@@ -30,13 +30,14 @@ function AddressChoices({ selectedId, onSelected, onAdd }: AddressChoicesProps):
   const getErrorMessage = useErrorMessage('cart');
   const { isOffline } = useNetworkStatus();
   const selectAddress = useSelectCartAddress();
+  const addressesQuery = useAddresses();
   const markedId = selectAddress.isPending ? selectAddress.variables : selectedId;
 
+  if (isOffline) return <Notice tone="neutral" icon="cloud-offline-outline" message={t('address.offline')} />;
   return (
     <>
-      {isOffline && <Notice tone="neutral" icon="cloud-offline-outline" message={t('address.offline')} />}
       {selectAddress.error && <Notice tone="danger" message={getErrorMessage(selectAddress.error)} />}
-      <QueryContent query={useAddresses()} skeleton={<ListSkeleton rowCount={2} imageSize={0} />}>
+      <QueryContent query={addressesQuery} skeleton={<ListSkeleton rowCount={2} imageSize={0} />}>
         {(addresses) => (
           <View role="radiogroup" style={styles.choices}>
             {addresses.map((address) => (
@@ -45,14 +46,14 @@ function AddressChoices({ selectedId, onSelected, onAdd }: AddressChoicesProps):
                 title={address.label}
                 subtitle={formatAddress(address)}
                 isSelected={address.id === markedId}
-                isDisabled={(isOffline || selectAddress.isPending) && address.id !== markedId}
+                isDisabled={selectAddress.isPending && address.id !== markedId}
                 onPress={() => selectAddress.mutate(address.id, { onSuccess: onSelected })}
               />
             ))}
           </View>
         )}
       </QueryContent>
-      <Button variant="tinted" icon="add" label={t('address.add')} isDisabled={isOffline} onPress={onAdd} />
+      <Button variant="tinted" icon="add" label={t('address.add')} onPress={onAdd} />
     </>
   );
 }

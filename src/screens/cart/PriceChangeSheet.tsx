@@ -10,6 +10,7 @@ import { spacing, type ColorName } from '../../constants/theme';
 import type { CheckoutInput } from '../../hooks/usePlaceOrder';
 import type { Schema } from '../../services/api/types';
 import { hasOrderableLine } from '../../services/offline/cartView';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 import type { PriceChangeReview } from './useCheckoutSubmission';
 
 type ChangedLine = Schema<'PriceChange'>['lines'][number];
@@ -49,7 +50,7 @@ function LineChangeRow({ line: { name, expected, current } }: { line: ChangedLin
     price && t('priceChange.lineAmount', { qty: formatWholeNumber(price.qty), price: formatRupees(price.unitPaise) });
   return (
     <ChangeRow
-      label={name ?? t('priceChange.unknownLine')}
+      label={name ? bindMeasurements(name) : t('priceChange.unknownLine')}
       value={formatLine(current) ?? t('priceChange.leftOut')}
       previousValue={formatLine(expected)}
       differencePaise={current && expected ? current.unitPaise - expected.unitPaise : 0}

@@ -6,6 +6,7 @@ export type CartRow = { key: string } & (
   | { type: 'line'; line: CartLineView; isDeliverable: boolean }
   | { type: 'totals'; group: CartGroupView }
   | { type: 'addedHeader' }
+  | { type: 'delivery'; cart: CartView }
 );
 
 function listLineRows(lines: CartLineView[], isDeliverable: boolean): CartRow[] {
@@ -17,12 +18,15 @@ function listLineRows(lines: CartLineView[], isDeliverable: boolean): CartRow[] 
 }
 
 /** Flattens the groups, so that the list virtualises single lines. */
-export function listCartRows({ groups, addedLines }: CartView): CartRow[] {
+export function listCartRows(cart: CartView): CartRow[] {
+  const { groups, addedLines } = cart;
+  const addedRows: CartRow[] =
+    addedLines.length > 0 ? [{ type: 'addedHeader', key: 'addedHeader' }, ...listLineRows(addedLines, true)] : [];
   const groupRows = groups.flatMap((group): CartRow[] => [
     { type: 'seller', key: `seller:${group.seller.id}`, group },
     ...listLineRows(group.lines, group.shippingRule !== null),
     { type: 'totals', key: `totals:${group.seller.id}`, group },
   ]);
-  if (addedLines.length === 0) return groupRows;
-  return [{ type: 'addedHeader', key: 'addedHeader' }, ...listLineRows(addedLines, true), ...groupRows];
+  // A list footer would follow the last mounted row, and so appear mid-cart during a fast scroll.
+  return [...addedRows, ...groupRows, { type: 'delivery', key: 'delivery', cart }];
 }
