@@ -39,7 +39,7 @@ export function CompanyCorrectionScreen({ navigation, route }: RouteProps<'Compa
       footer={<SubmitButton label={t('verification.resubmit')} />}
       offlineMessage={t('company.offline')}
     >
-      {rejectionReason ? <Notice tone="pending" title={t('verification.reason')} message={rejectionReason} /> : null}
+      {rejectionReason ? <Notice tone="danger" title={t('verification.reason')} message={rejectionReason} /> : null}
       <CompanyFields />
     </FormScreen>
   );

@@ -22,6 +22,7 @@ export function CompanyFields(): ReactElement {
       <FormTextField
         name="legalName"
         label={t('company.legalName')}
+        placeholder={t('company.legalNamePlaceholder')}
         autoComplete="organization"
         autoCapitalize="words"
         returnKeyType="next"

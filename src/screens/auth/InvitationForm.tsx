@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { confirmAction } from '../../components/confirmAction';
 import { FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -15,6 +16,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
 import { sizes, spacing } from '../../constants/theme';
+import { useNetworkStatus } from '../../context/NetworkContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { Me } from '../../hooks/useMe';
 import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/useOnboarding';
@@ -25,6 +27,7 @@ const validationSchema = object({ userName: createTextSchema({ maxLength: MAX_NA
 
 export function InvitationForm({ invitation }: { invitation: Me['invitations'][number] }): ReactElement {
   const { t } = useTranslation('auth');
+  const { isOffline } = useNetworkStatus();
   const getErrorMessage = useErrorMessage('auth');
   const acceptInvitation = useAcceptInvitation(invitation.id);
   const declineInvitation = useDeclineInvitation(invitation.id);
@@ -54,16 +57,18 @@ export function InvitationForm({ invitation }: { invitation: Me['invitations'][n
     <FormScreen
       form={form}
       header={<Header title={t('invitation.header')} />}
+      offlineMessage={t('invitation.offline')}
       footer={
-        <>
-          <SubmitButton label={t('invitation.accept')} />
+        <ButtonRow>
           <Button
-            variant="plain"
+            variant="outline"
             label={t('invitation.decline')}
             isLoading={declineInvitation.isPending}
+            isDisabled={isOffline}
             onPress={confirmDecline}
           />
-        </>
+          <SubmitButton label={t('invitation.accept')} />
+        </ButtonRow>
       }
     >
       <View style={styles.intro}>
