@@ -36,11 +36,17 @@ test('sign-in offline', async ({ page, context, openApp }) => {
   await captureState(page, 'auth-sign-in-offline');
 });
 
-test('code entry', async ({ page, server, openApp }) => {
+test('code entry', async ({ page, context, server, openApp }) => {
   await openApp();
   await requestCode(page);
   await page.getByLabel('6-digit code').fill('482');
   await captureContent(page, 'auth-code');
+
+  await context.setOffline(true);
+  await page.getByText('You are offline').last().waitFor();
+  await captureState(page, 'auth-code-offline');
+  await context.setOffline(false);
+  await expect(page.getByText('You are offline')).toHaveCount(0);
 
   const wrongCode = (await server.getSmsCode(NEW_PHONE)) === '000000' ? '111111' : '000000';
   for (const remainingTryCount of [4, 3, 2, 1]) {
@@ -87,7 +93,15 @@ test('role and company setup', async ({ page, context, server, openApp }) => {
   await captureState(page, 'auth-company-offline');
 });
 
-test('invitation', async ({ page, server, openApp }) => {
+test('company setup of a seller', async ({ page, server, openApp }) => {
+  await openApp(await server.signIn({ phone: NEW_PHONE }));
+  await page.getByRole('radio', { name: /^Seller/ }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Send for verification').waitFor();
+  await captureContent(page, 'auth-company-seller');
+});
+
+test('invitation', async ({ page, context, server, openApp }) => {
   const manager = await server.signUp();
   await manager.post('/team/invitations', { phone: NEW_PHONE });
   await openApp(await server.signIn({ phone: NEW_PHONE }));
@@ -96,6 +110,25 @@ test('invitation', async ({ page, server, openApp }) => {
 
   await getButton(page, 'Decline').click();
   await captureState(page, 'auth-invitation-decline');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Join company').click();
+  await page.getByText('Fill this in.').waitFor();
+  await captureState(page, 'auth-invitation-invalid');
+
+  await failRequests(page, '/invitations/*/accept');
+  const releaseRequests = await stallRequests(page, '/invitations/*/accept');
+  await page.getByLabel('Your name').fill('Meera Nair');
+  await getButton(page, 'Join company').click();
+  await captureState(page, 'auth-invitation-submitting');
+  releaseRequests();
+  await page.getByText('Something went wrong').waitFor();
+  await captureState(page, 'auth-invitation-error');
+
+  await expect(page.getByText('Something went wrong')).toBeHidden();
+  await context.setOffline(true);
+  await page.getByText('Connect to join or decline').waitFor();
+  await captureState(page, 'auth-invitation-offline');
 });
 
 test('verification pending', async ({ page, server, openApp }) => {
@@ -106,6 +139,11 @@ test('verification pending', async ({ page, server, openApp }) => {
   await getButton(page, 'Check status').click();
   await page.getByText('still being checked').waitFor();
   await captureState(page, 'auth-verification-toast');
+
+  await expect(page.getByText('still being checked')).toBeHidden();
+  await page.context().setOffline(true);
+  await page.getByText('You are offline').waitFor();
+  await captureState(page, 'auth-verification-offline');
 });
 
 test('verification while the company loads or fails to', async ({ page, server, openApp }) => {
@@ -132,4 +170,8 @@ test('verification rejected', async ({ page, server, openApp }) => {
 
   await getButton(page, 'Correct details').click();
   await captureContent(page, 'auth-company-correction');
+
+  await getButton(page, 'Send again').click();
+  await page.getByText('already being checked').waitFor();
+  await captureState(page, 'auth-company-correction-error');
 });

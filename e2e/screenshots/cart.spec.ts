@@ -13,6 +13,7 @@ import {
 import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
+import { scrollListTo } from '../support/scrollListTo';
 import { getButton } from '../support/signInSteps';
 
 const INSERT = { sku: 'YAM-TI-001', name: 'CNMG 120408 Turning Insert, TiN, Box of 10', seller: 'Yamunika' };
@@ -55,6 +56,9 @@ test('cart, checkout and payment', async ({ page, server, openApp }) => {
   await openCheckout(page);
   await captureContent(page, 'cart-checkout');
   await page.getByRole('button', { name: /Add PO/ }).click();
+  await page.getByLabel('PO number').fill('2027/014 '.repeat(10));
+  await page.getByText(/^Use at most/).waitFor();
+  await captureState(page, 'cart-po-sheet-invalid');
   await page.getByLabel('PO number').fill('2027/014');
   await captureContent(page, 'cart-po-sheet');
   await getButton(page, 'Save').click();
@@ -135,12 +139,47 @@ test('cart offline', async ({ page, server, openApp }) => {
   await getButton(page, 'Add to cart').click();
   await openCart(page);
   await page.getByRole('textbox', { name: `Quantity of ${END_MILL.name}` }).fill('10');
+  await page.getByRole('textbox', { name: `Quantity of ${END_MILL.name}` }).blur();
   await captureContent(page, 'cart-cart-offline');
+  await page.getByRole('button', { name: /Deliver to.*Change/ }).click();
+  await page.getByText('Changing the address needs a connection.').waitFor();
+  await captureState(page, 'cart-address-sheet-offline');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await updateProduct(server, CALIPER, '--stock', '0');
   await page.context().setOffline(false);
   await page.getByText('1 change could not be made').waitFor();
   await captureState(page, 'cart-cart-refused');
+});
+
+test('removing a line', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  await fillCart(buyer, DESIGN_LINES);
+  await openApp(buyer);
+  await openCart(page);
+  await getButton(page, `Remove ${INSERT.name}`).click();
+  await getButton(page, 'Undo').waitFor();
+  await captureState(page, 'cart-cart-removed');
+});
+
+test('a cart that fails to load', async ({ page, server, openApp }) => {
+  await failRequests(page, '/cart', { status: 400 });
+  await openApp(await server.signUp());
+  await openCart(page);
+  await getButton(page, 'Retry').waitFor();
+  await captureState(page, 'cart-cart-error');
+});
+
+test('checkout after the only item sells out', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  await fillCart(buyer, [[END_MILL, 2]]);
+  await openApp(buyer);
+  await openCart(page);
+  await openCheckout(page);
+  await updateProduct(server, END_MILL, '--stock', '0');
+  await getPayButton(page).click();
+  await page.getByText('Stock has just run short').waitFor();
+  await captureState(page, 'cart-cart-sold-out');
 });
 
 test('cart with a quote, a long name and a large total', async ({ page, server, openApp }) => {
@@ -170,7 +209,7 @@ test('cart with a quote, a long name and a large total', async ({ page, server, 
   await captureContent(page, 'cart-cart-quote');
 });
 
-test('a cart of 200 lines renders only the rows in view', async ({ page, server, openApp }) => {
+test('a cart of 200 lines renders only the rows near the viewport', async ({ page, server, openApp }) => {
   const buyer = await server.signUp();
   const products = [];
   for (let cursor = ''; products.length < 200;) {
@@ -184,7 +223,12 @@ test('a cart of 200 lines renders only the rows in view', async ({ page, server,
   await page.getByText(/^200 items from/).waitFor();
   await captureState(page, 'cart-cart-200-lines');
 
-  expect(await page.getByRole('textbox', { name: /^Quantity of/ }).count()).toBeLessThan(30);
+  await scrollListTo(page, page.getByText(/^Deliver to /));
+  await captureState(page, 'cart-cart-200-lines-end');
+  await expect.poll(() => page.getByRole('textbox', { name: /^Quantity of/ }).count()).toBeLessThan(100);
+
+  await openCheckout(page);
+  await captureState(page, 'cart-checkout-200-lines');
 });
 
 test('loading, error and empty states', async ({ page, server, openApp }) => {

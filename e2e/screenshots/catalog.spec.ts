@@ -1,4 +1,4 @@
-import { expect, test, TEST_LOGINS } from '../support/fixtures';
+import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { findProduct, searchFor } from '../support/search';
@@ -6,6 +6,8 @@ import { getButton } from '../support/signInSteps';
 
 const LONG_NAME =
   'Solid Carbide Variable Helix Roughing End Mill with Through Coolant and Corner Radius for Hardened Steel, 20 mm, 6 Flute';
+
+const UNKNOWN_PRODUCT_ID = '00000000-0000-4000-8000-000000000000';
 
 const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 
@@ -30,6 +32,10 @@ test('browsing', async ({ page, server, openApp }) => {
   await page.getByRole('button', { name: /^Twist drills/ }).click();
   await waitForText(page, '12 products');
   await captureState(page, 'catalog-results-product-type');
+
+  await getButton(page, 'Diameter').click();
+  await expect(getButton(page, 'Show 12 products')).toBeInViewport();
+  await captureContent(page, 'catalog-single-filter-sheet');
 });
 
 test('searching and filtering', async ({ page, server, openApp }) => {
@@ -78,7 +84,7 @@ test('results that differ from the query', async ({ page, server, openApp }) => 
   await openApp(await server.signUp());
   await searchFor(page, 'saftey helmet zxqv');
   await waitForText(page, /left it out/);
-  await captureState(page, 'catalog-results-relaxed');
+  await captureContent(page, 'catalog-results-relaxed');
 
   await searchFor(page, 'broach keyway');
   await waitForText(page, /No match for/);
@@ -94,10 +100,26 @@ test('results that differ from the query', async ({ page, server, openApp }) => 
   await searchFor(page, 'yellow helmet');
   await waitForText(page, /from the products saved/);
   await captureState(page, 'catalog-results-offline');
+});
+
+test('offline with nothing saved', async ({ page, server, openApp }) => {
+  // A phone has the illustrations in its bundle. `route.fetch` keeps them reachable in the offline browser.
+  await page.route('**/assets/**', async (route) => route.fulfill({ response: await route.fetch() }));
+  await openApp(await server.signUp());
+  await waitForText(page, 'No orders yet');
+  await page.context().setOffline(true);
 
   await searchFor(page, 'bench vice');
   await waitForText(page, 'No saved product matches');
   await captureState(page, 'catalog-results-offline-empty');
+
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await waitForText(page, 'Not saved on this phone yet');
+  await captureState(page, 'catalog-browse-offline');
+
+  await openLink(page, `dhuri://products/${UNKNOWN_PRODUCT_ID}`);
+  await page.getByRole('heading', { name: 'Product', exact: true }).waitFor();
+  await captureState(page, 'catalog-product-offline');
 });
 
 test('a product', async ({ page, server, openApp }) => {
@@ -120,7 +142,13 @@ test('a product', async ({ page, server, openApp }) => {
   await page.getByText('Same size from other sellers').scrollIntoViewIfNeeded();
   await captureState(page, 'catalog-product-specifications');
 
+  await getButton(page, 'Add to cart').click();
+  await waitForText(page, 'Added to cart');
+  await captureState(page, 'catalog-product-added');
+
+  await expect(page.getByText('Added to cart')).toBeHidden();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('500');
+  await page.getByRole('textbox', { name: 'Quantity' }).blur();
   await page.getByText('Buying in bulk?').scrollIntoViewIfNeeded();
   await page.context().setOffline(true);
   await waitForText(page, /You are offline/);
@@ -149,11 +177,11 @@ test('a product with a long name, a high price, no image and no delivery', async
   await openApp(buyer);
   await searchFor(page, 'end mill');
   await waitForText(page, 'Not deliverable');
-  await captureState(page, 'catalog-results-hard-data');
+  await captureContent(page, 'catalog-results-hard-data');
 
   await page.getByText(LONG_NAME).click();
   await waitForText(page, 'Only 4 in stock');
-  await captureState(page, 'catalog-product-hard-data');
+  await captureContent(page, 'catalog-product-hard-data');
 });
 
 test('buy again', async ({ page, server, openApp }) => {
@@ -205,8 +233,15 @@ test('buy again from an order while it loads, fails or is empty', async ({ page,
   await captureState(page, 'catalog-buy-again-empty');
 });
 
+test('a product that fails to load', async ({ page, server, openApp }) => {
+  await failRequests(page, '/products/*', { status: 400 });
+  await openApp(await server.signUp(), { link: `dhuri://products/${UNKNOWN_PRODUCT_ID}` });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'catalog-product-error');
+});
+
 test('a product that is no longer listed', async ({ page, server, openApp }) => {
-  await openApp(await server.signUp(), { link: 'dhuri://products/00000000-0000-4000-8000-000000000000' });
+  await openApp(await server.signUp(), { link: `dhuri://products/${UNKNOWN_PRODUCT_ID}` });
   await expect(getButton(page, 'Go back')).toBeVisible();
   await captureState(page, 'catalog-product-not-found');
 });

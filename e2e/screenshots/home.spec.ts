@@ -1,5 +1,5 @@
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { editResponses, failRequests, stallRequests } from '../support/network';
 import { captureContent, captureState } from '../support/screenshots';
 import { getButton, getPincodeChip } from '../support/signInSteps';
 
@@ -37,11 +37,38 @@ test('Home of a new buyer, and the pin code sheet', async ({ page, server, openA
   await expect(getButton(page, 'Deliver here')).toBeInViewport();
   await page.getByLabel('Or enter a pin code').fill('411026');
   await page.getByText('Pune, Maharashtra').waitFor();
+  await page.getByLabel('Or enter a pin code').blur();
   await captureContent(page, 'home-pincode-sheet');
 
   await page.getByLabel('Or enter a pin code').fill('012345');
   await getButton(page, 'Deliver here').click();
   await captureState(page, 'home-pincode-sheet-invalid');
+
+  await page.getByLabel('Or enter a pin code').fill('999999');
+  await page.getByLabel('Or enter a pin code').blur();
+  await page.getByText('We do not know this pin code').waitFor();
+  await captureState(page, 'home-pincode-sheet-unlisted');
+});
+
+test('the pin code sheet while it detects the location', async ({ page, context, server, openApp }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 18.63, longitude: 73.85 });
+  await openApp(await server.signUp());
+  await getPincodeChip(page).click();
+  const releaseRequests = await stallRequests(page, '/nearest-pincode');
+  await getButton(page, 'Use my location').click();
+  await captureState(page, 'home-pincode-sheet-detecting');
+
+  releaseRequests();
+  await page.getByText('This is the nearest pin code').waitFor();
+  await captureState(page, 'home-pincode-sheet-detected');
+});
+
+test('recovery from a render error', async ({ page, server, openApp }) => {
+  await editResponses(page, '/orders', () => ({ items: [{ id: 'malformed' }], nextCursor: null }));
+  await openApp(await server.signUp());
+  await getButton(page, 'Restart Dhuri').waitFor();
+  await captureContent(page, 'home-recovery');
 });
 
 for (const locationPermission of ['denied', 'blocked']) {
