@@ -28,7 +28,9 @@ export const test = baseTest.extend({
    */
   openApp: async ({ page: defaultPage, server, serverHost }, provide) => {
     const pageErrors = [];
+    const pages = [];
     await provide(async (account?, { link, settings, page = defaultPage } = {}) => {
+      pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.addInitScript(
         (values) => Object.entries(values).forEach(([name, value]) => localStorage.setItem(`dhuri.dev.${name}`, value)),
@@ -37,6 +39,8 @@ export const test = baseTest.extend({
       await page.goto(serverHost.previewUrl);
       if (link) await openLink(page, link);
     });
+    // A route handler that still fetches when the server stops would fail the test.
+    for (const page of pages) if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(pageErrors).toEqual([]);
   },
 
