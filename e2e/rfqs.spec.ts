@@ -8,9 +8,9 @@ import {
   LONG_LIST,
   openLongComparison,
   scrollItemList,
-  scrollToLastItem,
   sendQuote,
 } from './support/rfqs';
+import { scrollListTo } from './support/scrollListTo';
 
 async function acceptQuote(page, amount) {
   await page.getByRole('button', { name: `Accept Yamunika's quote · ${amount}` }).click();
@@ -119,6 +119,7 @@ test.describe('with 200 items', () => {
     await page.getByLabel('Title').waitFor();
   }
 
+  const scrollToLastItem = (page) => scrollListTo(page, page.getByText(/^HSS reamer 200 mm/));
   const getLeft = async (locator) => (await locator.boundingBox()).x;
 
   test('a typed price survives the unmounting of its line', async ({ page, server, openApp }) => {

@@ -8,6 +8,7 @@ import { sizes } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOrder } from '../../hooks/useOrders';
 import { useProduct } from '../../hooks/useProducts';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 
 export function RelatedOrderRow({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation('support');
@@ -30,7 +31,7 @@ export function RelatedProductRow({ productId }: { productId: string }): ReactEl
   return (
     <ListRow
       leading={<ProductImage url={product?.thumbnailUrl ?? null} size={sizes.thumbnail} />}
-      title={product?.name ?? t('create.relatedProduct')}
+      title={product ? bindMeasurements(product.name) : t('create.relatedProduct')}
       subtitle={product?.brand}
     />
   );

@@ -10,6 +10,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Ticket } from '../../hooks/useTickets';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 
 /** The order, product and delivery schedule that a ticket is about. Only a buyer has screens for the first two. */
 export function TicketSummary({ ticket: { order, product, schedule } }: { ticket: Ticket }): ReactElement {
@@ -35,7 +36,7 @@ export function TicketSummary({ ticket: { order, product, schedule } }: { ticket
             {product && (
               <ListRow
                 icon="pricetag-outline"
-                title={product.name}
+                title={bindMeasurements(product.name)}
                 onPress={isBuyer ? () => navigation.navigate('Product', { productId: product.id }) : undefined}
               />
             )}
