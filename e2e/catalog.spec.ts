@@ -87,3 +87,16 @@ test('a toast appears between the filters and the tab bar', async ({ page, serve
   expect(toastBox.y).toBeGreaterThan(filtersBox.y + filtersBox.height);
   expect(toastBox.y + toastBox.height).toBeLessThan(tabBox.y);
 });
+
+test('the footer buttons have equal heights when one label wraps', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  await page.setViewportSize({ width: 280, height: 640 });
+  await openApp(buyer, { link: `dhuri://products/${(await findProduct(buyer, 'KAEM-1035')).id}` });
+  const getBodyHeight = async (name) =>
+    (await page.getByRole('button', { name, exact: true }).locator('> div').boundingBox()).height;
+
+  const wrappedHeight = await getBodyHeight('Request quote');
+
+  expect(wrappedHeight).toBeGreaterThan(48);
+  expect(await getBodyHeight('Add to cart')).toBe(wrappedHeight);
+});
