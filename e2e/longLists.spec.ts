@@ -45,7 +45,7 @@ test('a claim keeps its text while the buyer looks through the 200 lines', async
   await pressButton(page, 'Report problem');
   await page.getByRole('radio', { name: 'Damaged goods' }).click();
   await page.getByRole('textbox', { name: 'Describe the problem' }).fill('Item 137 is chipped.');
-  await pressButton(page, 'See all 200 items');
+  await pressButton(page, 'See the items');
   await waitForText(page, 'Item 1 of 200');
   await goBack(page);
   await pressButton(page, 'Send report');

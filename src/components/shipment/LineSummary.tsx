@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Schema } from '../../services/api/types';
+import { bindMeasurements } from '../../utils/bindMeasurements';
 import { AppText } from '../AppText';
 import { ProductImage } from '../ProductImage';
 
@@ -15,7 +16,7 @@ export function LineSummary({ line }: { line: OrderLine }): ReactElement {
     <View style={styles.line}>
       <ProductImage url={line.thumbnailUrl} />
       <View style={styles.texts}>
-        <AppText variant="smallStrong">{line.name}</AppText>
+        <AppText variant="smallStrong">{bindMeasurements(line.name)}</AppText>
         <View style={styles.amounts}>
           <AppText variant="small" color="textSecondary">
             {`${formatQuantity(line.qty, line.unit)} × ${formatRupees(line.unitPaise)}`}

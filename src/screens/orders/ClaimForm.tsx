@@ -79,7 +79,7 @@ export function ClaimForm({ header, orderId, subOrder, allowedReasons }: ClaimFo
       {subOrder.lines.length > 1 && (
         <View style={styles.linesLink}>
           <TextButton
-            label={t('lines.seeAll', { lineCount: subOrder.lines.length })}
+            label={t('report.seeItems')}
             onPress={() => navigation.navigate('ShipmentLines', { orderId, subOrderId: subOrder.id })}
           />
         </View>
