@@ -128,6 +128,19 @@ test('cart problems', async ({ page, server, openApp }) => {
   await captureContent(page, 'cart-checkout-unconfirmed');
 });
 
+test('a checkout whose only product has sold out', async ({ page, server, openApp }) => {
+  const buyer = await server.signUp();
+  await fillCart(buyer, [[END_MILL, 2]]);
+  await openApp(buyer);
+  await openCart(page);
+  await openCheckout(page);
+  await updateProduct(server, END_MILL, '--stock', '0');
+
+  await getPayButton(page).click();
+  await getVisibleText(page, 'Nothing to order').waitFor();
+  await captureState(page, 'cart-checkout-empty');
+});
+
 test('cart offline', async ({ page, server, openApp }) => {
   const buyer = await server.signUp();
   await fillCart(buyer, [[END_MILL, 2]]);

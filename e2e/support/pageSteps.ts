@@ -8,5 +8,12 @@ export function goBack(page) {
 }
 
 export function waitForText(page, text) {
-  return page.getByText(text).last().waitFor();
+  return page.getByText(text).filter({ visible: true }).last().waitFor();
+}
+
+export function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }

@@ -2,7 +2,7 @@ import { addDays, calculateTotals, joinQuoteLines, toIstDate } from '@dhuri/doma
 import { TEST_LOGINS } from './fixtures';
 import { editResponses } from './network';
 
-export const REAMERS = { desc: 'HSS reamer 12 mm H7', spec: 'Straight shank', qty: 50, unit: 'piece' };
+const REAMERS = { desc: 'HSS reamer 12 mm H7', spec: 'Straight shank', qty: 50, unit: 'piece' };
 
 export const LONG_TEXT =
   'Solid carbide through-coolant step drills and form reamers for the hydraulic manifold block line at the Manesar plant';
