@@ -162,9 +162,10 @@ test('the team', async ({ page, server, openApp }) => {
   await waitForText(page, /already in your team/);
   await captureState(page, 'account-team-invite-error');
 
+  await page.context().setOffline(true);
+  await captureState(page, 'account-team-invite-offline');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await pressButton(page, 'Discard');
-  await page.context().setOffline(true);
   await waitForText(page, /Connect to change your team/);
   await captureState(page, 'account-team-offline');
 });

@@ -1,5 +1,6 @@
 import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
+import { waitForText } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
 import { findProduct, searchFor } from '../support/search';
 import { getButton } from '../support/signInSteps';
@@ -8,8 +9,6 @@ const LONG_NAME =
   'Solid Carbide Variable Helix Roughing End Mill with Through Coolant and Corner Radius for Hardened Steel, 20 mm, 6 Flute';
 
 const UNKNOWN_PRODUCT_ID = '00000000-0000-4000-8000-000000000000';
-
-const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 
 test('browsing', async ({ page, server, openApp }) => {
   const resumeRequests = await stallRequests(page, '/categories');
