@@ -69,10 +69,11 @@ function createSizes(product: ProductSummary, siblings: Sibling[]): RelatedProdu
   );
   if (!sizeSpec) return null;
 
-  const options = [
-    product,
-    ...siblings.toSorted((left, right) => countDifferences(product, left) - countDifferences(product, right)),
-  ]
+  const sortedSiblings = siblings
+    .map((sibling) => ({ sibling, differenceCount: countDifferences(product, sibling) }))
+    .sort((left, right) => left.differenceCount - right.differenceCount)
+    .map(({ sibling }) => sibling);
+  const options = [product, ...sortedSiblings]
     .flatMap((sibling) => {
       const value = getSpecValue(sibling, sizeSpec.name);
       return value === undefined
