@@ -12,6 +12,7 @@ import {
 } from '../support/cartSteps';
 import { expect, openLink, test, TEST_LOGINS } from '../support/fixtures';
 import { editResponses, failRequests, stallRequests } from '../support/network';
+import { pressButton } from '../support/pageSteps';
 import { captureContent, captureState } from '../support/screenshots';
 import { scrollListTo } from '../support/scrollListTo';
 import { getButton } from '../support/signInSteps';
@@ -128,15 +129,22 @@ test('cart problems', async ({ page, server, openApp }) => {
   await captureContent(page, 'cart-checkout-unconfirmed');
 });
 
-test('a checkout whose only product has sold out', async ({ page, server, openApp }) => {
+test('a checkout to an address that no seller delivers to', async ({ page, server, openApp }) => {
   const buyer = await server.signUp();
-  await fillCart(buyer, [[END_MILL, 2]]);
+  await buyer.post('/addresses', {
+    ...PUNE_PLANT,
+    label: 'Peenya',
+    city: 'Bengaluru',
+    pincode: '560058',
+    makeDefault: true,
+  });
+  await fillCart(buyer, [[LOCKER, 1]]);
   await openApp(buyer);
   await openCart(page);
   await openCheckout(page);
-  await updateProduct(server, END_MILL, '--stock', '0');
 
-  await getPayButton(page).click();
+  await pressButton(page, /Deliver to.*Change/);
+  await page.getByRole('radio', { name: /Main works/ }).click();
   await getVisibleText(page, 'Nothing to order').waitFor();
   await captureState(page, 'cart-checkout-empty');
 });

@@ -93,6 +93,16 @@ test('the arrival date of an accepted quote follows the clock until it is ordere
   expect((await getRfq(rfq)).quotes[0].price.eta).toBe('2027-01-21');
 });
 
+test('the seller of an accepted quote sees the arrival date that the buyer sees', async () => {
+  const seller = await createSeller(context);
+  const { rfq } = await createAcceptedQuote(context, buyer, seller);
+
+  context.clock.set('2027-01-12T06:00:00Z');
+
+  expect((await callAs(seller).get(`/seller/rfqs/${rfq.id}`)).body.quote.price.eta).toBe('2027-01-21');
+  expect((await callAs(seller).get('/seller/quotes')).body.items[0].price.eta).toBe('2027-01-21');
+});
+
 test("the workbook has each quote's total as a number", async () => {
   const rows = await readWorkbook(await createRfqWithThreeQuotes());
 

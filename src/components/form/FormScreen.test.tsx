@@ -9,9 +9,10 @@ import { FormTextField } from './FormFields';
 import { FormScreen } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
-function PincodeFormScreen({ navigation }) {
+function PincodeFormScreen({ navigation, route }) {
   const form = useFormik({
     initialValues: { pincode: '' },
+    initialStatus: route.params?.submitError,
     validationSchema: object({ pincode: pincodeSchema }),
     onSubmit: async () => navigation.goBack(),
   });
@@ -63,3 +64,15 @@ test('disables the submit button offline', async () => {
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test.each([
+  { isOffline: false, expectedCount: 1 },
+  { isOffline: true, expectedCount: 0 },
+])(
+  'shows the last submit error only while a retry is possible: offline $isOffline',
+  async ({ isOffline, expectedCount }) => {
+    await renderScreen(PincodeFormScreen, { isOffline, params: { submitError: 'Try again' } });
+
+    await waitFor(() => expect(screen.queryAllByText('Try again')).toHaveLength(expectedCount));
+  },
+);

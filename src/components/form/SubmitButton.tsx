@@ -17,7 +17,7 @@ export function SubmitButton({ label, variant }: { label: string; variant?: 'dan
     // A sheet's backdrop dims the screen's connection banner.
     if (isOffline && isInSheet)
       return <Notice tone="neutral" icon="cloud-offline-outline" message={t('connection.required')} />;
-    return status && !isSubmitting ? <Notice tone="danger" message={status} /> : null;
+    return status && !isSubmitting && !isOffline ? <Notice tone="danger" message={status} /> : null;
   }
 
   return (

@@ -52,25 +52,21 @@ export function RfqListScreen(): ReactElement {
     onPress: () => navigation.navigate('RfqCreate'),
   } as const;
 
-  const filterControl = (
-    <View style={styles.filters}>
-      <SegmentedControl
-        options={FILTERS.map((value) => ({ value, label: t(`list.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
-    </View>
-  );
-
   return (
     <Screen
-      header={<Header title={t('common:tabs.Quotes')} actions={<CartButton />} bottom={filterControl} />}
+      header={<Header title={t('common:tabs.Quotes')} actions={<CartButton />} />}
       footer={
         (hasItems || !query.data) && <Button variant={query.isLoadingError ? 'tinted' : 'primary'} {...createAction} />
       }
-      background="surface"
       dataUpdatedAt={query.dataUpdatedAt}
     >
+      <View style={styles.filters}>
+        <SegmentedControl
+          options={FILTERS.map((value) => ({ value, label: t(`list.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
       <PagedList
         key={filter}
         query={query}
@@ -90,5 +86,5 @@ export function RfqListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

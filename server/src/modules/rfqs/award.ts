@@ -1,3 +1,4 @@
+import type { QuoteRow } from '../../db/schema/rfqs';
 import type { Award } from './schemas';
 
 interface AwardRow {
@@ -17,4 +18,9 @@ export function createAward({ quoteId, orderDeadline, orderId }: AwardRow, now: 
   if (!quoteId || !orderDeadline) return null;
   const status = getAwardStatus(orderId, orderDeadline, now);
   return { quoteId, status, orderDeadline: orderDeadline.toISOString(), orderId };
+}
+
+/** `orderId` is that of the order which holds `quote`, if any. */
+export function createQuoteAward(quote: QuoteRow, orderId: string | null, now: Date): Award | null {
+  return createAward({ quoteId: quote.id, orderDeadline: quote.orderDeadline, orderId }, now);
 }

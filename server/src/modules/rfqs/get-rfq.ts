@@ -6,7 +6,7 @@ import { companies } from '../../db/schema/companies';
 import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
 import { requireFound } from '../../errors';
-import { createAward } from './award';
+import { createQuoteAward } from './award';
 import { compareQuotes } from './compare-quotes';
 import { createQuoteView } from './price-quote';
 import { QUOTING_SELLER_COLUMNS } from './quoting-seller';
@@ -39,11 +39,9 @@ export async function getRfq({ db, clock }: Context, buyer: Buyer, rfqId: string
   const rfq = requireFound(rfqRow, 'RFQ');
   const [content, quoteRows] = await Promise.all([loadRfqContent(db, rfq, now), getQuotesQuery(db).execute({ rfqId })]);
 
-  const [award = null] = quoteRows.flatMap(
-    ({ quote, orderId }) => createAward({ quoteId: quote.id, orderDeadline: quote.orderDeadline, orderId }, now) ?? [],
-  );
+  const [award = null] = quoteRows.flatMap(({ quote, orderId }) => createQuoteAward(quote, orderId, now) ?? []);
   const quoteViews = quoteRows.map(({ quote, seller }) => ({
-    ...createQuoteView({ rfq, quote, seller, now }, award?.status === 'orderable'),
+    ...createQuoteView({ rfq, quote, seller, now }, award),
     seller: { id: seller.id, legalName: seller.legalName, gstin: seller.gstin },
   }));
   return { ...content, ...compareQuotes(quoteViews, rfq.neededBy), award };

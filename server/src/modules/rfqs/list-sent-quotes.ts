@@ -2,7 +2,9 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { Seller } from '../../actors';
 import type { Context } from '../../context';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../db/paging';
+import { orderedQuotes } from '../../db/schema/orders';
 import { quotes, rfqs } from '../../db/schema/rfqs';
+import { createQuoteAward } from './award';
 import { createQuoteView } from './price-quote';
 import { loadQuotingSeller } from './quoting-seller';
 import { createRfqSummary, RFQ_SUMMARY_COLUMNS } from './rfq-views';
@@ -17,9 +19,10 @@ export async function listSentQuotes(
   const now = clock.now();
   const [rows, seller] = await Promise.all([
     db
-      .select({ quote: quotes, rfq: { ...RFQ_SUMMARY_COLUMNS, items: rfqs.items } })
+      .select({ quote: quotes, orderId: orderedQuotes.orderId, rfq: { ...RFQ_SUMMARY_COLUMNS, items: rfqs.items } })
       .from(quotes)
       .innerJoin(rfqs, eq(rfqs.id, quotes.rfqId))
+      .leftJoin(orderedQuotes, eq(orderedQuotes.quoteId, quotes.id))
       .where(and(eq(quotes.sellerId, companyId), isBeforeCursor(quotes.number, cursor)))
       .orderBy(desc(quotes.number))
       .limit(PAGE_SIZE + 1),
@@ -27,8 +30,9 @@ export async function listSentQuotes(
   ]);
 
   const page = createPage(rows, (row) => row.quote.number);
-  const items = page.items.map(({ quote, rfq }) => {
-    const { id, status, validUntil, sentAt, price } = createQuoteView({ rfq, quote, seller, now });
+  const items = page.items.map(({ quote, orderId, rfq }) => {
+    const award = createQuoteAward(quote, orderId, now);
+    const { id, status, validUntil, sentAt, price } = createQuoteView({ rfq, quote, seller, now }, award);
     return { id, status, validUntil, sentAt, price, rfq: createRfqSummary(rfq, now) };
   });
   return { ...page, items };

@@ -1,7 +1,7 @@
 import { findShippingRule, getCurrentQuoteStatus, joinQuoteLines, priceSellerGroup, toIstDate } from '@dhuri/domain';
 import type { QuoteRow, RfqRow } from '../../db/schema/rfqs';
 import type { QuotingSeller } from './quoting-seller';
-import type { Quote, QuotePrice } from './schemas';
+import type { Award, Quote, QuotePrice } from './schemas';
 
 interface PricingInput<QuoteFields> {
   rfq: RfqRow;
@@ -32,10 +32,10 @@ export function priceQuote({
   return { subtotalPaise, shippingPaise, cgstPaise, sgstPaise, igstPaise, taxPaise, totalPaise, eta };
 }
 
-export function createQuoteView({ rfq, quote, seller, now }: PricingInput<QuoteRow>, isAwardOrderable = false): Quote {
+export function createQuoteView({ rfq, quote, seller, now }: PricingInput<QuoteRow>, award: Award | null): Quote {
   const status = getCurrentQuoteStatus(quote, rfq.neededBy, toIstDate(now));
   // The arrival date moves with the clock only while the quote can still lead to an order.
-  const pricedAt = status === 'sent' || isAwardOrderable ? now : (rfq.acceptedAt ?? quote.sentAt);
+  const pricedAt = status === 'sent' || award?.status === 'orderable' ? now : (rfq.acceptedAt ?? quote.sentAt);
   return {
     id: quote.id,
     version: quote.version,
