@@ -88,6 +88,15 @@ test('refunds nothing more when the buyer cancelled while the claim was open', a
   expect((await sale.readSubOrder()).refunds).toMatchObject([{ amountPaise: 118_000, reason: 'cancelled' }]);
 });
 
+test('keeps the stock returned when the buyer cancelled while the claim was open', async () => {
+  const sale = await createLostShipment('placed');
+  await callAs(sale.buyer).post(`/sub-orders/${sale.subOrderId}/cancel`);
+
+  await upholdClaim(context, sale.claim);
+
+  expect(await getStock(context, sale.product)).toBe(100);
+});
+
 test('notifies both parties of a declined claim', async () => {
   const sale = await createSale(context, 'delivered');
 

@@ -8,8 +8,8 @@ const INVARIANT_QUERIES = {
       from sub_orders s, jsonb_array_elements(s.lines) line
       where line ->> 'productId' = p.id::text and (
         s.status not in ('rejected', 'cancelled')
-        -- Goods that were lost on the way are not restocked.
-        or exists (select from claims c where c.sub_order_id = s.id and c.status = 'resolved')))`,
+        -- A claim that cancels a sub-order refunds it, and does not restock it.
+        or exists (select from claims c where c.sub_order_id = s.id and c.refund_paise > 0)))`,
 
   'credit used equals the ledger and the dues': `
     select a.company_id from credit_accounts a
