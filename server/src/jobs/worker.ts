@@ -6,7 +6,6 @@ import { PERIODIC_JOBS } from './registry';
 import { createRunnerOptions } from './runner-options';
 
 const WORKER_CONCURRENCY = 4;
-const OUTCOME_BATCH_DELAY_MS = 50;
 const RESTART_DELAY_MS = 2000;
 const EVERY_MINUTE = '* * * * *';
 
@@ -18,8 +17,6 @@ export async function startWorker(context: JobContext): Promise<{ stop(): Promis
     pgPool,
     concurrency: WORKER_CONCURRENCY,
     crontab: PERIODIC_JOBS.map((job) => `${EVERY_MINUTE} ${job.name} ?max=1&jobKey=${job.name}`).join('\n'),
-    // Unbatched, a failure to record a job's outcome is an unhandled rejection. Batched, it only stops the runner.
-    preset: { worker: { completeJobBatchDelay: OUTCOME_BATCH_DELAY_MS, failJobBatchDelay: OUTCOME_BATCH_DELAY_MS } },
   };
 
   let isStopping = false;
