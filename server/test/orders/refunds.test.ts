@@ -2,6 +2,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../src/db/database';
 import { rejectSubOrder } from '../../src/modules/fulfilment/end-sub-order';
 import { listUnpaidRefunds, recordRefundTransfer, retryRefund } from '../../src/modules/payments/operator-refunds';
+import { payRefundJob } from '../../src/modules/payments/refunds';
 import { createBuyer, createSeller } from '../support/companies';
 import { createPaidOrder } from '../support/orders';
 import { createProduct } from '../support/products';
@@ -20,18 +21,9 @@ beforeEach(async () => {
 
 const readRefund = async () => (await callAs(buyer).get(`/orders/${order.id}`)).body.subOrders[0].refunds[0];
 
-/** The worker unlocks a failed job after it returns, so one pass can miss it. */
-async function retryUntilStatus(status) {
-  const retryAndReadStatus = async () => {
-    await retryFailedJobs();
-    return (await readRefund()).status;
-  };
-  await expect.poll(retryAndReadStatus).toBe(status);
-}
-
 async function exhaustRefundAttempts() {
   const refundSpy = vi.spyOn(context.payments, 'refund').mockRejectedValue(new Error('Gateway error'));
-  await retryUntilStatus('failed');
+  for (let attempt = 0; attempt < payRefundJob.maxAttempts; attempt += 1) await retryFailedJobs();
   refundSpy.mockRestore();
   return readRefund();
 }
@@ -45,8 +37,9 @@ test('a refund whose gateway call times out is retried and paid once', async () 
   await runJobs();
   expect((await readRefund()).status).toBe('pending');
 
-  await retryUntilStatus('paid');
+  await retryFailedJobs();
 
+  expect((await readRefund()).status).toBe('paid');
   expect([...context.payments.refunds.values()]).toMatchObject([{ amountPaise: 59_000 }]);
 });
 
