@@ -19,12 +19,14 @@ interface HttpApp {
   fetch: Parameters<typeof getRequestListener>[0];
 }
 
+/** Longer than a proxy's idle timeout, so that the server does not close a connection as the proxy reuses it. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const IDLE_CONNECTION_SWEEP_MS = 100;
 
 /** Serves HTTP and Socket.IO on the configured port. */
 export async function startHttpServer(context: Context, app: HttpApp): Promise<RunningServer> {
-  const httpServer = createServer(getRequestListener(app.fetch));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, getRequestListener(app.fetch));
   await once(httpServer.listen(context.config.port, context.config.host), 'listening');
   const socketServer = startSocketServer(context, httpServer);
 

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
@@ -14,6 +15,7 @@ interface SocketServer extends Realtime {
 }
 
 const ADAPTER_POOL_SIZE = 3;
+const POOL_END_TIMEOUT_MS = 2000;
 /** Clients send nothing but their token. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
@@ -61,7 +63,8 @@ export function startSocketServer(context: Context, httpServer: HttpServer): Soc
     },
     async close() {
       await io.close();
-      await pool.end();
+      // An adapter that is closed while it connects never releases that connection, and its pool never ends.
+      await Promise.race([pool.end(), sleep(POOL_END_TIMEOUT_MS)]);
     },
   };
 }
