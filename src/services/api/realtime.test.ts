@@ -26,12 +26,9 @@ test.each([
   expect(getStaleRoots()).toEqual([root]);
 });
 
-test('a reconnect invalidates every query, and the first connect none', async () => {
+test('connecting invalidates the queries whose events may have been missed', async () => {
   const { socket, getStaleRoots } = await connect();
-  socket.emit('connect');
-  expect(getStaleRoots()).toEqual([]);
 
-  socket.emit('disconnect');
   socket.emit('connect');
 
   expect(getStaleRoots()).toEqual(['orders', 'rfqs', 'tickets']);

@@ -40,12 +40,14 @@ export function connectRealtime({ apiUrl, tokens, queryClient }: RealtimeDepende
     },
   });
 
-  let hasMissedEvents = false;
   let refusalCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function invalidateRoots(roots: string[]): void {
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => roots.includes(String(queryKey[0])) });
+  }
+
   function handleConnectionLoss(): void {
-    hasMissedEvents = true;
     // Socket.IO reconnects after a transport failure, but not after the server refuses or closes the connection.
     if (socket.active) return;
     const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount++, MAX_RECONNECT_DELAY_MS);
@@ -55,19 +57,14 @@ export function connectRealtime({ apiUrl, tokens, queryClient }: RealtimeDepende
   }
 
   socket.on('connect', () => {
-    if (hasMissedEvents) void queryClient.invalidateQueries();
-    hasMissedEvents = false;
+    // The server does not replay events, and a request can be answered before even the first connection opens.
+    invalidateRoots(Object.values(QUERY_ROOTS_BY_EVENT).flat());
     refusalCount = 0;
   });
   socket.on('connect_error', handleConnectionLoss);
   socket.on('disconnect', handleConnectionLoss);
 
-  for (const [event, roots] of Object.entries(QUERY_ROOTS_BY_EVENT)) {
-    socket.on(
-      event,
-      () => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => roots.includes(String(queryKey[0])) }),
-    );
-  }
+  for (const [event, roots] of Object.entries(QUERY_ROOTS_BY_EVENT)) socket.on(event, () => invalidateRoots(roots));
 
   return () => {
     clearTimeout(reconnectTimer);

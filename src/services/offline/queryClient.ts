@@ -1,4 +1,12 @@
-import { focusManager, MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type InvalidateOptions,
+  type InvalidateQueryFilters,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { isApiError } from '../api/ApiError';
@@ -13,13 +21,30 @@ export function shouldRetryRequest(failureCount: number, error: unknown): boolea
   return failureCount < MAX_RETRY_COUNT && isApiError(error) && error.isTransient && onlineManager.isOnline();
 }
 
+/**
+ * React Query restarts the request of an invalidated query only if the query is active and has data. Any other request
+ * continues, and its response counts as fresh even if it predates the change. This client invalidates that response too.
+ */
+class AppQueryClient extends QueryClient {
+  override invalidateQueries(filters?: InvalidateQueryFilters, options?: InvalidateOptions): Promise<void> {
+    for (const query of this.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' })) {
+      if (query.isActive() && query.state.data !== undefined) continue;
+      query.promise?.then(
+        () => super.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+        () => undefined,
+      );
+    }
+    return super.invalidateQueries(filters, options);
+  }
+}
+
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   // The server logs its own failures. Any other error is a defect in the app.
   function reportUnexpectedError(error: Error): void {
     if (!isApiError(error)) crashReporter.reportError(error);
   }
 
-  return new QueryClient({
+  return new AppQueryClient({
     queryCache: new QueryCache({ onError: reportUnexpectedError }),
     mutationCache: new MutationCache({ onError: reportUnexpectedError }),
     defaultOptions: {
