@@ -122,8 +122,15 @@ test('keeps the first five of six files', async () => {
 
   await chooseFiles(...Array(6).fill(drawing));
 
+  await waitFor(() => expect(screen.queryAllByText(/^Uploaded/).length).toBe(5));
+});
+
+test('says that a sixth file was left out', async () => {
+  const { chooseFiles, drawing } = await openSourceSheet({ isOffline: true });
+
+  await chooseFiles(...Array(6).fill(drawing));
+
   expect(await screen.findByText(/up to 5 files. The others were left out/)).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getAllByText(/^Uploaded/)).toHaveLength(5));
 });
 
 test('shows why the server refused a file', async () => {

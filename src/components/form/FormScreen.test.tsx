@@ -73,6 +73,6 @@ test.each([
   async ({ isOffline, expectedCount }) => {
     await renderScreen(PincodeFormScreen, { isOffline, params: { submitError: 'Try again' } });
 
-    await waitFor(() => expect(screen.queryAllByText('Try again')).toHaveLength(expectedCount));
+    await waitFor(() => expect(screen.queryAllByText('Try again').length).toBe(expectedCount));
   },
 );

@@ -105,5 +105,5 @@ test('after a deletion, the only remaining address cannot be deleted', async () 
   await pressButton('Delete address');
 
   await screen.findByText('Address deleted');
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Delete/ })).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Delete/ }).length).toBe(0));
 });

@@ -159,7 +159,7 @@ test('offline cart edits survive a restart and sync once', async () => {
 
   await waitFor(() => {
     expect(screen.getByLabelText('Quantity of End mill')).toHaveDisplayValue('10');
-    expect(screen.queryByText('Waiting to sync')).toBeNull();
+    expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen();
   });
   expect(listWrites()).toEqual([[{ productId: 'end-mill', qty: 10 }]]);
 });

@@ -61,7 +61,7 @@ test('marks all as read', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Unread/ })).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Unread/ }).length).toBe(0));
 });
 
 test('restores the unread count and says so when marking all fails', async () => {
