@@ -132,6 +132,10 @@ test('a long name, no credit, and overdue credit in crores', async ({ page, serv
   await pressButton(page, 'See all');
   await waitForText(page, 'Order DH-10490');
   await captureContent(page, 'account-credit-dues');
+
+  await page.context().setOffline(true);
+  await waitForText(page, /You are offline/);
+  await captureState(page, 'account-credit-dues-offline');
 });
 
 test('the team', async ({ page, server, openApp }) => {

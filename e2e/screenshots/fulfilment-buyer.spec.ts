@@ -119,9 +119,12 @@ test('a shipment of 200 lines', async ({ page, server, openApp }) => {
   await expect(page.getByText('Item 1 of 200')).toBeVisible();
   await captureContent(page, 'order-lines');
 
+  await page.context().setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('You are offline');
+  await captureState(page, 'order-lines-offline');
+
   await getButton(page, 'Back').click();
   await getButton(page, 'Report problem').click();
-  await page.context().setOffline(true);
   await expect(page.getByText(/Your draft is saved/)).toBeVisible();
   await captureState(page, 'order-report-200-lines-offline');
 });

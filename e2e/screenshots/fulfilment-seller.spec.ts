@@ -155,6 +155,10 @@ test('an order of 200 lines', async ({ page, server, openApp }) => {
   await getButton(page, 'See all 200 items').click();
   await expect(page.getByText('Item 1 of 200')).toBeVisible();
   await captureContent(page, 'seller-order-lines');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('You are offline');
+  await captureState(page, 'seller-order-lines-offline');
 });
 
 test('seller invoice upload', async ({ page, server, openApp }) => {
