@@ -1,4 +1,4 @@
-import { addDays, toIstDate, type IsoDate } from './dates';
+import { addMilliseconds, DAY_MS, toIstDate, type IsoDate } from './dates';
 
 export const SHIPPING_ZONES = ['local', 'regional', 'national'] as const;
 export type ShippingZone = (typeof SHIPPING_ZONES)[number];
@@ -36,5 +36,5 @@ export function calculateDeliveryDays(rule: Pick<ShippingRule, 'zone' | 'baseDay
 }
 
 export function calculateEta(rule: Pick<ShippingRule, 'zone' | 'baseDays'>, now: Date, leadDays = 0): IsoDate {
-  return addDays(toIstDate(now), leadDays + calculateDeliveryDays(rule));
+  return toIstDate(addMilliseconds(now, (leadDays + calculateDeliveryDays(rule)) * DAY_MS));
 }
